@@ -1,0 +1,60 @@
+import { onInit } from 'firebase-functions/core';
+import { onDocumentCreated } from 'firebase-functions/firestore';
+import { onCall, onRequest } from 'firebase-functions/https';
+
+import { CALLABLES } from './callables.js';
+import { FUNCTIONS_REGION } from './domain/region.js';
+import { invokeCallable } from './runtime/invokeCallable.js';
+
+/** Returns the last `X-Forwarded-For` entry. Google's front end appends it; a client can forge the others. */
+function getClientAddress(httpRequest) {
+  return httpRequest.get('x-forwarded-for')?.split(',').at(-1).trim() ?? null;
+}
+
+/**
+ * Returns every Cloud Function by name. `createAdapters` runs once per instance, when `secrets`
+ * are readable, and returns `{ db, auth, settings, mailSender, pushSender }`.
+ */
+export function createFunctions({ createAdapters, secrets = [] }) {
+  const baseOptions = { region: FUNCTIONS_REGION, secrets };
+  let adapters;
+  let httpApp;
+  onInit(() => {
+    adapters = createAdapters();
+  });
+
+  function createContext() {
+    return { ...adapters, now: new Date(), userId: null, clientAddress: null };
+  }
+
+  function createCallable(definition) {
+    return onCall({ ...baseOptions, ...definition.runtimeOptions }, (request) => {
+      const context = {
+        ...createContext(),
+        userId: request.auth?.uid ?? null,
+        clientAddress: getClientAddress(request.rawRequest),
+      };
+      return invokeCallable(definition, context, request.data);
+    });
+  }
+
+  return {
+    ...Object.fromEntries(
+      Object.entries(CALLABLES).map(([name, definition]) => [name, createCallable(definition)]),
+    ),
+
+    handleHttpRequest: onRequest({ ...baseOptions, memory: '1GiB' }, async (request, response) => {
+      const { createHttpApp } = await import('./web/createHttpApp.js');
+      httpApp ??= createHttpApp(createContext);
+      httpApp(request, response);
+    }),
+
+    handleMessageCreated: onDocumentCreated(
+      { ...baseOptions, document: 'threads/{threadId}/messages/{messageId}', retry: true },
+      async (event) => {
+        const { recordMessage } = await import('./threads/recordMessage.js');
+        await recordMessage(createContext(), event.params);
+      },
+    ),
+  };
+}
