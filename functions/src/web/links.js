@@ -1,0 +1,23 @@
+const APP_URL_SCHEME = 'porchling';
+
+export function buildSharePath(slug) {
+  return `/s/${slug}`;
+}
+
+export function buildSignInPath({ email, code }) {
+  return `/sign-in?${new URLSearchParams({ email, code })}`;
+}
+
+/** Appends `path` to `publicBaseUrl`. `new URL(path, base)` would drop the base's path prefix. */
+export function buildPublicUrl({ publicBaseUrl }, path) {
+  return `${publicBaseUrl}${path}`;
+}
+
+/** Returns the URL scheme form of `path`. A universal link does not open from its own domain. */
+export function buildAppUrl(path) {
+  return `${APP_URL_SCHEME}:/${path}`;
+}
+
+export function buildPlayStoreUrl({ androidPackageName }) {
+  return `https://play.google.com/store/apps/details?id=${androidPackageName}`;
+}
