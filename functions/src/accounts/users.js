@@ -2,6 +2,15 @@ import { HttpsError } from 'firebase-functions/https';
 
 import { readSnapshot } from '../runtime/documents.js';
 
+/** Throws `failed-precondition` if `user.status` is "deleting". */
+export function assertNotDeleting(user) {
+  if (user.status === 'deleting') {
+    throw new HttpsError('failed-precondition', `user ${user.id} has status "deleting"`, {
+      errorCode: 'account-deleting',
+    });
+  }
+}
+
 /**
  * Returns the profile of `context.userId`, active or suspended.
  * `reader` is a transaction, or the Firestore instance outside of one.
@@ -14,11 +23,7 @@ export async function getCaller(reader, { db, userId }) {
       errorCode: 'profile-required',
     });
   }
-  if (user.status === 'deleting') {
-    throw new HttpsError('failed-precondition', `user ${userId} has status "deleting"`, {
-      errorCode: 'account-deleting',
-    });
-  }
+  assertNotDeleting(user);
   return user;
 }
 

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+export const SIGN_IN_CODE_LENGTH = 8;
+export const SIGN_IN_CODE_TTL_MINUTES = 10;
+export const SIGN_IN_RESEND_SECONDS = 60;
+
+const MAX_EMAIL_LENGTH = 254;
+const EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
+const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH}-digit code from your email.`;
+
+/** Zero-width and directional characters, which mail and contacts apps add to copied text. */
+const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
+
+function normalizePastedText(text) {
+  return text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '').trim();
+}
+
+export const emailSchema = z
+  .string(EMAIL_MESSAGE)
+  .max(MAX_EMAIL_LENGTH, EMAIL_MESSAGE)
+  .transform((text) => normalizePastedText(text).toLowerCase())
+  .pipe(z.email(EMAIL_MESSAGE));
+
+export const signInCodeSchema = z
+  .string(CODE_MESSAGE)
+  .transform((text) => normalizePastedText(text).replace(/[\s-]/g, ''))
+  .pipe(z.string().regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), CODE_MESSAGE));

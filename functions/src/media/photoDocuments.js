@@ -1,0 +1,95 @@
+import { randomBytes } from 'node:crypto';
+
+import { HttpsError } from 'firebase-functions/https';
+
+import { getActiveCaller } from '../accounts/users.js';
+import { DAY_MS } from '../domain/durations.js';
+import { consumeDailyQuota } from '../runtime/quotas.js';
+
+/**
+ * A photo is one document per variant, `media/{photoId}_{variantName}`. Each repeats the metadata,
+ * so that serving a variant costs one read and loads no other variant's bytes.
+ */
+export const VARIANT_NAMES = ['large', 'thumbnail'];
+
+/** The lifetime of a photo that no listing uses. A saved draft can be resumed within it. */
+export const UNUSED_PHOTO_TTL_MS = 7 * DAY_MS;
+
+const PHOTO_ID_BYTE_COUNT = 16;
+const PHOTO_URL_PATTERN = /^\/media\/([0-9a-f]{32})$/;
+const METADATA_FIELDS = ['ownerId', 'itemId', 'blurhash', 'isHidden', 'expiresAt'];
+
+/** The one error for every unusable photo, so that a response does not reveal the reason. */
+export function createPhotoNotFoundError() {
+  return new HttpsError('not-found', 'photoUrl names no photo that is available to the caller', {
+    errorCode: 'photo-not-found',
+  });
+}
+
+/** Returns the id in `photoUrl`, or throws `photo-not-found` if it is not `/media/{32 hex}`. */
+export function parsePhotoId(photoUrl) {
+  const match = PHOTO_URL_PATTERN.exec(photoUrl);
+  if (!match) throw createPhotoNotFoundError();
+  return match[1];
+}
+
+function getVariantRef(db, photoUrl, variantName) {
+  return db.doc(`media/${parsePhotoId(photoUrl)}_${variantName}`);
+}
+
+/** Returns the references of every variant of every URL in `photoUrls`. */
+export function getVariantRefs(db, photoUrls) {
+  return photoUrls.flatMap((photoUrl) =>
+    VARIANT_NAMES.map((variantName) => getVariantRef(db, photoUrl, variantName)),
+  );
+}
+
+/** Firestore's TTL deletion lags `expiresAt`, so an expired document is treated as missing. */
+function readUnexpiredData(snapshot, now) {
+  const data = snapshot.data();
+  return !data || (data.expiresAt && data.expiresAt.toDate() <= now) ? null : data;
+}
+
+/** Returns one variant's metadata, `bytes` and `contentType`, or null if missing or expired. */
+export async function readVariant({ db, now }, photoUrl, variantName) {
+  return readUnexpiredData(await getVariantRef(db, photoUrl, variantName).get(), now);
+}
+
+/** Returns each photo's metadata, without its bytes, or null for a missing or expired photo. */
+export async function readPhotoMetadata(transaction, { db, now }, photoUrls) {
+  if (photoUrls.length === 0) return [];
+  const refs = photoUrls.map((photoUrl) => getVariantRef(db, photoUrl, 'thumbnail'));
+  const snapshots = await transaction.getAll(...refs, { fieldMask: METADATA_FIELDS });
+  return snapshots.map((snapshot) => readUnexpiredData(snapshot, now));
+}
+
+/** Counts one new photo against the caller's quota. Throws unless the caller is active. */
+export async function consumePhotoQuota(context) {
+  await context.db.runTransaction(async (transaction) => {
+    await getActiveCaller(transaction, context);
+    await consumeDailyQuota(transaction, context, 'photos');
+  });
+}
+
+/**
+ * Writes a new, unused photo of the caller and returns its URL.
+ * `variants` maps each variant name to `{ bytes, contentType }`.
+ */
+export async function createPhoto({ db, userId, now }, { blurhash, variants }) {
+  const photoUrl = `/media/${randomBytes(PHOTO_ID_BYTE_COUNT).toString('hex')}`;
+  const batch = db.batch();
+  for (const variantName of VARIANT_NAMES) {
+    const { bytes, contentType } = variants[variantName];
+    batch.create(getVariantRef(db, photoUrl, variantName), {
+      ownerId: userId,
+      itemId: null,
+      blurhash,
+      isHidden: false,
+      expiresAt: new Date(now.getTime() + UNUSED_PHOTO_TTL_MS),
+      bytes,
+      contentType,
+    });
+  }
+  await batch.commit();
+  return photoUrl;
+}

@@ -1,0 +1,13 @@
+import { encodePhoto } from './encodePhoto.js';
+import { assertSupportedFile } from './imageValidation.js';
+import { consumePhotoQuota, createPhoto } from './photoDocuments.js';
+
+/**
+ * Stores `imageBytes` as an unused photo of the caller and returns `{ url }`.
+ * The quota is consumed before decoding, so it also bounds each member's CPU use.
+ */
+export async function storePhoto(context, imageBytes) {
+  assertSupportedFile(imageBytes);
+  await consumePhotoQuota(context);
+  return { url: await createPhoto(context, await encodePhoto(imageBytes)) };
+}
