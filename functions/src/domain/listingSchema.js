@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import { CATEGORY_IDS, CONDITION_IDS } from './categories.js';
+import { documentIdSchema } from './commonSchemas.js';
+import { MAX_PHOTO_COUNT } from './limits.js';
+import { findPriceMention } from './priceCheck.js';
+import { findBannedProduct } from './productSafety.js';
+import { getRequiredChecklist } from './safetyGuidance.js';
+import { createPublicTextSchema } from './textSchemas.js';
+
+const PHOTO_REQUIRED_MESSAGE = 'Please add at least one photo.';
+const CHECKLIST_INPUT_FIELDS = ['category', 'title', 'description'];
+
+const LISTING_TEXT_CHECKS = [
+  {
+    findMatch: findBannedProduct,
+    formatMessage: ({ matchedText, reason }) =>
+      `Sorry, we can’t list “${matchedText}”. ${reason} Please don’t pass it on.`,
+  },
+  {
+    findMatch: findPriceMention,
+    formatMessage: ({ matchedText }) => `Everything here is free. Please remove “${matchedText}”.`,
+  },
+];
+
+const photoUrlsSchema = z
+  .array(z.unknown(), PHOTO_REQUIRED_MESSAGE)
+  .min(1, PHOTO_REQUIRED_MESSAGE)
+  .max(MAX_PHOTO_COUNT, `You can add up to ${MAX_PHOTO_COUNT} photos.`)
+  .pipe(
+    z
+      .array(
+        z.string().regex(/^\/media\/[0-9a-f]{32}$/, 'A photo didn’t upload. Please add it again.'),
+      )
+      .refine((urls) => new Set(urls).size === urls.length, 'Please add each photo only once.'),
+  );
+
+function hasValidChecklistInput({ issues }) {
+  return issues.every(({ path }) => path?.length && !CHECKLIST_INPUT_FIELDS.includes(path[0]));
+}
+
+/** Payload of `createItem` and `updateItem`. */
+export const listingSchema = z
+  .object({
+    itemId: documentIdSchema,
+    title: createPublicTextSchema('title', { checks: LISTING_TEXT_CHECKS }),
+    description: createPublicTextSchema('description', { checks: LISTING_TEXT_CHECKS }),
+    category: z.enum(CATEGORY_IDS, 'Please choose a category.'),
+    ageRange: createPublicTextSchema('ageRange', { checks: LISTING_TEXT_CHECKS }),
+    condition: z.enum(CONDITION_IDS, 'Please choose a condition.'),
+    photoUrls: photoUrlsSchema,
+    safetyAck: z.boolean().nullish().transform(Boolean),
+  })
+  .refine((listing) => listing.safetyAck || getRequiredChecklist(listing) === null, {
+    path: ['safetyAck'],
+    error: 'Please tick every safety check before you post.',
+    when: hasValidChecklistInput,
+  });
+
+/** Payload of `passOnItem`. */
+export const passOnListingSchema = listingSchema.safeExtend({ previousItemId: documentIdSchema });
