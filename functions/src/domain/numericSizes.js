@@ -1,0 +1,136 @@
+import { BABY_SIZE_BOUNDS, getSizeMonths, MAX_AGE_MONTHS } from './sizeCharts.js';
+import { findSizeExpressions } from './sizeSyntax.js';
+
+/** How each scale is written in a label. `text` replaces the number. */
+const SCALE_NOTATIONS = {
+  newborn: { text: 'NB' },
+  preemie: { text: 'Preemie' },
+  months: { suffix: 'M' },
+  toddler: { suffix: 'T', repeatsSuffix: true },
+  extended: { suffix: 'X', repeatsSuffix: true },
+  clothing: { prefix: 'Size ' },
+  years: { suffix: ' yrs' },
+  childShoe: { prefix: 'Shoe ', suffix: 'C' },
+  youthShoe: { prefix: 'Shoe ', suffix: 'Y' },
+};
+
+const MAX_TODDLER_CLOTHING_SIZE = 5;
+const MAX_YOUTH_SHOE_SIZE = 7.5;
+
+function getUnitScale(unit, value, { isFootwear, isApparel }) {
+  switch (unit) {
+    case 'birth':
+      return 'months';
+    case 'y':
+      return isFootwear && value <= MAX_YOUTH_SHOE_SIZE ? 'youthShoe' : 'years';
+    case 'youth':
+      if (isFootwear) return value <= MAX_YOUTH_SHOE_SIZE ? 'youthShoe' : 'childShoe';
+      return isApparel ? 'clothing' : null;
+    case 't':
+      return isFootwear && value > MAX_TODDLER_CLOTHING_SIZE ? 'childShoe' : 'toddler';
+    case 'c':
+      return isApparel || isFootwear ? 'childShoe' : null;
+    case 'x':
+      return isApparel ? 'extended' : null;
+    default:
+      return unit;
+  }
+}
+
+/** Returns the scale of an expression without units, or null if its numbers are not sizes. */
+function inferScale(expression, text, context) {
+  const { startIndex, endIndex, prefix, sizes, isOpenEnded, limit } = expression;
+  const isWholeText = startIndex === 0 && endIndex === text.length;
+  const precedesWord = /^ ?[a-z]/.test(text.slice(endIndex));
+  if (prefix === 'age') return 'years';
+  // "Puzzle 3+" is an age, and "10+ books" is a count.
+  if (isOpenEnded || limit) return precedesWord ? null : 'years';
+
+  const isRange = sizes[0].startsRange;
+  if (!context.isApparel && !context.isFootwear) return isWholeText && !prefix ? 'years' : null;
+  if (!prefix && !isWholeText && !isRange) return null;
+
+  if (isRange && sizes.every(({ value }) => BABY_SIZE_BOUNDS.includes(value))) return 'months';
+  if (!context.isFootwear) return 'clothing';
+  const isYouth = /\b(?:youth|big kids?)\b/.test(text);
+  return isYouth ? getUnitScale('youth', sizes[0].value, context) : 'childShoe';
+}
+
+/** Adds `scale` to each size. A bare number takes the next unit ("3-6m"), else the last ("2T-4"). */
+function assignScales(expression, text, context) {
+  const units = expression.sizes.map((size) => size.unit);
+  return expression.sizes.map((size, index) => {
+    const unit = units.slice(index).find(Boolean) ?? units.filter(Boolean).at(-1);
+    if (!unit) return { ...size, scale: inferScale(expression, text, context) };
+
+    const scale = getUnitScale(unit, size.value, context);
+    const isPlainSize =
+      scale === 'extended' || (scale === 'toddler' && size.value > MAX_TODDLER_CLOTHING_SIZE);
+    return { ...size, scale: !size.unit && isPlainSize ? 'clothing' : scale };
+  });
+}
+
+function areValidSizes(sizes, { limit, isOpenEnded }) {
+  const [{ scale, unit, value }] = sizes;
+  if (scale === 'years' && value * 12 >= MAX_AGE_MONTHS) return false;
+  if (unit === 'birth' && sizes.length === 1 && !limit && !isOpenEnded) return false;
+  return sizes.every((size) => size.scale && getSizeMonths(size));
+}
+
+function formatSizes(sizes) {
+  const parts = sizes.map(({ scale, value }, index) => {
+    const { text, suffix = '', repeatsSuffix } = SCALE_NOTATIONS[scale];
+    const sharesNextSuffix = !repeatsSuffix && sizes[index + 1]?.scale === scale;
+    return text ?? `${value}${sharesNextSuffix ? '' : suffix}`;
+  });
+  const label = (SCALE_NOTATIONS[sizes[0].scale].prefix ?? '') + parts.join('–');
+  return label.replace(/^1 yrs/, '1 yr');
+}
+
+/** Returns where `size` begins as a lower bound: "18M+" begins at 18 months, although 18M is 12–18. */
+function getLowerBoundMonths(size) {
+  return size.scale === 'months' ? Math.floor(size.value) : getSizeMonths(size)[0];
+}
+
+/** Returns `[min, max)` in months for the size at `index`. Months in a range are exact. */
+function getEndpointMonths(size, index, sizes) {
+  const isInRange = size.startsRange || sizes[index - 1]?.startsRange;
+  if (size.scale !== 'months' || !isInRange) return getSizeMonths(size);
+  return [Math.floor(size.value), Math.ceil(size.value)];
+}
+
+function describeSizes(sizes, { limit, isOpenEnded }) {
+  const bounds = sizes.flatMap(getEndpointMonths);
+  const maxAgeMonths = Math.max(...bounds);
+  const label = formatSizes(sizes.length > 1 ? [sizes[0], sizes.at(-1)] : sizes);
+
+  if (isOpenEnded || (limit === 'from' && sizes.length === 1)) {
+    return {
+      label: formatSizes([sizes[0]]).replace(/( yrs?)?$/, '+$1'),
+      minAgeMonths: getLowerBoundMonths(sizes[0]),
+      maxAgeMonths: MAX_AGE_MONTHS,
+    };
+  }
+  if (limit === 'upTo') return { label: `Up to ${label}`, minAgeMonths: 0, maxAgeMonths };
+  if (limit === 'under') {
+    return {
+      label: `Under ${label}`,
+      minAgeMonths: 0,
+      maxAgeMonths: getLowerBoundMonths(sizes[0]),
+    };
+  }
+  return { label, minAgeMonths: Math.min(...bounds), maxAgeMonths };
+}
+
+/** Returns the numeric and newborn sizes in `normalizedText`, as described at `findSizeMentions`. */
+export function findNumericSizes(normalizedText, context) {
+  return findSizeExpressions(normalizedText).flatMap((expression) => {
+    const sizes = assignScales(expression, normalizedText, context);
+    if (!areValidSizes(sizes, expression)) return [];
+
+    const { startIndex, endIndex } = expression;
+    const description = describeSizes(sizes, expression);
+    if (description.minAgeMonths >= description.maxAgeMonths) return [];
+    return { startIndex, endIndex, scale: sizes.at(-1).scale, ...description };
+  });
+}

@@ -1,0 +1,80 @@
+import {
+  MULTI_CATEGORY_BRANDS,
+  PRODUCT_MODELS,
+  SINGLE_CATEGORY_BRANDS,
+} from './brandVocabulary.js';
+import { createPhraseIndex, findPhraseValues, splitList } from './phraseIndex.js';
+import {
+  BOOK_TITLES,
+  FOOTWEAR_NAMES,
+  PRODUCT_NAMES,
+  SKATE_NAMES,
+  TITLE_ONLY_PRODUCT_NAMES,
+} from './productVocabulary.js';
+
+/** Ends the part of a title that names the item: "Stroller with rain cover" is a stroller. */
+const CLAUSE_SEPARATOR_PATTERN =
+  /[,;(+]|\s[-–—]\s|\bw\/|\b(?:with|for|plus|includes|including|about|by|fits)\b/i;
+
+/** Makes the product after it a toy, as in "doll stroller". */
+const TOY_MODIFIERS = new Set(['toy', 'doll', 'baby doll', 'dollhouse', 'doll house']);
+
+const FOOTWEAR = new Set([...splitList(FOOTWEAR_NAMES), ...splitList(SKATE_NAMES)]);
+
+function createEntries(names, properties) {
+  return splitList(names).map((name) => [name, { name, ...properties }]);
+}
+
+function createCategoryEntries(namesByCategory, properties) {
+  return Object.entries(namesByCategory).flatMap(([category, names]) =>
+    createEntries(names, { category, ...properties }),
+  );
+}
+
+const VOCABULARY_INDEX = createPhraseIndex([
+  ...createCategoryEntries(PRODUCT_NAMES, { kind: 'product' }),
+  ...createCategoryEntries(TITLE_ONLY_PRODUCT_NAMES, { kind: 'product', isTitleOnly: true }),
+  ...createCategoryEntries(SINGLE_CATEGORY_BRANDS, { kind: 'brand' }),
+  ...createEntries(MULTI_CATEGORY_BRANDS, { kind: 'brand', category: null }),
+  ...createEntries(BOOK_TITLES, { kind: 'bookTitle', category: 'books' }),
+  ...PRODUCT_MODELS.flatMap(({ modelNames, ...properties }) =>
+    createEntries(modelNames, { kind: 'model', ...properties }),
+  ),
+]);
+
+/**
+ * Returns the vocabulary entries in `text`, in order, as `{ name, kind, category }`. `kind` is
+ * "product" (optionally `isTitleOnly`), "model" (with `productName`), "brand" or "bookTitle".
+ */
+export function findVocabularyEntries(text) {
+  return findPhraseValues(VOCABULARY_INDEX, text);
+}
+
+export function hasFootwearWord(text) {
+  return findVocabularyEntries(text).some((entry) => FOOTWEAR.has(entry.name));
+}
+
+function findClauseCategory(clause) {
+  const products = findVocabularyEntries(clause).filter((entry) => entry.kind !== 'brand');
+  // A common word describes a specific product ("pajamas dinosaur print") unless it names an
+  // accessory of that product ("car seat cover").
+  const specificProducts = products.filter(
+    (product) => !product.isTitleOnly || product.category === 'other',
+  );
+  // The last noun of an English compound is its head: a "stroller toy" is a toy.
+  const headProduct = specificProducts.at(-1) ?? products.at(-1);
+  if (!headProduct) return null;
+  if (['books', 'other'].includes(headProduct.category)) return headProduct.category;
+  const modifier = products[products.indexOf(headProduct) - 1];
+  return TOY_MODIFIERS.has(modifier?.name) ? 'toys' : headProduct.category;
+}
+
+/** Returns the category of the item that a title or query names, or null without evidence. */
+export function findCategory(text) {
+  const productCategory = text
+    .split(CLAUSE_SEPARATOR_PATTERN)
+    .map(findClauseCategory)
+    .find(Boolean);
+  if (productCategory) return productCategory;
+  return findVocabularyEntries(text).find((entry) => entry.category)?.category ?? null;
+}
