@@ -6,6 +6,9 @@ export const DEFAULT_NOTIFICATION_SETTINGS = {
   journeys: true,
 };
 
+/** How long an in-app record is kept. */
+export const NOTIFICATION_TTL_DAYS = 30;
+
 /** The app creates this channel, and the server addresses each Android push to it. */
 export const ANDROID_CHANNEL_ID = 'default';
 

@@ -4,12 +4,11 @@ import { DAY_MS } from '../domain/durations.js';
 import {
   DEFAULT_NOTIFICATION_SETTINGS,
   describeNotification,
+  NOTIFICATION_TTL_DAYS,
   NOTIFICATION_TYPES,
 } from '../domain/notificationTypes.js';
 import { readSnapshot } from '../runtime/documents.js';
 import { buildDeviceTokensQuery } from './deviceTokens.js';
-
-const RECORD_TTL_MS = 30 * DAY_MS;
 
 /** Awaits all of `promises` and logs each rejection, so that one failure cancels no other. */
 async function settleAndLog(operationName, promises) {
@@ -30,7 +29,7 @@ async function storeRecord({ db, now }, notification) {
     threadId: threadId ?? null,
     journeyId: journeyId ?? null,
     createdAt: now,
-    expiresAt: new Date(now.getTime() + RECORD_TTL_MS),
+    expiresAt: new Date(now.getTime() + NOTIFICATION_TTL_DAYS * DAY_MS),
   });
 }
 
