@@ -1,3 +1,6 @@
+import { NOTIFICATION_TTL_DAYS } from './notificationTypes.js';
+import { SIGN_IN_CODE_TTL_MINUTES } from './signInSchema.js';
+
 function buildTermsSections({ supportEmail }) {
   return [
     {
@@ -88,7 +91,7 @@ function buildPrivacySections({ supportEmail }) {
     {
       heading: 'How long we keep it',
       paragraphs: [
-        'A pickup spot is erased when the pickup is cancelled, when both families confirm the hand-over, or whenever the giver removes it. Sign-in codes expire after 10 minutes, and in-app updates after 30 days. The rest of your account stays until you delete it.',
+        `A pickup spot is erased when the pickup is cancelled, when both families confirm the hand-over, or whenever the giver removes it. Sign-in codes expire after ${SIGN_IN_CODE_TTL_MINUTES} minutes, and in-app updates after ${NOTIFICATION_TTL_DAYS} days. The rest of your account stays until you delete it.`,
         DELETED_DATA_PARAGRAPH,
         ...RETAINED_DATA_PARAGRAPHS,
       ],
@@ -127,7 +130,7 @@ function buildSupportSections({ supportEmail }) {
     {
       heading: 'My sign-in email didn’t arrive',
       paragraphs: [
-        'Look in your spam folder and check the address for typos. You can ask for another email after a minute. Use the newest one: its code works once, for 10 minutes.',
+        `Look in your spam folder and check the address for typos. You can ask for another email after a minute. Use the newest one: its code works once, for ${SIGN_IN_CODE_TTL_MINUTES} minutes.`,
       ],
     },
     {

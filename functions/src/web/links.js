@@ -1,11 +1,14 @@
 const APP_URL_SCHEME = 'porchling';
 
+export const SIGN_IN_PATH = '/sign-in';
+export const FAVICON_PATH = '/favicon.svg';
+
 export function buildSharePath(slug) {
   return `/s/${slug}`;
 }
 
 export function buildSignInPath({ email, code }) {
-  return `/sign-in?${new URLSearchParams({ email, code })}`;
+  return `${SIGN_IN_PATH}?${new URLSearchParams({ email, code })}`;
 }
 
 /** Appends `path` to `publicBaseUrl`. `new URL(path, base)` would drop the base's path prefix. */

@@ -1,10 +1,10 @@
 import { Eta } from 'eta';
 
+import { SIGN_IN_CODE_TTL_MINUTES } from '../domain/signInSchema.js';
 import { buildPublicUrl, buildSignInPath } from './links.js';
 import { SIGN_IN_EMAIL_TEMPLATE } from './templates/signInEmailTemplate.js';
 
-export const SIGN_IN_EXPIRY_NOTICE =
-  'It works once, for 10 minutes. Keep it to yourself: no neighbor ever needs it.';
+export const SIGN_IN_EXPIRY_NOTICE = `It works once, for ${SIGN_IN_CODE_TTL_MINUTES} minutes. Keep it to yourself: no neighbor ever needs it.`;
 
 /** Returns the `{ subject, text, html }` of the email that carries `code` and its link. */
 export function renderSignInEmail({ settings, email, code }) {

@@ -25,7 +25,7 @@ a:active { opacity: 0.75; }
 a:focus-visible { outline: 3px solid var(--accent); outline-offset: 3px; }
 .secondary { color: var(--secondaryText); }
 .caption { color: var(--secondaryText); font-size: 0.8125rem; }
-.centered { text-align: center; }
+.centered { text-align: center; text-wrap: balance; }
 .container { width: 100%; max-width: 560px; margin-inline: auto; padding: 20px; }
 .stack { display: grid; grid-template-columns: minmax(0, 1fr); gap: 16px; align-content: start; }
 .stack.compact { gap: 8px; }

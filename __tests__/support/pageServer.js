@@ -1,0 +1,18 @@
+import { once } from 'node:events';
+
+import { createHttpApp } from '../../functions/src/web/createHttpApp.js';
+
+/** Serves the HTTP app on a loopback port for one test file, and returns `fetchPage(path)`. */
+export function startPageServer(createContext) {
+  let server;
+  beforeAll(async () => {
+    server = createHttpApp(createContext).listen(0, '127.0.0.1');
+    await once(server, 'listening');
+  });
+  afterAll(() => once(server.close(), 'close'));
+
+  return async function fetchPage(path) {
+    const response = await fetch(`http://127.0.0.1:${server.address().port}${path}`);
+    return { status: response.status, headers: response.headers, body: await response.text() };
+  };
+}
