@@ -28,6 +28,7 @@ const NAMED_AGE_RANGES = [
 export function findSizeMentions(text, { category, contextText = '' }) {
   const normalizedText = normalizeSizeText(text);
   const context = {
+    category,
     isApparel: !category || category === 'clothes',
     isFootwear: category !== 'books' && hasFootwearWord(`${text} ${contextText}`),
   };

@@ -18,10 +18,16 @@ function getSizeCode(sizeText) {
     .toUpperCase();
 }
 
+/** Without a category, the size must end the text: "kids small table" has none. */
+function isLetterSize(match, category) {
+  if (category === 'clothes' || match[0].startsWith('y')) return true;
+  return !category && match.index + match[0].length === match.input.length;
+}
+
 /** Returns the youth letter sizes in `normalizedText`, as described at `findSizeMentions`. */
-export function findLetterSizes(normalizedText, { isApparel }) {
+export function findLetterSizes(normalizedText, { category }) {
   return [...normalizedText.matchAll(LETTER_SIZE_PATTERN)]
-    .filter(([matchedText]) => isApparel || matchedText.startsWith('y'))
+    .filter((match) => isLetterSize(match, category))
     .map((match) => {
       const sizeCodes = match.slice(1).filter(Boolean).map(getSizeCode);
       const bounds = sizeCodes.flatMap((sizeCode) => LETTER_SIZE_MONTHS[sizeCode]);

@@ -16,6 +16,7 @@ const SCALE_NOTATIONS = {
 
 const MAX_TODDLER_CLOTHING_SIZE = 5;
 const MAX_YOUTH_SHOE_SIZE = 7.5;
+const MIN_WHEEL_INCHES = 10;
 
 function getUnitScale(unit, value, { isFootwear, isApparel }) {
   switch (unit) {
@@ -47,10 +48,17 @@ function inferScale(expression, text, context) {
   if (isOpenEnded || limit) return precedesWord ? null : 'years';
 
   const isRange = sizes[0].startsRange;
-  if (!context.isApparel && !context.isFootwear) return isWholeText && !prefix ? 'years' : null;
-  if (!prefix && !isWholeText && !isRange) return null;
+  const isBabyRange = isRange && sizes.every(({ value }) => BABY_SIZE_BOUNDS.includes(value));
+  if (!context.isApparel && !context.isFootwear) {
+    const isWheelSize =
+      context.category === 'bike' && !isRange && sizes[0].value >= MIN_WHEEL_INCHES;
+    if (!isWholeText || prefix || isWheelSize) return null;
+    return isBabyRange && sizes.at(-1).value * 12 > MAX_AGE_MONTHS ? 'months' : 'years';
+  }
 
-  if (isRange && sizes.every(({ value }) => BABY_SIZE_BOUNDS.includes(value))) return 'months';
+  if (isBabyRange) return 'months';
+  // "Leggings 7/8" has a size, and "Harry Potter 1-7" does not.
+  if (!prefix && !isWholeText && !(isRange && context.category)) return null;
   if (!context.isFootwear) return 'clothing';
   const isYouth = /\b(?:youth|big kids?)\b/.test(text);
   return isYouth ? getUnitScale('youth', sizes[0].value, context) : 'childShoe';
@@ -92,10 +100,14 @@ function getLowerBoundMonths(size) {
   return size.scale === 'months' ? Math.floor(size.value) : getSizeMonths(size)[0];
 }
 
-/** Returns `[min, max)` in months for the size at `index`. Months in a range are exact. */
+/**
+ * Returns `[min, max)` in months for the size at `index`. Months in a range are exact ages, except
+ * next to a toddler size: "24M/2T" names two garment sizes.
+ */
 function getEndpointMonths(size, index, sizes) {
   const isInRange = size.startsRange || sizes[index - 1]?.startsRange;
-  if (size.scale !== 'months' || !isInRange) return getSizeMonths(size);
+  const isExactAge = size.scale === 'months' && isInRange && sizes[index + 1]?.scale !== 'toddler';
+  if (!isExactAge) return getSizeMonths(size);
   return [Math.floor(size.value), Math.ceil(size.value)];
 }
 

@@ -36,7 +36,10 @@ const VOCABULARY_INDEX = createPhraseIndex([
   ...createCategoryEntries(TITLE_ONLY_PRODUCT_NAMES, { kind: 'product', isTitleOnly: true }),
   ...createCategoryEntries(SINGLE_CATEGORY_BRANDS, { kind: 'brand' }),
   ...createEntries(MULTI_CATEGORY_BRANDS, { kind: 'brand', category: null }),
-  ...createEntries(BOOK_TITLES, { kind: 'bookTitle', category: 'books' }),
+  ...createEntries(BOOK_TITLES, { kind: 'bookTitle', category: 'books' }).map(([title, entry]) => [
+    title.replace(/^The /, ''),
+    entry,
+  ]),
   ...PRODUCT_MODELS.flatMap(({ modelNames, ...properties }) =>
     createEntries(modelNames, { kind: 'model', ...properties }),
   ),
@@ -64,7 +67,12 @@ function findClauseCategory(clause) {
   // The last noun of an English compound is its head: a "stroller toy" is a toy.
   const headProduct = specificProducts.at(-1) ?? products.at(-1);
   if (!headProduct) return null;
-  if (['books', 'other'].includes(headProduct.category)) return headProduct.category;
+  if (headProduct.category === 'books') return 'books';
+  if (headProduct.category === 'other') {
+    // "Crib and mattress" is a crib.
+    const [, precedingText = ''] = clause.match(/^(.*) (?:and|&) /i) ?? [];
+    return findClauseCategory(precedingText) ?? 'other';
+  }
   const modifier = products[products.indexOf(headProduct) - 1];
   return TOY_MODIFIERS.has(modifier?.name) ? 'toys' : headProduct.category;
 }

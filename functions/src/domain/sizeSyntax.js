@@ -16,7 +16,7 @@ const UNIT_SOURCES = {
 const NEWBORN_SOURCES = { newborn: 'nb|new ?borns?', preemie: 'pre+mie|premature', birth: 'birth' };
 const PREFIX_SOURCES = {
   age: 'age[sd]?',
-  size: 'sizes?|sz|talla',
+  size: 'sizes?|sz|talla|boys|girls|kids',
   child: '(?:toddler|infant|little kid)s?(?: size| sz)?',
   youth: '(?:youth|big kids?)(?: size| sz)?',
 };
@@ -39,7 +39,8 @@ const SIZE_LIST =
 const EXPRESSION_PATTERN = new RegExp(
   `(?<![\\w$#]|\\d\\.)(?:(${joinSources(LIMIT_SOURCES)}) )?` +
     `(?:(${joinSources(PREFIX_SOURCES)})[.:]? ?)?(${SIZE_LIST})(?:[ -]olds?\\b)?` +
-    '(\\.? ?\\+(?! ?\\d)|\\.? (?:(?:and|&|or) (?:up|older|over|above)|plus$|up$)\\b)?',
+    '(\\.? ?\\+(?! ?\\d)|\\.? (?:(?:and|&|or) (?:up|older|over|above)|plus$|up$)\\b)?' +
+    '(\\.? (?:and|&|or) (?:under|younger)\\b)?',
   'g',
 );
 const SIZE_PATTERN = new RegExp(
@@ -56,7 +57,7 @@ const PLUS_BEFORE_UNIT_PATTERN = new RegExp(`(\\d) ?\\+ ?(${UNIT})`, 'g');
 /** Counts and measurements, such as "24 pieces", "3-in-1", '16"' and "lot of 5,". */
 const QUANTITY_PATTERN = new RegExp(
   `\\b(?:${NUMBER}(?:-| to ))?${NUMBER}\\+?[ -]?(?:["%]|''|in[ -]?(?:1|one)\\b|in\\b(?! [a-z])|` +
-    '(?:inch|inches|ft|feet|cm|mm|lbs?|pounds?|kg|oz|ml|pieces?|pcs?|packs?|pk|pairs?|ct|items?)\\b)' +
+    '(?:inch|inches|ft|feet|cm|mm|lbs?|pounds?|kg|oz|ml|pieces?|pcs?|packs?|pk|pairs?|ct|items?|wheel(?:s|er)?)\\b)' +
     `|\\bof ${NUMBER}(?=,| - )`,
   'g',
 );
@@ -100,11 +101,11 @@ export function normalizeSizeText(text) {
 export function findSizeExpressions(normalizedText) {
   const maskedText = normalizedText.replace(QUANTITY_PATTERN, (match) => '*'.repeat(match.length));
   return [...maskedText.matchAll(EXPRESSION_PATTERN)].map((match) => {
-    const [matchedText, limit, prefix, sizeList, openEnding] = match;
+    const [matchedText, limit, prefix, sizeList, openEnding, upperLimitEnding] = match;
     return {
       startIndex: match.index,
       endIndex: match.index + matchedText.length,
-      limit: findSourceName(LIMIT_SOURCES, limit),
+      limit: upperLimitEnding ? 'upTo' : findSourceName(LIMIT_SOURCES, limit),
       prefix: findSourceName(PREFIX_SOURCES, prefix),
       sizes: parseSizeList(sizeList),
       isOpenEnded: Boolean(openEnding),
