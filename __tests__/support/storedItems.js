@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+
+import { Timestamp } from 'firebase-admin/firestore';
+
+import { buildBrowseFields } from '../../functions/src/browse/browseFields.js';
+
+/** Returns an available item with its browse fields. `overrides` must include `lat` and `lng`. */
+export function buildStoredItem({ listedAtMs = 1000, ...overrides }) {
+  const item = {
+    id: randomUUID(),
+    title: 'Wooden train',
+    description: '',
+    category: 'toys',
+    ageRange: 'Any age',
+    condition: 'good',
+    status: 'available',
+    photoUrls: [`/media/${'a'.repeat(32)}`],
+    photoBlurhashes: ['00TI:j'],
+    ownerId: 'owner',
+    ownerFirstName: 'Maya',
+    neighborhoodName: 'Sellwood',
+    isOwnerActive: true,
+    journeyStepCount: 1,
+    listedAt: Timestamp.fromMillis(listedAtMs),
+    ...overrides,
+  };
+  return { ...item, ...buildBrowseFields(item) };
+}
+
+let allocatedPointCount = 0;
+
+/** Returns a point over 100 mi from every earlier one, which isolates tests that share a project. */
+export function allocatePoint() {
+  allocatedPointCount += 1;
+  return { lat: 31, lng: -170 + allocatedPointCount * 3 };
+}
