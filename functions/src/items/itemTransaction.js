@@ -1,0 +1,24 @@
+import { notifyUsers } from '../notifications/notifyUsers.js';
+import { readSnapshot } from '../runtime/documents.js';
+
+/**
+ * Runs `applyChange(transaction, item)` in a transaction whose first read is the item, which
+ * serializes all changes to that item, its requests and its threads. `item` is null if absent.
+ *
+ * `applyChange` may run more than once. It returns `{ result?, notifications? }`, or nothing when
+ * there is nothing to change. `notifications` are sent after the commit, and `result` is returned.
+ */
+export async function runItemTransaction(context, itemId, applyChange) {
+  const { db } = context;
+  const { result, notifications = [] } = await db.runTransaction(async (transaction) => {
+    const item = readSnapshot(await transaction.get(db.doc(`items/${itemId}`)));
+    return (await applyChange(transaction, item)) ?? {};
+  });
+  if (notifications.length > 0) await notifyUsers(context, notifications);
+  return result;
+}
+
+/** Returns a `notifyUsers` entry about `item`. `fields` holds at least `userId` and `type`. */
+export function buildItemNotification(item, fields) {
+  return { itemId: item.id, itemTitle: item.title, itemOwnerId: item.ownerId, ...fields };
+}
