@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 
-import { HttpsError } from 'firebase-functions/https';
-
+import { createItemNotFoundError } from '../items/itemDocuments.js';
+import { isItemPublic } from '../items/itemVisibility.js';
 import { getBlockedUserIds } from '../moderation/blockLists.js';
 import { readSnapshot } from '../runtime/documents.js';
 import { buildPublicUrl, buildSharePath } from '../web/links.js';
@@ -9,7 +9,6 @@ import { buildPublicUrl, buildSharePath } from '../web/links.js';
 const SLUG_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
 const SLUG_LENGTH = 8;
 const SLUG_PATTERN = new RegExp(`^[${SLUG_ALPHABET}]{${SLUG_LENGTH}}$`);
-const PUBLIC_STATUSES = ['available', 'reserved', 'given', 'withdrawn'];
 
 function generateSlug() {
   return Array.from(
@@ -18,17 +17,11 @@ function generateSlug() {
   ).join('');
 }
 
-/**
- * Returns the item if a guest may see it, or null. It reads the owner's profile, because
- * `isOwnerActive` is kept current only on active listings.
- */
-async function findPublicItem(reader, { db }, itemId) {
-  const [itemSnapshot] = await reader.getAll(db.doc(`items/${itemId}`));
-  const item = readSnapshot(itemSnapshot);
-  if (!item || item.hiddenAt || !PUBLIC_STATUSES.includes(item.status)) return null;
-
-  const [ownerSnapshot] = await reader.getAll(db.doc(`users/${item.ownerId}`));
-  return ownerSnapshot.get('status') === 'active' ? item : null;
+/** Returns the item if a guest may see it, or null. */
+async function findPublicItem(reader, context, itemId) {
+  const [snapshot] = await reader.getAll(context.db.doc(`items/${itemId}`));
+  const item = readSnapshot(snapshot);
+  return item && (await isItemPublic(reader, context, item)) ? item : null;
 }
 
 /** Returns the item of `slug` if a guest may see it, or null. `slug` may be any string. */
@@ -45,11 +38,7 @@ export async function createShareLink(context, { itemId }) {
   const slug = await db.runTransaction(async (transaction) => {
     const item = await findPublicItem(transaction, context, itemId);
     const blockedUserIds = await getBlockedUserIds(transaction, context, userId);
-    if (!item || blockedUserIds.has(item.ownerId)) {
-      throw new HttpsError('not-found', `item ${itemId} does not exist or is not visible`, {
-        errorCode: 'item-not-found',
-      });
-    }
+    if (!item || blockedUserIds.has(item.ownerId)) throw createItemNotFoundError();
     if (item.shareSlug) return item.shareSlug;
 
     const shareSlug = generateSlug();
