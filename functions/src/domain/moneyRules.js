@@ -22,7 +22,7 @@ export const CURRENCY_AMOUNT_RULES = [
   { pattern: buildPattern`\b(?:usd|gbp) ?${DIGITS}` },
   {
     pattern: buildPattern`\b(?:${NUMBER}[ -]?|(?:a|a few|a couple(?: of)?) )${CURRENCY_WORD}\b`,
-    notPrecededBy: /\b(?:size|sz):? $/i,
+    notPrecededBy: /\b(?:[Ss]ize|[Ss]z|US|UK):? $/,
     notFollowedBy: buildPattern`^[ -](?:${DISCOUNT_STORE}|${MERCHANDISE})\b`,
   },
 ];

@@ -7,14 +7,14 @@ const PRICE_LABEL = matchAny(`asking(?: for)?, priced?(?: is| at)?, costs?(?: me
 // A number without a currency is a price only when no unit or noun follows: "asking 25" is one,
 // and "asking 2 things" is not.
 const AMOUNT_END = buildPattern`^(?:$|\s?[!?;)\n]|[.,](?! ?\d)| - | ${matchAny(`each, ea, apiece,
-  for, firm, or best, new, total, per, but, cash, takes, at, on, if, when`)}\b)`;
+  for, firm, or best, or so, new, total, per, but, cash, takes, at, on, if, when`)}\b)`;
 const QUANTITY_LABEL = matchAny('sizes?, sz, ages?, aged, of, has, have, holds?, with, are, fits');
 const NEGATION = /\b(?:no|not|without|never)(?: a| any| for)? $/i;
 
 const SALE_PHRASE = matchAny(`(?:for|4)[ -]?sale, fsot, fs/ft, wts, wtt, se vende, vendo,
   buy (?:it )?now, buy (?:one|1|two|2),? get, (?:available|up) (?:for|to) (?:purchase|buy|rent),
   for rent, (?:highest|starting|opening) bid(?:der)?, bundle (?:discounts?|deals?|pricing)`);
-const HAGGLING_PHRASE = matchAny(`o\\.b\\.o, (?:best|highest|nearest|reasonable) offers?,
+const HAGGLING_PHRASE = matchAny(`o\\.b\\.o, (?:best|highest|nearest) offer, reasonable offers?,
   (?:make|send) (?:me |us )?(?:an |your )?offers?, (?:open to|taking|accepting) offers,
   offers (?:welcome|accepted|only), no low ?ball(?:s|ers|ing)?, name (?:your|a) price,
   (?:dm|pm|message|msg|text|ask|contact|call|inbox)(?: me| us)? (?:for|about) (?:the )?pric(?:es?|ing),
@@ -22,14 +22,16 @@ const HAGGLING_PHRASE = matchAny(`o\\.b\\.o, (?:best|highest|nearest|reasonable)
   (?:asking|half|firm|fair|low)[ -]price, priced to (?:go|move)`);
 const PAYMENT_PHRASE = matchAny(`cash (?:only|preferred|accepted|and carry|or (?:check|card)),
   cash (?:at|on|upon) (?:pick[ -]?up|delivery|collection), (?:bring|accept|accepting|pay|pay in) cash,
-  (?:re-?homing|small|delivery|pick[ -]?up|holding|shipping|adoption|nominal) (?:fee|charge),
+  (?:re-?homing|delivery|pick[ -]?up|shipping|adoption|nominal) (?:fee|charge),
+  (?:small|holding) fee,
   for a fee, (?:small|cash|suggested) (?:donation|deposit|payment), gas money,
   (?:payment|deposit|donation) (?:is )?(?:required|due|expected|up ?front),
   pay(?:ment)? (?:at|on|upon) pick[ -]?up, pay (?:me|us|what you), pay (?:for )?(?:shipping|postage)`);
 const EXCHANGE_PHRASE = matchAny(`barter(?:s|ing)?, in (?:exchange|return) for,
   (?:will|would|willing to|happy to|looking to|want to|open to|up for)(?: an?)? (?:swaps?|exchange),
   swaps? (?:only|welcome|with me)`);
-const REPLACEABLE_PART = /\b(?:batter(?:y|ies)|wheels|pedals|covers?|inserts?|straps?|pads?)\b/i;
+const REPLACEABLE_PART =
+  /\b(?:batter(?:y|ies)|wheels|pedals|toddler seat|covers?|inserts?|straps?|pads?)\b/i;
 
 const PRICE_RULES = [
   ...CURRENCY_AMOUNT_RULES,
@@ -43,15 +45,21 @@ const PRICE_RULES = [
     followedBy: AMOUNT_END,
   },
   {
-    pattern: buildPattern`\b${NUMBER} (?:firm|ono|takes (?:it|all)|for (?:the lot|all|both))\b`,
+    pattern: buildPattern`\b\d{1,4} (?:firm|ono|cash|takes (?:it|all)|for (?:the lot|all|both))\b`,
     notPrecededBy: buildPattern`\b${QUANTITY_LABEL} (?:\d{1,2}-)?$`,
     followedBy: AMOUNT_END,
   },
-  { pattern: /\b\d{1,4}\.\d\d ?(?:each|ea|apiece|per|for)\b/ },
+  { pattern: /\b\d{1,4}\.\d\d ?(?:each|ea|apiece|per|for (?:the lot|all|both))\b/ },
+  {
+    pattern: /\b\d{1,4}\.(?:00|99)\b/,
+    precededBy: /(?:^|\n|[,-] |\b(?:only|just|for) )$/i,
+    followedBy: AMOUNT_END,
+  },
+  { pattern: /\b(?:want|take|like|need|get) \d{1,4} for (?:it|them|this|these)\b/ },
 
   // Selling, haggling and payment.
   { pattern: /\bsell(?:s|ing)?\b/, notPrecededBy: /\b(?:best|top)[ -]$/i },
-  { pattern: buildPattern`\b${SALE_PHRASE}\b` },
+  { pattern: buildPattern`\b${SALE_PHRASE}\b`, notPrecededBy: NEGATION },
   { pattern: buildPattern`\b${HAGGLING_PHRASE}\b`, notPrecededBy: /\bfisc?her ?-? ?$/i },
   { pattern: /\bnegotiable\b/, notNear: /\b(?:pick[ -]?up|times?|timing|days?|non)\b/i },
   { pattern: buildPattern`\b${PAYMENT_PHRASE}\b`, notPrecededBy: /\b(?:no|no need to|n't) $/i },
@@ -71,7 +79,7 @@ const PRICE_RULES = [
   },
   {
     pattern: /\b(?:swap(?:ping)?|exchange)(?:(?: it| this| them| these)? for\b|\?)/,
-    notPrecededBy: NEGATION,
+    notPrecededBy: /\b(?:no|not|you can|easy to|easily) $/i,
     notNear: REPLACEABLE_PART,
   },
 ];

@@ -1,9 +1,10 @@
 import { buildPattern, findRuleMatch, matchAny } from './textRules.js';
 
-const NEGATION = matchAny(`no, not, non, never, without, isn'?t, doesn'?t, unlike, instead of,
+const NEGATION =
+  matchAny(`no, not, non, never, neither, nor, without, isn'?t, doesn'?t, unlike, instead of,
   alternative to, replaced`);
 const FILLER_WORD = matchAny(`an?, the, any, our, have, has, had, include, come, with, one, of,
-  those, old, recalled, banned, padded, crib, fisher[ -]price, boppy`);
+  those, old, recalled, banned, padded, crib, bumpers?, or, fisher[ -]price, boppy`);
 
 /** Regex source of the words that make the next product a toy: "doll's", "Barbie wooden". */
 export const TOY_QUALIFIER = String.raw`\b${matchAny(`doll(?:'?s'?|y|ie)?, doll ?house, barbie,
@@ -11,8 +12,10 @@ export const TOY_QUALIFIER = String.raw`\b${matchAny(`doll(?:'?s'?|y|ie)?, doll 
   miniature`)}(?:[ -](?:sized?|wooden|wood|baby|play|pink|white)){0,2} `;
 
 const NEGATED_OR_TOY = buildPattern`(?:\b${NEGATION}(?: ${FILLER_WORD}){0,4}[ -]"?|${TOY_QUALIFIER})$`;
-const CRIB_WORD = /\b(?:cribs?|cots?|bassinets?|cradles?|nursery|bedding)\b/i;
-const AND = String.raw`[ -]{0,2}(?:'?n'?|and|&|\+)[ -]{0,2}`;
+const CRIB_WORD = /\b(?:cribs?|cots?|bassinets?|cradles?|nursery set|bedding)\b/i;
+const EXEMPT_BUMPER = /\b(?:mesh(?! bag)|unpadded|non-padded|toddler bed)\b/i;
+const FURNITURE_OR_GEAR = /\b(?:stroller|table|corner|hearth|fireplace|walker)s?\b/i;
+const AND = String.raw`[ -]{0,2}(?:['i]?n'?|and|&|\+)[ -]{0,2}`;
 
 const BANNED_PRODUCTS = [
   {
@@ -68,13 +71,17 @@ const BANNED_PRODUCTS = [
         pattern:
           /\b(?:padded|quilted|braided) (?:(?:mesh|crib|cot) ){0,2}(?:bumper|(?<=crib )liner)s?\b/,
         notFollowedBy: /^[ -](?:bars?|cars?)\b/i,
-        notNear: /\b(?:stroller|table|corner|hearth|fireplace|walker)s?\b/i,
+        notNear: FURNITURE_OR_GEAR,
       },
       {
         pattern: /\b(?:(?:crib|cot)[ -]?)?bumpers?(?: pads?)?\b/,
         near: CRIB_WORD,
         notFollowedBy: /^[ -](?:bars?|cars?|stickers?|(?:is |are )?not included)\b/i,
-        notNear: /\b(?:mesh|unpadded|non-padded|toddler bed)\b/i,
+        notNear: EXEMPT_BUMPER,
+      },
+      {
+        pattern: /\bbumper pads\b/,
+        notNear: buildPattern`${EXEMPT_BUMPER.source}|${FURNITURE_OR_GEAR.source}`,
       },
     ],
   },

@@ -5,7 +5,9 @@ const INVISIBLE_CHARACTERS =
   /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u034f\u061c\u115f\u1160\u200b\u200e\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\ufeff\uffa0\ufffc]/g;
 const SURROGATES = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 // Emoji sequences, Persian and Indic scripts need joiners, but never after a Latin character.
-const STRAY_JOINERS = /(^|[\n -\u024f])[\u200c\u200d]+/g;
+const STRAY_JOINERS = /(^|[\s!-\u024f])[\u200c\u200d]+/g;
+// `String.normalize` sorts a run of combining marks in quadratic time, so runs are cut to 8.
+const LONG_MARK_RUNS = /([\p{M}\uff9e\uff9f]{8})[\p{M}\uff9e\uff9f]+/gu;
 const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 const FULL_WIDTH_ALPHANUMERICS = /[０-９Ａ-Ｚａ-ｚ]/g;
 const FULL_WIDTH_FORMS = /[！-～]/g;
@@ -31,7 +33,8 @@ function normalizePunctuation(text) {
  * keeps its punctuation, which is full-width by convention.
  */
 export function normalizeText(text, { isMultiline = false } = {}) {
-  const normalizedText = text
+  const punctuatedText = CJK_CHARACTER.test(text) ? text : normalizePunctuation(text);
+  const normalizedText = punctuatedText
     .replace(SURROGATES, '$1')
     .replace(LINE_BREAKS, '\n')
     .replace(INVISIBLE_CHARACTERS, '')
@@ -40,11 +43,11 @@ export function normalizeText(text, { isMultiline = false } = {}) {
     .replace(isMultiline ? HORIZONTAL_SPACE : /\s+/g, ' ')
     .replace(/ ?\n ?/g, '\n')
     .replace(/\n{3,}/g, '\n\n')
+    .replace(LONG_MARK_RUNS, '$1')
     .trim()
     .normalize('NFC');
 
-  if (!VISIBLE_CHARACTER.test(normalizedText)) return '';
-  return CJK_CHARACTER.test(normalizedText) ? normalizedText : normalizePunctuation(normalizedText);
+  return VISIBLE_CHARACTER.test(normalizedText) ? normalizedText : '';
 }
 
 /**
@@ -55,6 +58,7 @@ export function foldText(text) {
   const decomposedText = text
     .replace(DECORATIONS, '')
     .replace(/[`´ʼ′]/g, "'")
+    .replace(LONG_MARK_RUNS, '$1')
     .normalize('NFKD')
     .replace(LATIN_DIACRITICS, '')
     .replace(DASHES, '-');

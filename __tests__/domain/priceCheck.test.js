@@ -1,0 +1,83 @@
+import { findPriceMention } from '../../functions/src/domain/priceCheck.js';
+import { findScamSignal } from '../../functions/src/domain/scamCheck.js';
+
+describe('findPriceMention', () => {
+  test.each([
+    ['Rain boots, $7.50 a pair', '$7.50'],
+    ['Rain boots 8 €', '8 €'],
+    ['Rain boots ＄１２', '$12'],
+    ['Rain boots 💲4', '💲4'],
+    ['Only twenty-five dollars', 'twenty-five dollars'],
+    ['30bucks', '30bucks'],
+    ['Bike\nAsking: 40\nPickup only', 'Asking: 40'],
+    ['Yours for 20!', 'Yours for 20'],
+    ['35 firm', '35 firm'],
+    ['Bibs, 2.50 each', '2.50 each'],
+    ['I would take 30 for it', 'take 30 for it'],
+    ['40obo', '40obo'],
+    ['Open to offers', 'Open to offers'],
+    ['PM for pricing', 'PM for pricing'],
+    ['Must SELL today', 'SELL'],
+    ['Must s\u200bell today', 'sell'],
+    ['Fair trade cotton', 'trade'],
+    ['Trading for formula', 'Trading'],
+    ['Looking to swap', 'Looking to swap'],
+    ['Free in exchange for coffee', 'in exchange for'],
+    ['Cash on pickup', 'Cash on pickup'],
+    ['PayPal is fine', 'PayPal'],
+    ['There is a delivery fee', 'delivery fee'],
+    ['2 Dollar Tree bins, 3 dollars', '3 dollars'],
+  ])('matches %j as %j', (text, matchedText) => {
+    expect(findPriceMention(text)).toEqual({ matchedText });
+  });
+
+  test.each([
+    'Fisher–Price 2019, works',
+    'Best-selling picture book',
+    'Batteries sold separately',
+    'Please don’t resell',
+    'Not for sale, just free',
+    'Asking for 1 thing: be on time',
+    'Worth 2 more kids at least',
+    '3 sand dollars',
+    'Size 8 Bucks jersey',
+    'US 8 Euro 24',
+    'Oboe for beginners',
+    '1 firm mattress',
+    'Holds a charge for 2 hours',
+    'You can swap it for a bassinet',
+    'Pickup time negotiable',
+    'Bought at a yard sale',
+    'No delivery fee',
+    '',
+  ])('returns null for %j', (text) => {
+    expect(findPriceMention(text)).toBeNull();
+  });
+});
+
+describe('findScamSignal', () => {
+  test.each([
+    ['Could you Zelle me first?', 'money'],
+    ['It will be $5', 'money'],
+    ['You only pay for the shipping', 'money'],
+    ['I need a deposit to hold it', 'money'],
+    ['Could you buy a gift card?', 'money'],
+    ['I sent you a code, can you read it back?', 'verificationCode'],
+    ['What’s the 6-digit number?', 'verificationCode'],
+    ['Before I come to your door, send the verification code', 'verificationCode'],
+  ])('classifies %j as %s', (text, kind) => {
+    expect(findScamSignal(text)).toEqual({ kind });
+  });
+
+  test.each([
+    'The gate code is 1234',
+    'I’ll send you a code for the door',
+    'What’s your zip code?',
+    'No need to pay me, it’s free!',
+    'I don’t need money for it',
+    'Just pay it forward',
+    'See you at 5',
+  ])('returns null for %j', (text) => {
+    expect(findScamSignal(text)).toBeNull();
+  });
+});
