@@ -1,28 +1,13 @@
 const { DARK_COLORS, LIGHT_COLORS } = require('@porchling/functions/domain/brand');
+const { ANDROID_CHANNEL_ID } = require('@porchling/functions/domain/notificationTypes');
 
 const { description, version } = require('../package.json');
+const {
+  BLOCKED_ANDROID_PERMISSIONS,
+  IMAGE_PICKER_PERMISSIONS,
+  LOCATION_PERMISSIONS,
+} = require('./permissions');
 const { PRIVACY_MANIFEST } = require('./privacyManifest');
-
-const LOCATION_PERMISSIONS = {
-  locationWhenInUsePermission:
-    'Porchling uses your approximate location to show what nearby families are giving away. Neighbors see only a rough distance.',
-  locationAlwaysPermission: false,
-  locationAlwaysAndWhenInUsePermission: false,
-  motionUsagePermission: false,
-};
-
-const IMAGE_PICKER_PERMISSIONS = {
-  cameraPermission: 'Porchling uses the camera to take photos of the items you give away.',
-  photosPermission: 'Porchling adds the photos you choose to the items you give away.',
-  microphonePermission: false,
-};
-
-/** Permissions that a library or Expo's template declares and that the app never uses. */
-const BLOCKED_ANDROID_PERMISSIONS = [
-  'android.permission.ACCESS_FINE_LOCATION',
-  'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.SYSTEM_ALERT_WINDOW',
-];
 
 /**
  * Returns the part of the Expo configuration that depends on no account or domain.
@@ -42,7 +27,10 @@ function createBaseConfig({ assetsDirectory }) {
     icon: `${assetsDirectory}/icon.png`,
     ios: {
       config: { usesNonExemptEncryption: false },
-      infoPlist: { NSLocationDefaultAccuracyReduced: true },
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+        NSLocationDefaultAccuracyReduced: true,
+      },
       privacyManifests: PRIVACY_MANIFEST,
     },
     android: {
@@ -63,7 +51,7 @@ function createBaseConfig({ assetsDirectory }) {
         {
           icon: `${assetsDirectory}/notification-icon.png`,
           color: LIGHT_COLORS.primary,
-          defaultChannel: 'default',
+          defaultChannel: ANDROID_CHANNEL_ID,
         },
       ],
       [
