@@ -1,0 +1,111 @@
+import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { assertPortsFree } from '../../dev/scripts/preconditions.mjs';
+
+let temporaryDirectory;
+
+beforeEach(() => {
+  temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'porchling-'));
+});
+
+afterEach(() => rmSync(temporaryDirectory, { recursive: true }));
+
+function runNode(nodeArguments, env = process.env) {
+  return spawnSync(process.execPath, nodeArguments, { encoding: 'utf8', env });
+}
+
+/** Runs `runCommand(commandSource)` in a new process. */
+function spawnCommand(commandSource, env) {
+  const script = `
+    import { setTimeout } from 'node:timers/promises';
+    import { assertPrerequisitesInstalled } from './dev/scripts/preconditions.mjs';
+    import { runCommand } from './dev/scripts/runCommand.mjs';
+    await runCommand(${commandSource});`;
+  return runNode(['--input-type=module', '--eval', script], env);
+}
+
+describe('assertPrerequisitesInstalled', () => {
+  test.each([
+    ['Java', 'firebase', /^Java is missing.*\n$/],
+    ['the Firebase CLI', 'java', /^The Firebase CLI is missing.*\n$/],
+  ])('fails with one line when %s is missing', (_name, installedExecutable, expectedOutput) => {
+    writeFileSync(path.join(temporaryDirectory, installedExecutable), '#!/bin/sh\n', {
+      mode: 0o755,
+    });
+
+    const result = spawnCommand('assertPrerequisitesInstalled', { PATH: temporaryDirectory });
+
+    expect(result).toMatchObject({ status: 1, stderr: expect.stringMatching(expectedOutput) });
+  });
+});
+
+describe('assertPortsFree', () => {
+  async function startListener() {
+    const server = createServer().listen(0, '127.0.0.1');
+    await once(server, 'listening');
+    return { port: server.address().port, stop: () => once(server.close(), 'close') };
+  }
+
+  test('names a port that is in use and its service', async () => {
+    const { port, stop } = await startListener();
+
+    await expect(assertPortsFree({ auth: port }).finally(stop)).rejects.toThrow(
+      `Port ${port} (auth) is in use`,
+    );
+  });
+
+  test('accepts a port whose listener has stopped', async () => {
+    const { port, stop } = await startListener();
+    await stop();
+
+    await expect(assertPortsFree({ auth: port })).resolves.toBeUndefined();
+  });
+});
+
+describe('runCommand', () => {
+  test.each([
+    ['SIGINT', 130],
+    ['SIGTERM', 143],
+  ])('completes cleanup after %s and exits with status %d', (signalName, status) => {
+    const result = spawnCommand(`async (signal) => {
+      process.kill(process.pid, '${signalName}');
+      await setTimeout(30_000, null, { signal }).finally(() => console.log('cleanup'));
+    }`);
+
+    expect(result).toMatchObject({ status, stdout: 'cleanup\n', stderr: '' });
+  });
+});
+
+describe('checkBundles', () => {
+  function checkBundles(sourcesByPlatform) {
+    for (const [platform, sources] of Object.entries(sourcesByPlatform)) {
+      const bundleDirectory = path.join(temporaryDirectory, '_expo/static/js', platform);
+      mkdirSync(bundleDirectory, { recursive: true });
+      writeFileSync(path.join(bundleDirectory, 'index.hbc.map'), JSON.stringify({ sources }));
+    }
+    return runNode(['scripts/checkBundles.mjs', temporaryDirectory]);
+  }
+
+  test('accepts a dev directory inside a dependency', () => {
+    const sources = ['/index.js', '/node_modules/library/dev/index.js'];
+
+    expect(checkBundles({ ios: sources, android: sources }).status).toBe(0);
+  });
+
+  test('names the platform and the module when a bundle imports from dev/', () => {
+    const result = checkBundles({ ios: ['/index.js'], android: ['/index.js', '/dev/fake.js'] });
+
+    expect(result).toMatchObject({ status: 1, stderr: 'android: bundle contains /dev/fake.js\n' });
+  });
+
+  test('fails when the source paths have an unexpected format', () => {
+    const sources = ['../index.js', '../dev/fake.js'];
+
+    expect(checkBundles({ ios: sources, android: sources }).status).toBe(1);
+  });
+});

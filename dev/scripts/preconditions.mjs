@@ -1,0 +1,45 @@
+import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { connect } from 'node:net';
+
+import { LOOPBACK_HOST } from '../emulators/emulatorSettings.mjs';
+import { CommandError } from './runCommand.mjs';
+
+const PREREQUISITES = [
+  { executable: 'java', message: 'Java is missing: install a JDK, version 21 or later.' },
+  {
+    executable: 'firebase',
+    message: 'The Firebase CLI is missing: run "npm install --global firebase-tools".',
+  },
+];
+
+/** Runs each executable, because macOS has a `java` on `PATH` even without a JDK. */
+export function assertPrerequisitesInstalled() {
+  for (const { executable, message } of PREREQUISITES) {
+    if (spawnSync(executable, ['--version']).status !== 0) throw new CommandError(message);
+  }
+}
+
+async function isPortInUse(port) {
+  const socket = connect(port, LOOPBACK_HOST);
+  try {
+    await once(socket, 'connect');
+    return true;
+  } catch (error) {
+    if (error.code === 'ECONNREFUSED') return false;
+    throw error;
+  } finally {
+    socket.destroy();
+  }
+}
+
+/** Throws unless every port in `portsByService`, such as `{ auth: 9099 }`, is free. */
+export async function assertPortsFree(portsByService) {
+  for (const [serviceName, port] of Object.entries(portsByService)) {
+    if (await isPortInUse(port)) {
+      throw new CommandError(
+        `Port ${port} (${serviceName}) is in use: stop the process that listens on it.`,
+      );
+    }
+  }
+}

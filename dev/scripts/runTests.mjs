@@ -1,0 +1,82 @@
+import { execa } from 'execa';
+
+import jestConfig from '../../jest.config.js';
+import { runWithBackend } from './localBackend.mjs';
+import { CommandError, runCommand } from './runCommand.mjs';
+import { warmFunctions } from './warmFunctions.mjs';
+
+const USER_ARGUMENTS = process.argv.slice(2);
+
+/** The browser project starts `npm run dev` itself, so it runs after the backend has stopped. */
+const BROWSER_PROJECTS = ['browser'];
+const BACKEND_PROJECTS = jestConfig.projects
+  .map((project) => project.displayName)
+  .filter((projectName) => !BROWSER_PROJECTS.includes(projectName));
+
+/** Jest's default on two cores is one worker, which idles while the emulators respond. */
+const DEFAULT_WORKER_COUNT = 2;
+const WORKER_OPTION_PATTERN = /^(-i|-w|--runInBand|--maxWorkers)/;
+
+/** Uses `--ignoreProjects`, because Jest would merge a `--selectProjects` with the user's. */
+function spawnJest(ignoredProjects, extraArguments, options) {
+  return execa(
+    'jest',
+    [...USER_ARGUMENTS, ...extraArguments, '--ignoreProjects', ...ignoredProjects],
+    {
+      env: { METADATA_SERVER_DETECTION: 'none' },
+      preferLocal: true,
+      reject: false,
+      ...options,
+    },
+  );
+}
+
+async function hasTests({ ignoredProjects }) {
+  const { failed, shortMessage, stdout } = await spawnJest(ignoredProjects, ['--listTests'], {
+    stderr: 'inherit',
+  });
+  if (failed) throw new CommandError(shortMessage);
+  return stdout.includes('.test.js');
+}
+
+async function runJest({ ignoredProjects, workerCount, cancelSignal }) {
+  const hasWorkerOption = USER_ARGUMENTS.some((argument) => WORKER_OPTION_PATTERN.test(argument));
+  const workerArguments = hasWorkerOption ? [] : [`--maxWorkers=${workerCount}`];
+  const { failed } = await spawnJest(ignoredProjects, workerArguments, {
+    stdio: 'inherit',
+    cancelSignal,
+  });
+  cancelSignal.throwIfAborted();
+  if (failed) process.exitCode = 1;
+}
+
+async function runTests(shutdownSignal) {
+  const [hasBackendTests, hasBrowserTests] = await Promise.all([
+    hasTests({ ignoredProjects: BROWSER_PROJECTS }),
+    hasTests({ ignoredProjects: BACKEND_PROJECTS }),
+  ]);
+  if (!hasBackendTests && !hasBrowserTests) {
+    throw new CommandError(`No test file matches "${USER_ARGUMENTS.join(' ')}".`);
+  }
+
+  if (hasBackendTests) {
+    await runWithBackend({ shutdownSignal }, async (abortSignal) => {
+      console.log('Warming the functions');
+      await warmFunctions(abortSignal);
+      await runJest({
+        ignoredProjects: BROWSER_PROJECTS,
+        workerCount: DEFAULT_WORKER_COUNT,
+        cancelSignal: abortSignal,
+      });
+    });
+  }
+  if (hasBrowserTests) {
+    await runJest({
+      ignoredProjects: BACKEND_PROJECTS,
+      workerCount: 1,
+      cancelSignal: shutdownSignal,
+    });
+  }
+}
+
+await runCommand(runTests);
