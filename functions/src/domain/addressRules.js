@@ -12,7 +12,8 @@ const FUNCTION_WORD = matchAny(`an?, the, and, or, of, for, with, in, on, at, to
   all, each, same, either, just, am, pm, today, tonight, tomorrow, works, loves?, likes?`);
 const PRODUCT_WORD = matchAny(`sesame, children'?s, sizes?, toys?, books?, wooden, plastic, foam,
   silicone, lego, duplo, wheels, diapers?, wipes, huggies, pampers, bottles?, puzzles?, beads, board,
-  used, unused, single, double, kids?, baby, newborn, toddler, girls?, boys?, basketball, tennis, flash, usb, gb`);
+  used, unused, single, double, figure, kids?, baby, newborn, toddler, girls?, boys?, basketball,
+  tennis, flash, usb, gb`);
 const PRODUCT_NOUN = matchAny(`books?, dvds?, bikes?, toys?, sets?, puzzles?, games?, rugs?, mats?,
   signs?, tracks?, pieces, cars?, shirts?, dress(?:es)?, shoes, stickers`);
 const PLURAL_NOUN = String.raw`[a-z]{3,20}s\b`;
@@ -36,10 +37,10 @@ const UNTYPED_STREET = matchAny(String.raw`broadway, (?:highway|hwy|route|county
   (?:calle|camino|avenida) [a-z]{2,20}, avenue (?:[a-z]|of the [a-z]{2,20}),
   [a-z] (?:street|st|avenue|ave), (?:[ns][ew]|[nsew]\.) ${NAME_WORD}`);
 
+const ADDRESS_DETAIL = matchAny('apt, apartment, unit, suite, anytime, porch, front, side, back');
 // After a small number, a further noun shows a quantity of products: "3 Fear Street paperbacks".
-const ADDRESS_END = buildPattern`^(?:$|\s?[.,;:!?()#\n-]| [^\w\s]| (?:${COMPASS_POINT}|${FUNCTION_WORD}|${matchAny(
-  'apt, apartment, unit, suite, anytime, porch, front, side, back, please, thanks',
-)})\b)`;
+const ADDRESS_END = buildPattern`^${matchAny(String.raw`$, \s?[^\w\s'], \n,
+  \s(?:${COMPASS_POINT}|${FUNCTION_WORD}|${ADDRESS_DETAIL})\b`)}`;
 const LOCATION_PREPOSITION = /(?:\b(?:at|to|from)|@) $/i;
 const ADDRESS_LABEL = /\b(?:address(?: is)?:?|(?:live|located) at) $/i;
 

@@ -55,6 +55,10 @@ const PRICE_RULES = [
     precededBy: /(?:^|\n|[,-] |\b(?:only|just|for) )$/i,
     followedBy: AMOUNT_END,
   },
+  {
+    pattern: /\b\d{1,4}(?: ?\/ ?(?:each|ea)| and (?:it'?s|they'?re) yours)\b/,
+    notPrecededBy: /\b(?:at|by|before|after) $|:$/i,
+  },
   { pattern: /\b(?:want|take|like|need|get) \d{1,4} for (?:it|them|this|these)\b/ },
 
   // Selling, haggling and payment.

@@ -13,7 +13,7 @@ const PRODUCT_NAMES = {
 const ACCESSORY =
   matchAny(`sheets?, mattress(?:es)?, bedding, skirts?, blankets?, quilts?, mobiles?,
   toys?, shoes, booties, liners?, bumpers?, guards?, covers?, canop(?:y|ies), mirrors?, adapt[eo]rs?,
-  protectors?, organi[sz]ers?, bags?, ponchos?, inserts?, pads?, soothers?, trays?,
+  protectors?, organi[sz]ers?, bags?, ponchos?, inserts?, pads?, soothers?, aquariums?, trays?,
   (?:cup ?)?holders?, sized?, compatible, attachments?, accessor(?:y|ies), buntings?, bundle ?me, footmuffs?,
   nets?, pillows?, coats?, jackets?, safe, friendly, books?, stroller frame, transition`);
 const PHRASE_BREAK = matchAny('with, w, and, plus, or, including, includes, has, no, in, is, new');

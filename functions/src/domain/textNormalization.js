@@ -5,7 +5,7 @@ const INVISIBLE_CHARACTERS =
   /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u034f\u061c\u115f\u1160\u200b\u200e\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\ufeff\uffa0\ufffc]/g;
 const SURROGATES = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 // Emoji sequences, Persian and Indic scripts need joiners, but never after a Latin character.
-const STRAY_JOINERS = /(^|[\s!-\u024f])[\u200c\u200d]+/g;
+const STRAY_JOINERS = /(^|[\s!-\u036f])[\u200c\u200d]+/g;
 // `String.normalize` sorts a run of combining marks in quadratic time, so runs are cut to 8.
 const LONG_MARK_RUNS = /([\p{M}\uff9e\uff9f]{8})[\p{M}\uff9e\uff9f]+/gu;
 const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
