@@ -46,6 +46,10 @@ const CALL_BUILDERS = {
     const { item, recipient: caller } = await createHandOver();
     return { caller, payload: await buildListing(caller, { previousItemId: item.id }) };
   },
+  async preparePassOn() {
+    const { item, recipient } = await createHandOver();
+    return { caller: recipient, payload: { previousItemId: item.id } };
+  },
   async updateItem() {
     const { giver, item } = await createItemWithRequests();
     return { caller: giver, payload: { ...item, photoUrls: [await giver.uploadPhoto()] } };

@@ -51,6 +51,18 @@ describe('preparePassOn', () => {
     expect(successor.photoUrls).not.toEqual(item.photoUrls);
   });
 
+  test('makes new copies when a withdrawn listing uses the earlier ones', async () => {
+    const { item, recipient } = await createHandOver();
+    const payload = { previousItemId: item.id };
+    const earlierResult = await recipient.callFunction('preparePassOn', payload);
+    const successor = await passOnItem(recipient, item, earlierResult.listing);
+    await recipient.callFunction('withdrawItem', successor);
+
+    const { listing } = await recipient.callFunction('preparePassOn', payload);
+
+    expect(listing.photoUrls).toEqual([expect.not.stringContaining(successor.photoUrls[0])]);
+  });
+
   test('omits safetyAck', async () => {
     const { item, recipient } = await createHandOver({
       listing: { category: 'crib', safetyAck: true },

@@ -10,15 +10,11 @@ import { buildItemNotification } from './itemTransaction.js';
 
 /**
  * Makes `item` available through `transitionName` ("post", "relist" or "unhide"), as the newest
- * listing and the last step of its journey, and then applies `itemChanges`. `owner` is the owner's
- * `users` document, and `journeyLink` comes from `readJourneyLink`. Throws `failed-precondition` if
+ * listing and the last step of its journey. `owner` is the owner's `users` document, and
+ * `journeyLink` comes from `readJourneyLink`. Throws `failed-precondition` if
  * `hasSuccessor(journeyLink.receivedItem)`. Writes only. Returns the stored item.
  */
-export function activateItem(
-  transaction,
-  context,
-  { item, transitionName, owner, journeyLink, itemChanges },
-) {
+export function activateItem(transaction, context, { item, transitionName, owner, journeyLink }) {
   const status = getNextStatus(item, transitionName);
   const journeyFields = attachToJourney(transaction, context, { item, owner, journeyLink });
   return writeItem(transaction, context, {
@@ -28,7 +24,6 @@ export function activateItem(
     status,
     listedAt: Timestamp.fromDate(context.now),
     isRenewed: false,
-    ...itemChanges,
   });
 }
 
@@ -43,19 +38,16 @@ async function closeListing(transaction, context, item) {
 }
 
 /**
- * Applies `transitionName` ("withdraw" or "hide") and `itemChanges` to `item`: ends its reservation
- * as a cancellation by the giver, closes its pending requests and, if it was passed on, removes its
- * journey step. Reads and then writes. Returns `{ notifications }`.
+ * Applies `transitionName` ("withdraw" or "hide") to `item`: ends its reservation as a cancellation
+ * by the giver, closes its pending requests and, if it was passed on, removes its journey step.
+ * The whole of `item` is stored, so it may carry other changes, such as `hiddenAt`.
+ * Reads and then writes. Returns `{ notifications }`.
  */
-export async function deactivateItem(transaction, context, { item, transitionName, itemChanges }) {
+export async function deactivateItem(transaction, context, { item, transitionName }) {
   const status = getNextStatus(item, transitionName);
   const isActiveSuccessor = Boolean(item.previousItemId) && isActiveStatus(item.status);
   const journey = isActiveSuccessor && (await readJourney(transaction, context, item.journeyId));
-  const nextItem = {
-    ...item,
-    ...itemChanges,
-    ...(journey && { journeyStepCount: journey.steps.length - 1 }),
-  };
+  const nextItem = journey ? { ...item, journeyStepCount: journey.steps.length - 1 } : item;
 
   const outcome =
     item.status === 'reserved'

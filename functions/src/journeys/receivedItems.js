@@ -40,6 +40,7 @@ export function buildReceivedItem(item, { homeCount, now }) {
     ageRange: item.ageRange,
     condition: item.condition,
     photoUrls: item.photoUrls,
+    copiedPhotoUrls: null,
     receivedAt: now,
     successorItemId: null,
     successorStatus: null,
