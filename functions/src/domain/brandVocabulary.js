@@ -9,7 +9,7 @@ export const SINGLE_CATEGORY_BRANDS = {
     Magna-Tiles, Magnatiles, PicassoTiles, Lovevery, Ravensburger, KidKraft, Baby Einstein,
     Jellycat, Squishmallows, Calico Critters, Little People, Lincoln Logs, Crayola`,
   books: `Dr. Seuss, Eric Carle, Sandra Boynton, Mo Willems, Richard Scarry, Roald Dahl,
-    Julia Donaldson, Beatrix Potter, Scholastic, Usborne`,
+    Julia Donaldson, Beatrix Potter, Scholastic, Usborne, Seuss`,
   stroller: 'Bugaboo, Baby Jogger, BOB Gear, Babyzen, Bumbleride, Mountain Buggy, Maclaren',
   car_seat: 'Diono, Clek',
   bike: 'Strider, Woom, Schwinn, Huffy, Prevelo, Retrospec',
@@ -22,7 +22,7 @@ export const SINGLE_CATEGORY_BRANDS = {
 export const MULTI_CATEGORY_BRANDS = `Graco, Chicco, Britax, Evenflo, Safety 1st, Cosco, Maxi-Cosi,
   Nuna, Cybex, UPPAbaby, Peg Perego, Baby Trend, Joovy, Thule, Stokke, Fisher-Price, Skip Hop,
   Munchkin, Infantino, Bright Starts, Radio Flyer, Delta Children, Babyletto, Storkcraft, IKEA,
-  Gerber, Boppy, 4moms`;
+  Gerber, Boppy, 4moms, Toy Story, Paw Patrol, Peppa Pig, Bluey, Sesame Street, Disney`;
 
 /** Comma-separated model names, with the product that each one is. */
 export const PRODUCT_MODELS = [

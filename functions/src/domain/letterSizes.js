@@ -6,7 +6,7 @@ const AUDIENCE = '(?:youth|kid|child|children|boy|girl|junior)s?';
 
 /** A letter is a size after "youth", "boys", "size" or "Y", or when it is the whole text. */
 const LETTER_SIZE_PATTERN = new RegExp(
-  `(?:\\b(?:${AUDIENCE} (?:size |sz )?|(?:size|sz)[.:]? y?|y)|^(?=(?:(?:${LETTER_SIZE})/?){1,2}$))` +
+  `(?:\\b(?:${AUDIENCE} (?:size |sz |\\()?|(?:size|sz)[.:]? y?|y-?)|^(?=(?:(?:${LETTER_SIZE})/?){1,2}$))` +
     `${SIZE_RANGE}\\b`,
   'g',
 );

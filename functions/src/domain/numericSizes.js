@@ -45,20 +45,22 @@ function inferScale(expression, text, context) {
   const precedesWord = /^ ?[a-z]/.test(text.slice(endIndex));
   if (prefix === 'age') return 'years';
   // "Puzzle 3+" is an age, and "10+ books" is a count.
-  if (isOpenEnded || limit) return precedesWord ? null : 'years';
+  if (prefix !== 'size' && (isOpenEnded || limit)) return precedesWord ? null : 'years';
 
   const isRange = sizes[0].startsRange;
   const isBabyRange = isRange && sizes.every(({ value }) => BABY_SIZE_BOUNDS.includes(value));
   if (!context.isApparel && !context.isFootwear) {
     const isWheelSize =
       context.category === 'bike' && !isRange && sizes[0].value >= MIN_WHEEL_INCHES;
-    if (!isWholeText || prefix || isWheelSize) return null;
+    const isAge = prefix ? prefix === 'audience' && isRange : isWholeText && !isWheelSize;
+    if (!isAge) return null;
     return isBabyRange && sizes.at(-1).value * 12 > MAX_AGE_MONTHS ? 'months' : 'years';
   }
 
   if (isBabyRange) return 'months';
-  // "Leggings 7/8" has a size, and "Harry Potter 1-7" does not.
-  if (!prefix && !isWholeText && !(isRange && context.category)) return null;
+  // "Leggings 7/8" and "Boots 9" have a size, and "Harry Potter 1-7" does not.
+  const hasSizeContext = isRange ? context.category : context.isFootwear && !precedesWord;
+  if (!prefix && !isWholeText && !hasSizeContext) return null;
   if (!context.isFootwear) return 'clothing';
   const isYouth = /\b(?:youth|big kids?)\b/.test(text);
   return isYouth ? getUnitScale('youth', sizes[0].value, context) : 'childShoe';
@@ -67,11 +69,13 @@ function inferScale(expression, text, context) {
 /** Adds `scale` to each size. A bare number takes the next unit ("3-6m"), else the last ("2T-4"). */
 function assignScales(expression, text, context) {
   const units = expression.sizes.map((size) => size.unit);
+  // The first number decides whether a whole range of T sizes is for clothes or for shoes.
+  const firstValue = expression.sizes[0].value;
   return expression.sizes.map((size, index) => {
     const unit = units.slice(index).find(Boolean) ?? units.filter(Boolean).at(-1);
     if (!unit) return { ...size, scale: inferScale(expression, text, context) };
 
-    const scale = getUnitScale(unit, size.value, context);
+    const scale = getUnitScale(unit, unit === 't' ? firstValue : size.value, context);
     const isPlainSize =
       scale === 'extended' || (scale === 'toddler' && size.value > MAX_TODDLER_CLOTHING_SIZE);
     return { ...size, scale: !size.unit && isPlainSize ? 'clothing' : scale };
@@ -82,6 +86,7 @@ function areValidSizes(sizes, { limit, isOpenEnded }) {
   const [{ scale, unit, value }] = sizes;
   if (scale === 'years' && value * 12 >= MAX_AGE_MONTHS) return false;
   if (unit === 'birth' && sizes.length === 1 && !limit && !isOpenEnded) return false;
+  if (sizes.slice(1).some((size) => size.unit === 'birth')) return false;
   return sizes.every((size) => size.scale && getSizeMonths(size));
 }
 
@@ -114,12 +119,14 @@ function getEndpointMonths(size, index, sizes) {
 function describeSizes(sizes, { limit, isOpenEnded }) {
   const bounds = sizes.flatMap(getEndpointMonths);
   const maxAgeMonths = Math.max(...bounds);
-  const label = formatSizes(sizes.length > 1 ? [sizes[0], sizes.at(-1)] : sizes);
+  const [firstSize, lastSize] = [sizes[0], sizes.at(-1)];
+  const isSingleSize = firstSize.scale === lastSize.scale && firstSize.value === lastSize.value;
+  const label = formatSizes(isSingleSize ? [firstSize] : [firstSize, lastSize]);
 
   if (isOpenEnded || (limit === 'from' && sizes.length === 1)) {
     return {
-      label: formatSizes([sizes[0]]).replace(/( yrs?)?$/, '+$1'),
-      minAgeMonths: getLowerBoundMonths(sizes[0]),
+      label: formatSizes([firstSize]).replace(/( yrs?)?$/, '+$1'),
+      minAgeMonths: getLowerBoundMonths(firstSize),
       maxAgeMonths: MAX_AGE_MONTHS,
     };
   }
@@ -128,7 +135,7 @@ function describeSizes(sizes, { limit, isOpenEnded }) {
     return {
       label: `Under ${label}`,
       minAgeMonths: 0,
-      maxAgeMonths: getLowerBoundMonths(sizes[0]),
+      maxAgeMonths: getLowerBoundMonths(firstSize),
     };
   }
   return { label, minAgeMonths: Math.min(...bounds), maxAgeMonths };

@@ -69,7 +69,7 @@ export function getSizeMonths({ scale, value }) {
     case 'extended':
       return value >= 6 ? getYearMonths(value, 7) : null;
     case 'clothing':
-      return getYearMonths(value, 20);
+      return value >= 1 ? getYearMonths(value, 20) : null;
     case 'years':
       return getYearMonths(value, 99);
     default:

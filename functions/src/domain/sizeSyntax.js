@@ -1,4 +1,4 @@
-import { foldText } from './wordStems.js';
+import { foldText } from './textNormalization.js';
 
 const NUMBER_WORDS = `zero one two three four five six seven eight nine ten eleven twelve thirteen
   fourteen fifteen sixteen seventeen eighteen`.split(/\s+/);
@@ -16,7 +16,8 @@ const UNIT_SOURCES = {
 const NEWBORN_SOURCES = { newborn: 'nb|new ?borns?', preemie: 'pre+mie|premature', birth: 'birth' };
 const PREFIX_SOURCES = {
   age: 'age[sd]?',
-  size: 'sizes?|sz|talla|boys|girls|kids',
+  size: 'sizes?|sz|talla',
+  audience: 'boys|girls|kids',
   child: '(?:toddler|infant|little kid)s?(?: size| sz)?',
   youth: '(?:youth|big kids?)(?: size| sz)?',
 };
@@ -79,18 +80,19 @@ function parseSizeList(sizeList) {
   }));
 }
 
-/** Folds `text` and gives dashes, halves, number words and "3+ years" one spelling each. */
+/** Folds `text` and gives halves, number words, "C8", "J2" and "3+ years" one spelling each. */
 export function normalizeSizeText(text) {
   return foldText(text.replace(/ ?½/g, '.5'))
-    .replace(/[\u2010-\u2015\u2212~-]+/g, '-')
-    .replace(/[“”]|′′/g, '"')
+    .toLowerCase()
+    .replace(/\n+/g, ' ')
+    .replace(/[~-]+/g, '-')
     .replace(/'s\b/g, 's')
-    .replace(/\s+/g, ' ')
+    .replace(/\bc(\d\d?)\b(?!-?[a-z])/g, '$1c')
+    .replace(/\b[jy]([1-7])\b/g, 'youth $1')
     .replace(/(\d) 1\/2\b/g, '$1.5')
     .replace(/(\dt)s\b/g, '$1')
     .replace(NUMBER_WORD_PATTERN, (word) => NUMBER_WORDS.indexOf(word))
-    .replace(PLUS_BEFORE_UNIT_PATTERN, '$1 $2+')
-    .trim();
+    .replace(PLUS_BEFORE_UNIT_PATTERN, '$1 $2+');
 }
 
 /**

@@ -1,5 +1,7 @@
 import pluralize from 'pluralize';
 
+import { foldText } from './textNormalization.js';
+
 /** Thai, Lao, Khmer, kana and Han, which are written without spaces between words. */
 const UNSPACED_SCRIPT_PATTERN = /([\u0e00-\u0eff\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff]+)/;
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]{0,39}/gu;
@@ -10,16 +12,12 @@ const LETTER_REPLACEMENTS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ
 /** Omitted so that "Pack 'n Play", "pack and play" and "pack & play" have the same stems. */
 const CONJUNCTIONS = new Set(['and', 'n']);
 
-/** Returns `text` in lowercase, without accents, width variants or invisible characters. */
-export function foldText(text) {
-  return text
-    .replace(/[™®©]/g, ' ')
-    .replace(/[‘’ʼ`´]/g, "'")
-    .normalize('NFKD')
+function splitWords(text) {
+  const foldedText = foldText(text)
     .toLowerCase()
-    .replace(/[\u0300-\u036f]|[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
     .replace(/[ßæœøłđı]/g, (letter) => LETTER_REPLACEMENTS[letter])
-    .normalize('NFC');
+    .replace(/'s\b/g, '');
+  return foldedText.match(WORD_PATTERN) ?? [];
 }
 
 /** pluralize turns "onesies" into "onesy", so a final "ie" becomes "y" in the singular too. */
@@ -38,8 +36,7 @@ function getUnigramsAndBigrams(text) {
  * and plurals. A script without spaces yields each character and each pair of adjacent characters.
  */
 export function getWordStems(text) {
-  const words = foldText(text).replace(/'s\b/g, '').match(WORD_PATTERN) ?? [];
-  return words
+  return splitWords(text)
     .flatMap((word) => word.split(UNSPACED_SCRIPT_PATTERN))
     .filter((word) => word !== '' && !CONJUNCTIONS.has(word))
     .flatMap((word) =>

@@ -12,7 +12,12 @@ const MIN_LONG_WORD_CONFIDENCE = 40;
 const WARNING_PATTERN = /\b(?:not|never|warning|caution|hazard|danger|away|suffocation|under \d)/i;
 
 /** Words that confirm that a short size such as "3T" is printed on a label. */
-const LABEL_WORD_PATTERN = /\b(?:size|ages?|months|years|newborn|youth|cotton|polyester|wash)\b/i;
+const LABEL_WORD_PATTERN =
+  /\b(?:size|ages?|months|years|newborn|youth|cotton|polyester|machine wash|tumble|made in)\b/i;
+
+/** A size needs a unit or a size word. A bare number is more often noise, a price or a date. */
+const EXPLICIT_SIZE_PATTERN =
+  /\d ?[a-z+]|\b(?:size|ages?|youth|nb|newborn|preemie)\b|^x?[sml] ?\(\d/i;
 
 /** Completes a title when only the brand is legible. */
 const GENERIC_PRODUCT_NAMES = {
@@ -59,8 +64,7 @@ function findLabelSize(lines, { category, labelText }) {
     // Dropping one uncertain word would change the size: "12 - 18 months" is not "18 months".
     .filter((words) => words.every((word) => isConfidentWord(word) || /^\D{3,}$/.test(word.text)))
     .map(joinWords)
-    // A bare number or letter is more often noise, a price or a page number than a size.
-    .filter((line) => /\d ?[a-z+]|[a-z]{2}/i.test(line))
+    .filter((line) => EXPLICIT_SIZE_PATTERN.test(line))
     .flatMap((line) => findSizeMentions(line, { category, contextText: labelText }).mentions);
   const labels = new Set(mentions.map((mention) => mention.label));
   return labels.size === 1 ? mentions[0] : null;

@@ -1,30 +1,53 @@
 import englishData from '@tesseract.js-data/eng';
+import * as logger from 'firebase-functions/logger';
 import sharp from 'sharp';
 import { createWorker, OEM, PSM } from 'tesseract.js';
 
 const OCR_SIZE_PX = 1600;
 
+/** Finely patterned fabric looks like thousands of letters and can take half a minute to read. */
+export const OCR_TIMEOUT_MS = 8000;
+
 let workerPromise;
 
 function createOcrWorker() {
+  const { code, langPath, gzip } = englishData;
   return createWorker(
-    englishData.code,
+    code,
     OEM.LSTM_ONLY,
-    {
-      // A local `langPath` and no cache: the worker neither downloads nor writes a file.
-      langPath: englishData.langPath,
-      gzip: englishData.gzip,
-      cacheMethod: 'none',
-    },
+    // With a local `langPath` and no cache, the worker neither downloads nor writes a file.
+    // Without `errorHandler`, a failed job is an uncaught exception as well as a rejection.
+    { langPath, gzip, cacheMethod: 'none', errorHandler: logger.error },
     { debug_file: '/dev/null' },
   );
 }
 
+/** Returns the value of `promise`, or null if it is still pending after `timeoutMs`. */
+async function awaitWithTimeout(promise, timeoutMs) {
+  let timeoutId;
+  const timeoutPromise = new Promise((resolve) => {
+    timeoutId = setTimeout(resolve, timeoutMs, null);
+  });
+  try {
+    return await Promise.race([promise, timeoutPromise]);
+  } finally {
+    clearTimeout(timeoutId);
+  }
+}
+
+/** Ends the worker thread, which otherwise keeps the process alive. */
+export async function terminateOcrWorker() {
+  const worker = await workerPromise;
+  workerPromise = undefined;
+  await worker?.terminate();
+}
+
 /**
  * Returns the text lines of a photo in reading order, each an array of `{ text, confidence }`
- * words with a confidence from 0 to 100. The first call starts a worker that later calls reuse.
+ * words with a confidence from 0 to 100, or no lines after `timeoutMs`. The first call starts a
+ * worker that later calls reuse.
  */
-export async function recognizeText(imageBytes) {
+export async function recognizeText(imageBytes, timeoutMs = OCR_TIMEOUT_MS) {
   const ocrImage = await sharp(imageBytes)
     .resize(OCR_SIZE_PX, OCR_SIZE_PX, { fit: 'inside' })
     .toColorspace('b-w')
@@ -33,20 +56,17 @@ export async function recognizeText(imageBytes) {
 
   workerPromise ??= createOcrWorker();
   const worker = await workerPromise;
-  const { data } = await worker.recognize(
-    ocrImage,
-    { tessedit_pageseg_mode: PSM.SPARSE_TEXT },
-    { text: false, blocks: true },
-  );
-  return data.blocks
+  const options = { tessedit_pageseg_mode: PSM.SPARSE_TEXT };
+  const recognition = worker.recognize(ocrImage, options, { text: false, blocks: true });
+  const result = await awaitWithTimeout(recognition, timeoutMs);
+  if (!result) {
+    logger.warn(`OCR exceeded timeoutMs=${timeoutMs}; terminating the worker`);
+    await terminateOcrWorker();
+    return [];
+  }
+
+  return result.data.blocks
     .flatMap((block) => block.paragraphs)
     .flatMap((paragraph) => paragraph.lines)
     .map((line) => line.words.map(({ text, confidence }) => ({ text, confidence })));
-}
-
-/** Ends the worker thread, which otherwise keeps the process alive. */
-export async function terminateOcrWorker() {
-  const worker = await workerPromise;
-  workerPromise = undefined;
-  await worker?.terminate();
 }

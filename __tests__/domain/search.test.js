@@ -1,0 +1,148 @@
+import { getListingAgeInterval } from '../../functions/src/domain/ageRange.js';
+import {
+  buildSearchTerms,
+  matchesSearchCriteria,
+  MAX_SEARCH_TERM_COUNT,
+  parseSearchCriteria,
+} from '../../functions/src/domain/search.js';
+
+function matchesListing(filters, overrides) {
+  const listing = { description: '', category: 'other', ageRange: 'Any age', ...overrides };
+  const item = {
+    ...listing,
+    ...getListingAgeInterval(listing),
+    searchTerms: buildSearchTerms(listing),
+  };
+  return matchesSearchCriteria(item, parseSearchCriteria(filters));
+}
+
+describe('words', () => {
+  test.each([
+    ['  WINTER   Coat ', 'Warm winter coat'],
+    ['beaba', 'Béaba steamer'],
+    ['babybjörn', 'Baby Bjorn bouncer'],
+    ['dresses', 'Party dress'],
+    ['puppy', 'Two puppies'],
+    ['beanies', 'Wool beanie'],
+    ['carters', 'Carter’s romper'],
+    ['lego', 'LEGO® castle'],
+    ['prams', 'Light stroller'],
+    ['stroller', 'Vintage pram'],
+    ['carseat', 'Infant car seat'],
+    ['car-seats', 'Carseat'],
+    ['onesie', 'Five bodysuits'],
+    ['pack and play', "Pack 'n Play"],
+    ['playpen', 'Pack & Play'],
+    ['rain jacket', 'Yellow raincoat'],
+    ['chair', 'High chair'],
+    ['shoes', 'Summer sandals'],
+    ['looking for a kids bike', 'Red bicycle'],
+    ['КОЛЯСКА', 'Детская коляска'],
+    ['عربة', 'عربة أطفال'],
+    ['खिलौना', 'लकड़ी का खिलौना'],
+    ['유모차', '접이식 유모차'],
+    ['婴儿车', '九成新婴儿车一辆'],
+    ['ベビーカー', '軽量ベビーカーです'],
+    ['constructor', 'Constructor kit'],
+  ])('"%s" finds "%s"', (query, title) => {
+    expect(matchesListing({ query }, { title })).toBe(true);
+  });
+
+  test.each([
+    ['red coat', 'Blue coat'],
+    ['car', 'Cardigan'],
+    ['car seat', 'Ride-on car with seat'],
+    ['sandals', 'School shoes'],
+    ['коляска', 'Детская кроватка'],
+    ['婴儿车', '婴儿床'],
+  ])('"%s" does not find "%s"', (query, title) => {
+    expect(matchesListing({ query }, { title })).toBe(false);
+  });
+
+  test('a word of the description is searchable', () => {
+    const listing = { title: 'Puzzle', description: 'Shows a tractor.' };
+
+    expect(matchesListing({ query: 'tractors' }, listing)).toBe(true);
+  });
+
+  test('the category name is searchable', () => {
+    const listing = { title: 'Graco SnugRide', category: 'car_seat' };
+
+    expect(matchesListing({ query: 'carseats' }, listing)).toBe(true);
+  });
+
+  test.each([undefined, null, '', '?!*(', '🧸', 'the and for'])(
+    'query %p adds no filter',
+    (query) => {
+      expect(parseSearchCriteria({ query })).toEqual({
+        terms: [],
+        category: null,
+        minAgeMonths: 0,
+        maxAgeMonths: 216,
+      });
+    },
+  );
+
+  test('a specific term precedes a frequent one', () => {
+    expect(parseSearchCriteria({ query: 'yellow winter hat' }).terms[0]).toBe('hat');
+  });
+
+  test('word order and repetition do not change the criteria', () => {
+    expect(parseSearchCriteria({ query: 'wool coat jacket' })).toEqual(
+      parseSearchCriteria({ query: 'coat wool' }),
+    );
+  });
+
+  test('a long description is truncated after the title terms', () => {
+    const description = Array.from({ length: 250 }, (_, index) => index).join(' ');
+
+    const terms = buildSearchTerms({ title: 'Abacus', description, category: 'toys' });
+
+    expect(terms).toHaveLength(MAX_SEARCH_TERM_COUNT);
+    expect(terms[0]).toBe(parseSearchCriteria({ query: 'abacus' }).terms[0]);
+  });
+});
+
+describe('sizes and filters', () => {
+  test.each([
+    ['2t coats', 'Winter coat', '2T', true],
+    ['2t coats', 'Winter coat', '3T', false],
+    ['coat size 5', 'Winter coat', '4–6 yrs', true],
+    ['0-3 onesies', 'Onesies', 'NB', true],
+    ['18 months', 'Overalls', '12–18M', true],
+    ['youth medium jacket', 'Jacket', '10/12', true],
+    ['size 8 boots', 'Rain boots', '8C', true],
+    ['2y shoes', 'Sneakers', '2Y', true],
+    ['2y shoes', 'Sneakers', '8C', false],
+  ])('"%s" against "%s" in %s is %p', (query, title, ageRange, isMatch) => {
+    expect(matchesListing({ query }, { title, ageRange, category: 'clothes' })).toBe(isMatch);
+  });
+
+  test.each([
+    ['size 4 diapers', '4'],
+    ['16" bike', '16'],
+    ['harry potter 1-7', '7'],
+  ])('the number in "%s" stays a term', (query, term) => {
+    expect(parseSearchCriteria({ query })).toMatchObject({
+      terms: expect.arrayContaining([term]),
+      minAgeMonths: 0,
+      maxAgeMonths: 216,
+    });
+  });
+
+  test('the category filter excludes other categories', () => {
+    const listing = { title: 'Dinosaur facts', category: 'books' };
+
+    expect(matchesListing({ query: 'dinosaur', category: 'toys' }, listing)).toBe(false);
+  });
+
+  test.each([
+    ['2T', false],
+    ['Size 8', false],
+    ['Any age', true],
+  ])('a query size and a different age filter against %s is %p', (ageRange, isMatch) => {
+    const listing = { title: 'Scarf', category: 'clothes', ageRange };
+
+    expect(matchesListing({ query: '2T', ageRange: '7–9 yrs' }, listing)).toBe(isMatch);
+  });
+});
