@@ -64,10 +64,10 @@ describe('createShareLink', () => {
     expect(await guest.callFunction('getItem', { slug })).toMatchObject({ item: { id: item.id } });
   });
 
-  test('refuses a member whom the owner blocked', async () => {
+  test('refuses a member whose block list holds the owner', async () => {
     const { owner, item } = await createSharedItem();
     const blockedMember = await createMember();
-    await owner.callFunction('blockUser', { userId: blockedMember.id });
+    await db.doc(`blockLists/${blockedMember.id}`).set({ userIds: [owner.id] });
 
     await expectErrorCode(shareItem(item, blockedMember), 'item-not-found');
   });
