@@ -33,7 +33,10 @@ const EMOJI_NAMES_BY_ILLUSTRATION = {
 };
 
 async function writeIllustration([illustrationName, emojiName]) {
-  await sharp(Buffer.from(getEmojiSvg(emojiName, SIZE_PX * SUPERSAMPLING_FACTOR)))
+  const svg = getEmojiSvg(emojiName, SIZE_PX * SUPERSAMPLING_FACTOR);
+  // In a single pipeline, sharp would rasterize the SVG directly at `SIZE_PX`.
+  const supersampledPng = await sharp(Buffer.from(svg)).toBuffer();
+  await sharp(supersampledPng)
     .resize(SIZE_PX)
     .png({ compressionLevel: 9, adaptiveFiltering: true })
     .toFile(path.join(OUTPUT_DIRECTORY, `${illustrationName}.png`));

@@ -40,7 +40,8 @@ async function seedBackend(cancelSignal) {
 
 async function runExpo(cancelSignal) {
   const { failed, shortMessage } = await execa({
-    env: { EXPO_OFFLINE: '1' },
+    // Headless mode skips the download of React Native DevTools, whose process outlives Expo.
+    env: { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: String(!process.stdout.isTTY) },
     preferLocal: true,
     stdio: 'inherit',
     reject: false,

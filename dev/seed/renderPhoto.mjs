@@ -9,9 +9,6 @@ const PHOTO_SIZE_PX = 900;
 const SUBJECT_SIZE_PX = 500;
 const CLOSE_UP_SIZE_PX = 640;
 
-/** Larger than the subject: SVG filters discard antialiasing, and downscaling restores it. */
-const RASTER_SIZE_PX = 720;
-
 const BACKGROUND_COLORS = {
   peach: '#FFE8D2',
   blue: '#DCEBFF',
@@ -30,6 +27,8 @@ const FLOOR_SHADOW_SVG = `
     <ellipse cx="50%" cy="76%" rx="27%" ry="4.5%" fill="url(#shadow)"/>
   </svg>`;
 
+const pngPromisesBySvg = new Map();
+
 function readDrawing(drawingName) {
   return readFileSync(path.join(import.meta.dirname, 'drawings', `${drawingName}.svg`), 'utf8');
 }
@@ -41,6 +40,14 @@ function getDrawingSvg(drawingName, sizePx) {
     </svg>`;
 }
 
+/** Memoized, because SVG filters are slow and several photos share a subject. */
+function rasterizeSvg(svg) {
+  if (!pngPromisesBySvg.has(svg)) {
+    pngPromisesBySvg.set(svg, sharp(Buffer.from(svg)).png({ compressionLevel: 0 }).toBuffer());
+  }
+  return pngPromisesBySvg.get(svg);
+}
+
 /** Returns a square JPEG of a Fluent `emoji` or of a `drawing`, centered on `background`. */
 export async function renderPhoto({
   emoji,
@@ -50,9 +57,9 @@ export async function renderPhoto({
   isMirrored = false,
   isCloseUp = false,
 }) {
-  const svg = emoji ? getEmojiSvg(emoji, RASTER_SIZE_PX) : getDrawingSvg(drawing, RASTER_SIZE_PX);
-  const subject = await sharp(Buffer.from(svg))
-    .resize(isCloseUp ? CLOSE_UP_SIZE_PX : SUBJECT_SIZE_PX)
+  const sizePx = isCloseUp ? CLOSE_UP_SIZE_PX : SUBJECT_SIZE_PX;
+  const svg = emoji ? getEmojiSvg(emoji, sizePx) : getDrawingSvg(drawing, sizePx);
+  const subject = await sharp(await rasterizeSvg(svg))
     .flop(isMirrored)
     .modulate({ hue: hueDegrees })
     .png({ compressionLevel: 0 })
