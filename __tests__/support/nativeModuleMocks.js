@@ -1,12 +1,30 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { configure } from '@testing-library/react-native';
+
+// A function's first call starts a process in the Functions emulator.
+configure({ asyncUtilTimeout: 25_000 });
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
-jest.mock('@react-native-community/netinfo', () =>
-  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
-);
+// Like NetInfo, this starts with null reachability and reports the state to each new listener.
+jest.mock('@react-native-community/netinfo', () => {
+  const listeners = new Set();
+  let currentState = { isConnected: true, isInternetReachable: null };
+  return {
+    addEventListener(listener) {
+      listeners.add(listener);
+      listener(currentState);
+      return () => listeners.delete(listener);
+    },
+    emitState(state) {
+      currentState = state;
+      listeners.forEach((listener) => listener(state));
+    },
+  };
+});
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -16,6 +34,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// Views have no native tag under Jest, and the sheet warns when its scroll view lacks one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),

@@ -1,0 +1,29 @@
+import { roundPoint } from '@porchling/functions/domain/distance';
+
+import { createHttpMember } from '../../dev/emulators/httpBackend.mjs';
+import { createScenarios } from '../../dev/emulators/scenarios.mjs';
+
+export { setUserFields, signInOverHttp } from '../../dev/emulators/httpBackend.mjs';
+export { buildListing, postItem, requestItem } from '../../dev/emulators/scenarios.mjs';
+
+const MILES_PER_LATITUDE_DEGREE = 69.09;
+
+let testPoint;
+
+// Screen tests share one emulator project. A random point on the globe gives each its own Browse.
+beforeEach(() => {
+  testPoint = roundPoint({ lat: Math.random() * 90 - 50, lng: Math.random() * 340 - 170 });
+});
+
+/** Returns the point `milesNorth` of the current test's device location. */
+export function getTestPoint(milesNorth = 0) {
+  return roundPoint({ ...testPoint, lat: testPoint.lat + milesNorth / MILES_PER_LATITUDE_DEGREE });
+}
+
+/** Creates a member at the current test's device location, unless `lat` and `lng` are given. */
+export function createMember(profileOverrides) {
+  return createHttpMember({ ...getTestPoint(), ...profileOverrides });
+}
+
+export const { createItemWithRequests, createReservation, createHandOver } =
+  createScenarios(createMember);

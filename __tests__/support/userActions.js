@@ -1,0 +1,20 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits for an enabled control with `role` and the accessible `name`, then presses the topmost. */
+export async function pressControl(name, role = 'button') {
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  fireEvent.press(controls.at(-1));
+}
+
+export function openTab(label) {
+  return pressControl(new RegExp(`^${label}`), 'tab');
+}
+
+export async function typeText(fieldLabel, text) {
+  fireEvent.changeText(await screen.findByLabelText(fieldLabel), text);
+}
+
+/** Asserts that `text` appears before the timeout. */
+export async function expectText(text) {
+  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+}

@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { Column } from '../common/Flex';
+import { ThemedText } from '../common/ThemedText';
+import { Illustration } from './Illustration';
+
+export function CenteredMessage({ title, message }) {
+  return (
+    <Column gap="sm">
+      <ThemedText role="heading" variant="section" align="center">
+        {title}
+      </ThemedText>
+      {Boolean(message) && (
+        <ThemedText color="secondaryText" align="center">
+          {message}
+        </ThemedText>
+      )}
+    </Column>
+  );
+}
+
+/** `children` are the actions that help. */
+export function EmptyState({ illustration, title, message, children }) {
+  return (
+    <Column gap="gutter" style={styles.container}>
+      <Illustration name={illustration} />
+      <CenteredMessage title={title} message={message} />
+      {children && <Column>{children}</Column>}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingVertical: SPACING.xl },
+});

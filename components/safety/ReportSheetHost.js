@@ -1,0 +1,3 @@
+export function ReportSheetHost() {
+  return null;
+}

@@ -1,0 +1,21 @@
+/** The image files are written by scripts/generateIllustrations.mjs. */
+export const ILLUSTRATIONS = {
+  adhesiveBandage: require('../assets/illustrations/adhesive-bandage.png'),
+  bell: require('../assets/illustrations/bell.png'),
+  camera: require('../assets/illustrations/camera.png'),
+  cloudWithRain: require('../assets/illustrations/cloud-with-rain.png'),
+  houseWithGarden: require('../assets/illustrations/house-with-garden.png'),
+  kite: require('../assets/illustrations/kite.png'),
+  locked: require('../assets/illustrations/locked.png'),
+  loveLetter: require('../assets/illustrations/love-letter.png'),
+  magnifyingGlass: require('../assets/illustrations/magnifying-glass.png'),
+  package: require('../assets/illustrations/package.png'),
+  partyPopper: require('../assets/illustrations/party-popper.png'),
+  roundPushpin: require('../assets/illustrations/round-pushpin.png'),
+  seedling: require('../assets/illustrations/seedling.png'),
+  shield: require('../assets/illustrations/shield.png'),
+  speechBalloon: require('../assets/illustrations/speech-balloon.png'),
+  teddyBear: require('../assets/illustrations/teddy-bear.png'),
+  wavingHand: require('../assets/illustrations/waving-hand.png'),
+  wrappedGift: require('../assets/illustrations/wrapped-gift.png'),
+};

@@ -1,0 +1,94 @@
+import { DAY_MS, MINUTE_MS } from '@porchling/functions/domain/durations';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  focusManager,
+  MutationCache,
+  onlineManager,
+  QueryCache,
+  QueryClient,
+} from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useState } from 'react';
+
+import { subscribeToConnectivity, subscribeToForeground } from '../services/connectivity';
+import { subscribeToSignOut } from '../stores/sessionStore';
+import { isNetworkError, isPermissionError, isUnexpectedError } from '../utils/errors';
+import { playErrorHaptic } from '../utils/haptics';
+import { showErrorToast } from '../utils/toasts';
+import { useAdapters } from './AdaptersContext';
+
+/** Increase this when a persisted query's data changes shape. The old cache is then discarded. */
+const CACHE_FORMAT_VERSION = '1';
+
+function keepFirstPage(data) {
+  return data?.pages
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
+}
+
+function createPersistOptions() {
+  return {
+    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'porchling.queries' }),
+    buster: CACHE_FORMAT_VERSION,
+    maxAge: 30 * DAY_MS,
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) => Boolean(query.meta?.isPersisted && query.state.data),
+      serializeData: keepFirstPage,
+    },
+  };
+}
+
+function createQueryClient(crashReporter) {
+  function reportUnexpectedError(error) {
+    if (isUnexpectedError(error)) crashReporter.captureException(error);
+  }
+
+  function handleMutationError(error, variables, onMutateResult, mutation) {
+    reportUnexpectedError(error);
+    playErrorHaptic();
+    if (!mutation.meta?.hasInlineError) showErrorToast(error);
+    if (isPermissionError(error)) queryClient.invalidateQueries();
+  }
+
+  const queryClient = new QueryClient({
+    queryCache: new QueryCache({ onError: reportUnexpectedError }),
+    mutationCache: new MutationCache({ onError: handleMutationError }),
+    defaultOptions: {
+      queries: {
+        staleTime: MINUTE_MS,
+        retry: (failureCount, error) => failureCount < 1 && isNetworkError(error),
+      },
+      // The default network mode would pause an offline mutation and run it later, unannounced.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  return queryClient;
+}
+
+/** Provides the query cache. Queries with `meta.isPersisted` are saved on the device. */
+export function QueryProvider({ children }) {
+  const { crashReporter } = useAdapters();
+  const [queryClient] = useState(() => createQueryClient(crashReporter));
+  const [persistOptions] = useState(createPersistOptions);
+
+  useEffect(() => {
+    onlineManager.setEventListener(subscribeToConnectivity);
+    focusManager.setEventListener(subscribeToForeground);
+  }, []);
+
+  useEffect(
+    () =>
+      subscribeToSignOut((userId) =>
+        queryClient.removeQueries({ predicate: (query) => query.queryKey.includes(userId) }),
+      ),
+    [queryClient],
+  );
+
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,91 @@
+import { execFileSync } from 'node:child_process';
+
+import { chromium } from 'playwright-core';
+
+import { LOOPBACK_HOST, PORTS } from '../emulators/emulatorSettings.mjs';
+
+export const PREVIEW_URL = `http://${LOOPBACK_HOST}:${PORTS.metro}`;
+
+export const PHONES = {
+  regular: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+};
+
+/** Starts `CHROMIUM_PATH`, or the `chromium` on `PATH`, headless. */
+export function launchBrowser() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  return chromium.launch({
+    executablePath,
+    args: ['--disable-background-networking', '--disable-quic'],
+  });
+}
+
+/** Gives `page` the viewport and safe-area insets of `phone`. */
+export async function emulatePhone(page, { viewport, insets }) {
+  await page.setViewportSize(viewport);
+  const devToolsSession = await page.context().newCDPSession(page);
+  await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+function initializePage({ overrides, hasSeenWelcome }) {
+  globalThis.previewOverrides = overrides;
+  globalThis.localStorage['porchling.session'] ??= JSON.stringify({
+    state: { hasSeenWelcome },
+    version: 1,
+  });
+}
+
+/**
+ * Opens the browser preview as a new installation. Returns `{ page, loggedProblems }`, the second
+ * collecting console warnings, console errors and uncaught exceptions.
+ * `overrides` is `{ account?, location?, push? }`, for the fakes in dev/index.js.
+ */
+export async function openPreview(
+  browser,
+  {
+    phone = PHONES.regular,
+    colorScheme = 'light',
+    hasSeenWelcome = true,
+    path = '/',
+    overrides = {},
+  } = {},
+) {
+  const context = await browser.newContext({
+    viewport: phone.viewport,
+    deviceScaleFactor: 2,
+    colorScheme,
+  });
+  const page = await context.newPage();
+  const loggedProblems = [];
+  page.on('pageerror', (error) => loggedProblems.push(error.stack));
+  page.on('console', (message) => {
+    if (['warning', 'error'].includes(message.type())) loggedProblems.push(message.text());
+  });
+
+  await emulatePhone(page, phone);
+  // Keeps Metro from reloading the page when a source file changes.
+  await page.routeWebSocket(/\/(hot|message)/, () => {});
+  await page.addInitScript(initializePage, { overrides, hasSeenWelcome });
+  // The first request waits for Metro to build the bundle.
+  await page.goto(`${PREVIEW_URL}${path}`, { timeout: 300_000 });
+  return { page, loggedProblems };
+}
+
+/** Presses the visible control with `role` whose accessible name is `name` (a string or RegExp). */
+export function pressControl(page, name, role = 'button') {
+  return page.getByRole(role, { name, exact: true }).last().click();
+}
+
+/** Like `openPreview`, then signs in as `email` from the Profile tab and stays there. */
+export async function openSignedInPreview(browser, email, options = {}) {
+  const preview = await openPreview(browser, {
+    ...options,
+    overrides: { ...options.overrides, account: { email } },
+  });
+  await pressControl(preview.page, 'Profile', 'tab');
+  await pressControl(preview.page, 'Sign in');
+  await pressControl(preview.page, 'Continue with Google');
+  await preview.page.getByRole('button', { name: 'Sign out' }).waitFor();
+  return preview;
+}

@@ -1,0 +1,66 @@
+// Drives the app that `npm run dev` serves. Each exported function of scenes/{area}.mjs is a scene.
+// Arguments select the scenes whose "{area}/{functionName}" contains one of them.
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import { launchBrowser, openPreview, openSignedInPreview } from '../preview/previewBrowser.mjs';
+import { captureVariants } from './captureVariants.mjs';
+
+const SCENE_DIRECTORY = path.join(import.meta.dirname, 'scenes');
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
+
+async function loadScenes(filters) {
+  const scenes = [];
+  for (const fileName of await readdir(SCENE_DIRECTORY)) {
+    const area = path.parse(fileName).name;
+    for (const [name, run] of Object.entries(await import(`./scenes/${fileName}`))) {
+      scenes.push({ id: `${area}/${name}`, area, run });
+    }
+  }
+  return scenes.filter(
+    ({ id }) => filters.length === 0 || filters.some((text) => id.includes(text)),
+  );
+}
+
+/** Runs `scene` and prints what the app logged. A failure or an inaccessible control sets exit code 1. */
+async function runScene(browser, scene) {
+  const previews = [];
+
+  function reportFailure(message) {
+    console.error(`  FAILED: ${message}`);
+    process.exitCode = 1;
+  }
+
+  /** Takes the options of `openPreview`, and `email` to sign in. Returns the page. */
+  async function openApp({ email, ...options } = {}) {
+    const preview = await (email
+      ? openSignedInPreview(browser, email, options)
+      : openPreview(browser, options));
+    previews.push(preview);
+    return preview.page;
+  }
+
+  async function captureScreen(page, name) {
+    const problems = await captureVariants(page, path.join(OUTPUT_DIRECTORY, scene.area, name));
+    console.log(`  screenshots/${scene.area}/${name}.png`);
+    problems.forEach((problem) => reportFailure(problem));
+  }
+
+  console.log(scene.id);
+  try {
+    await scene.run({ browser, openApp, captureScreen });
+  } catch (error) {
+    reportFailure(error.stack);
+    await previews
+      .at(-1)
+      ?.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${scene.id}.failed.png`) });
+  }
+  for (const problem of new Set(previews.flatMap((preview) => preview.loggedProblems))) {
+    console.log(`  logged: ${problem}`);
+  }
+  await Promise.all(browser.contexts().map((context) => context.close()));
+}
+
+const browser = await launchBrowser();
+for (const scene of await loadScenes(process.argv.slice(2))) await runScene(browser, scene);
+await browser.close();

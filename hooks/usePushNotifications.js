@@ -1,0 +1,4 @@
+export function usePushNotifications() {}
+export function useEnablePush() {
+  return () => {};
+}

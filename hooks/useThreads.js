@@ -1,0 +1,3 @@
+export function useUnreadThreadCount() {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function useUnreadUpdateCount() {
+  return 0;
+}

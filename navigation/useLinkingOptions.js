@@ -1,0 +1,3 @@
+export function useLinkingOptions() {
+  return undefined;
+}

@@ -1,0 +1,13 @@
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+
+export function playSelectionHaptic() {
+  selectionAsync();
+}
+
+export function playSuccessHaptic() {
+  notificationAsync(NotificationFeedbackType.Success);
+}
+
+export function playErrorHaptic() {
+  notificationAsync(NotificationFeedbackType.Error);
+}

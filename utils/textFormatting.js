@@ -1,0 +1,22 @@
+const ORDINAL_SUFFIXES = { 1: 'st', 2: 'nd', 3: 'rd' };
+
+/** Joins the truthy `parts` with a middle dot. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns "1 item" or "2 items". */
+export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`) {
+  return `${count} ${count === 1 ? singularNoun : pluralNoun}`;
+}
+
+/** Returns "2nd" for 2 and "11th" for 11. Hermes has no `Intl.PluralRules`. */
+export function formatOrdinal(number) {
+  const isTeen = Math.floor(number / 10) % 10 === 1;
+  return `${number}${(!isTeen && ORDINAL_SUFFIXES[number % 10]) || 'th'}`;
+}
+
+/** Returns `firstName`, or the anonymous name when it is null because the account was deleted. */
+export function formatFirstName(firstName) {
+  return firstName ?? 'A neighbor';
+}

@@ -1,0 +1,14 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+import { getErrorMessage } from './errors';
+
+/** Shows and announces `message`. `type` is "success", "info" or "error". */
+export function showToast(message, type = 'success') {
+  Toast.show({ type, text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error) {
+  showToast(getErrorMessage(error), 'error');
+}
