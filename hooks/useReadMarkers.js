@@ -1,0 +1,20 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useAdapters } from '../contexts/AdaptersContext';
+import { getReadMarkerRef, writeReadMarker } from '../services/readMarkers';
+import { useLiveDocument } from './useLiveData';
+import { useUserId } from './useSession';
+
+/**
+ * `markerId` is a thread id or "notifications". `readAt` is in epoch milliseconds, 0 if there is no
+ * marker, and undefined while loading. `markRead` is a stable function.
+ */
+export function useReadMarker(markerId) {
+  const { db } = useAdapters().firebase;
+  const userId = useUserId();
+  const { data: marker } = useLiveDocument('readMarker', getReadMarkerRef, { id: markerId });
+  const { mutate: markRead } = useMutation({
+    mutationFn: () => writeReadMarker({ db, userId, id: markerId }),
+  });
+  return { readAt: marker === null ? 0 : marker?.readAt, markRead };
+}
