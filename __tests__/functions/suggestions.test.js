@@ -18,10 +18,10 @@ function renderPhoto(backgroundColor, svgContent = '') {
   return sharp(Buffer.from(svg)).jpeg().toBuffer();
 }
 
-function renderTagPhoto() {
+function renderTagPhoto(angleDegrees = 0) {
   return renderPhoto(
     'white',
-    `<g font-family="sans-serif" font-size="48">
+    `<g font-family="sans-serif" font-size="48" transform="rotate(${angleDegrees} 300 300)">
       <text x="150" y="260">OshKosh</text><text x="150" y="360">SIZE 3T</text></g>`,
   );
 }
@@ -117,6 +117,12 @@ test('recognizeText recovers after a timeout', async () => {
   expect((await recognizeText(imageBytes))[0][0].text).toBe('OshKosh');
 });
 
+test('recognizeText reads a tilted label', async () => {
+  const lines = await recognizeText(await renderTagPhoto(14));
+
+  expect(suggestFromLabel(lines)).toMatchObject({ title: 'OshKosh clothes', ageRange: '3T' });
+});
+
 describe('suggestFromLabel', () => {
   test.each([
     ['GRACO|SnugRide 35|4-35 lb', 'Graco SnugRide car seat', 'car_seat', null],
@@ -130,7 +136,8 @@ describe('suggestFromLabel', () => {
     ['GOODNIGHT|MOON', 'Goodnight Moon', 'books', null],
     ['Stride Rite|sneakers|2Y', 'Stride Rite sneakers', 'clothes', 'Shoe 2Y'],
     ['OLD NAVY|M (7/8)', 'Old Navy clothes', 'clothes', 'Size 7–8'],
-    ['4T|100% cotton', null, 'clothes', '4T'],
+    ['4T|Made in Peru', null, 'clothes', '4T'],
+    ['9 months|100% cotton', null, 'clothes', '9M'],
   ])('reads "%s"', (text, title, category, ageRange) => {
     expect(suggestFromLabel(buildOcrLines(text))).toEqual({ title, category, ageRange });
   });

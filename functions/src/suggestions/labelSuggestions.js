@@ -15,6 +15,9 @@ const WARNING_PATTERN = /\b(?:not|never|warning|caution|hazard|danger|away|suffo
 const LABEL_WORD_PATTERN =
   /\b(?:size|ages?|months|years|newborn|youth|cotton|polyester|machine wash|tumble|made in)\b/i;
 
+/** A label with a size and one of these words is a clothing tag, whatever its brand. */
+const FABRIC_PATTERN = /\b(?:cotton|spandex|machine wash|tumble)\b/i;
+
 /** A size needs a unit or a size word. A bare number is more often noise, a price or a date. */
 const EXPLICIT_SIZE_PATTERN =
   /\d ?[a-z+]|\b(?:size|ages?|youth|nb|newborn|preemie)\b|^x?[sml] ?\(\d/i;
@@ -83,9 +86,10 @@ export function suggestFromLabel(ocrLines) {
 
   const isLabel = entries.length > 0 || LABEL_WORD_PATTERN.test(labelText);
   const size = isLabel ? findLabelSize(lines, { category, labelText }) : null;
+  const sizeCategory = size && FABRIC_PATTERN.test(labelText) ? 'clothes' : getSizeCategory(size);
   return {
     title: buildTitle(entries, category),
-    category: category ?? getSizeCategory(size),
+    category: category ?? sizeCategory,
     ageRange: size?.label ?? null,
   };
 }

@@ -3,10 +3,13 @@ import * as logger from 'firebase-functions/logger';
 import sharp from 'sharp';
 import { createWorker, OEM, PSM } from 'tesseract.js';
 
+import { computeLegibilityScore, estimateSkewDegrees } from './ocrLineMetrics.js';
+
 const OCR_SIZE_PX = 1600;
+const MIN_SKEW_DEGREES = 4;
 
 /** Finely patterned fabric looks like thousands of letters and can take half a minute to read. */
-export const OCR_TIMEOUT_MS = 8000;
+export const OCR_TIMEOUT_MS = 7000;
 
 let workerPromise;
 
@@ -42,13 +45,10 @@ export async function terminateOcrWorker() {
   await worker?.terminate();
 }
 
-/**
- * Returns the text lines of a photo in reading order, each an array of `{ text, confidence }`
- * words with a confidence from 0 to 100, or no lines after `timeoutMs`. The first call starts a
- * worker that later calls reuse.
- */
-export async function recognizeText(imageBytes, timeoutMs = OCR_TIMEOUT_MS) {
+/** Returns Tesseract's lines for the photo rotated clockwise, or no lines after `timeoutMs`. */
+async function recognizeLines(imageBytes, { rotationDegrees, timeoutMs }) {
   const ocrImage = await sharp(imageBytes)
+    .rotate(rotationDegrees, { background: 'gray' })
     .resize(OCR_SIZE_PX, OCR_SIZE_PX, { fit: 'inside' })
     .toColorspace('b-w')
     .png({ compressionLevel: 1 })
@@ -64,9 +64,25 @@ export async function recognizeText(imageBytes, timeoutMs = OCR_TIMEOUT_MS) {
     await terminateOcrWorker();
     return [];
   }
+  return result.data.blocks.flatMap((block) => block.paragraphs).flatMap(({ lines }) => lines);
+}
 
-  return result.data.blocks
-    .flatMap((block) => block.paragraphs)
-    .flatMap((paragraph) => paragraph.lines)
-    .map((line) => line.words.map(({ text, confidence }) => ({ text, confidence })));
+/**
+ * Returns the text lines of a photo in reading order, each an array of `{ text, confidence }`
+ * words with a confidence from 0 to 100. Skewed text is straightened and read a second time.
+ * `timeoutMs` applies to each pass. The first call starts a worker that later calls reuse.
+ */
+export async function recognizeText(imageBytes, timeoutMs = OCR_TIMEOUT_MS) {
+  let lines = await recognizeLines(imageBytes, { rotationDegrees: 0, timeoutMs });
+
+  const skewDegrees = estimateSkewDegrees(lines);
+  if (Math.abs(skewDegrees) >= MIN_SKEW_DEGREES) {
+    const deskewedLines = await recognizeLines(imageBytes, {
+      rotationDegrees: -skewDegrees,
+      timeoutMs,
+    });
+    if (computeLegibilityScore(deskewedLines) >= computeLegibilityScore(lines))
+      lines = deskewedLines;
+  }
+  return lines.map((line) => line.words.map(({ text, confidence }) => ({ text, confidence })));
 }
