@@ -9,11 +9,15 @@ export const UNEXPECTED_MESSAGE = 'Something went wrong. Please try again.';
 /** The text that users read for each `errorCode`. */
 export const ERROR_MESSAGES = {
   'account-deleting': 'This account is being deleted.',
+  'account-disabled': 'This account has been turned off. Please contact support.',
   'account-suspended': 'Your account is suspended, so you can’t give, request or chat.',
   'alert-limit-reached': `You can have up to ${MAX_ALERT_COUNT} alerts. Remove one to add another.`,
+  'camera-unavailable': 'We couldn’t open the camera. Please choose a photo from your library.',
   'email-unavailable': 'We couldn’t send the email just now. Please try again.',
   'invalid-payload': 'Something in that doesn’t look right. Please check it and try again.',
   'item-already-passed-on': 'You’ve already passed this one on.',
+  'item-already-posted':
+    'This draft was already posted, and that listing can’t be changed now. Discard the draft to start a new one.',
   'item-hidden': 'A moderator hid this listing, so it can’t be listed again.',
   'item-id-taken': 'We couldn’t post this draft. Please start a new one.',
   'item-not-found': 'This item is no longer here.',
@@ -42,10 +46,13 @@ export const ERROR_MESSAGES = {
   'sign-in-code-incorrect': 'That code isn’t right. Check the newest email and try again.',
   'sign-in-code-too-soon':
     'We’ve just sent you an email. Please wait a minute before asking again.',
+  'sign-in-provider-mismatch':
+    'That address already has an account. Enter it below and we’ll email you a sign-in link.',
   'sign-in-required': 'Please sign in to continue.',
   'thread-closed': 'This chat has ended.',
   'thread-not-found': 'This chat is no longer here.',
   'thread-role-mismatch': 'Only the other family can do that.',
+  'upload-failed': 'Upload failed, try again',
 };
 
 /** What each daily quota counts, as it reads in "today’s limit of 60 listings". */

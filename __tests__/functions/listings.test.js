@@ -26,6 +26,16 @@ async function listPhotoDocuments(owner) {
 }
 
 describe('createItem', () => {
+  test('refuses a repeated itemId with changed content', async () => {
+    const giver = await createMember();
+    const listing = await buildListing(giver);
+    await giver.callFunction('createItem', listing);
+
+    await expect(
+      giver.callFunction('createItem', { ...listing, title: 'Small cuddly bear' }),
+    ).rejects.toMatchObject({ details: { errorCode: 'item-already-posted' } });
+  });
+
   test('stores a browsable item at the profile point', async () => {
     const { giver, item } = await createListedItem();
 

@@ -39,16 +39,14 @@ function hasValidChecklistInput({ issues }) {
   return issues.every(({ path }) => path?.length && !CHECKLIST_INPUT_FIELDS.includes(path[0]));
 }
 
-/** Payload of `createItem` and `updateItem`. */
-export const listingSchema = z
+/** The fields of the Give form, which it validates while the photos are still uploading. */
+export const listingDetailsSchema = z
   .object({
-    itemId: documentIdSchema,
     title: createPublicTextSchema('title', { checks: LISTING_TEXT_CHECKS }),
     description: createPublicTextSchema('description', { checks: LISTING_TEXT_CHECKS }),
     category: z.enum(CATEGORY_IDS, 'Please choose a category.'),
     ageRange: createPublicTextSchema('ageRange', { checks: LISTING_TEXT_CHECKS }),
     condition: z.enum(CONDITION_IDS, 'Please choose a condition.'),
-    photoUrls: photoUrlsSchema,
     safetyAck: z.boolean().nullish().transform(Boolean),
   })
   .refine((listing) => listing.safetyAck || getRequiredChecklist(listing) === null, {
@@ -56,6 +54,12 @@ export const listingSchema = z
     error: 'Please tick every safety check before you post.',
     when: hasValidChecklistInput,
   });
+
+/** Payload of `createItem` and `updateItem`. */
+export const listingSchema = listingDetailsSchema.safeExtend({
+  itemId: documentIdSchema,
+  photoUrls: photoUrlsSchema,
+});
 
 /** Payload of `passOnItem`. */
 export const passOnListingSchema = listingSchema.safeExtend({ previousItemId: documentIdSchema });

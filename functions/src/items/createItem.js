@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { HttpsError } from 'firebase-functions/https';
 
 import { getActiveCaller } from '../accounts/users.js';
@@ -8,6 +10,18 @@ import { consumeDailyQuota } from '../runtime/quotas.js';
 import { activateItem } from './itemActivation.js';
 import { runItemTransaction } from './itemTransaction.js';
 import { readListingFields } from './listingFields.js';
+
+const CONTENT_FIELDS = ['title', 'description', 'category', 'ageRange', 'condition', 'photoUrls'];
+
+/** Throws unless `listing` repeats `item`, so that a retry never drops a change and succeeds. */
+function assertSameContent(item, listing) {
+  const changedField = CONTENT_FIELDS.find((name) => !isDeepStrictEqual(item[name], listing[name]));
+  if (changedField) {
+    throw new HttpsError('already-exists', `item ${item.id} exists with another ${changedField}`, {
+      errorCode: 'item-already-posted',
+    });
+  }
+}
 
 function buildDraftItem({ userId, now }, { itemId, category, previousItemId = null }) {
   return {
@@ -33,7 +47,10 @@ export async function createItem(context, listing) {
   const { itemId, photoUrls } = listing;
   const newItem = await runItemTransaction(context, itemId, async (transaction, existingItem) => {
     const owner = await getActiveCaller(transaction, context);
-    if (existingItem?.ownerId === owner.id) return;
+    if (existingItem?.ownerId === owner.id) {
+      assertSameContent(existingItem, listing);
+      return;
+    }
     if (existingItem) {
       throw new HttpsError('already-exists', `item ${itemId} belongs to another user`, {
         errorCode: 'item-id-taken',
