@@ -1,4 +1,106 @@
-export function usePushNotifications() {}
+import { SECOND_MS } from '@porchling/functions/domain/durations';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
+
+import { useAdapters } from '../contexts/AdaptersContext';
+import { isUnexpectedError } from '../utils/errors';
+import { useCallFunction } from './useCallable';
+import { useProfile } from './useProfile';
+import { useUserId } from './useSession';
+import { useOpenUpdate } from './useUpdates';
+
+const PERMISSION_QUERY_KEY = ['pushPermission'];
+const UNREGISTER_TIMEOUT_MS = 2 * SECOND_MS;
+
+function getTokenQueryKey(userId) {
+  return ['deviceToken', userId];
+}
+
+/** Returns "granted", "denied", "undetermined", or undefined while loading. */
+export function usePushPermission() {
+  const { pushService } = useAdapters();
+  return useQuery({
+    queryKey: PERMISSION_QUERY_KEY,
+    queryFn: () => pushService.getPermissionStatus(),
+    networkMode: 'always',
+    // The user may have changed the permission in the system settings.
+    refetchOnWindowFocus: 'always',
+  }).data;
+}
+
+/** Saves the token once per launch and account. A failure is retried on reconnect or foreground. */
+function useTokenRegistration() {
+  const { pushService } = useAdapters();
+  const call = useCallFunction();
+  const hasProfile = Boolean(useProfile().data);
+  const isPermitted = usePushPermission() === 'granted';
+
+  async function registerToken() {
+    const token = await pushService.register();
+    if (token) await call('registerDeviceToken', { token, platform: pushService.platform });
+    return token;
+  }
+
+  useQuery({
+    queryKey: getTokenQueryKey(useUserId()),
+    queryFn: registerToken,
+    enabled: hasProfile && isPermitted,
+    staleTime: Infinity,
+  });
+}
+
+/** Keeps a permitted device registered, and opens the screen of each tapped notification. */
+export function usePushNotifications() {
+  const { pushService } = useAdapters();
+  const openUpdate = useOpenUpdate();
+  const userId = useUserId();
+  useTokenRegistration();
+
+  useEffect(
+    () =>
+      pushService.onMessage(({ data, wasTapped }) => {
+        if (wasTapped && userId) openUpdate(data);
+      }),
+    [openUpdate, pushService, userId],
+  );
+}
+
+/** Returns a stable `enablePush()`, which asks for permission if the system allows. It never rejects. */
 export function useEnablePush() {
-  return () => {};
+  const { pushService, crashReporter } = useAdapters();
+  const queryClient = useQueryClient();
+  return useCallback(async () => {
+    await pushService.register().catch(crashReporter.captureException);
+    // `useTokenRegistration` saves the token once it sees the granted permission.
+    await queryClient.invalidateQueries({ queryKey: PERMISSION_QUERY_KEY });
+  }, [crashReporter, pushService, queryClient]);
+}
+
+/**
+ * Returns `disablePush()`, which removes the token from the server and the device. It resolves
+ * within `UNREGISTER_TIMEOUT_MS` and never rejects, because either removal alone stops the pushes.
+ */
+export function useDisablePush() {
+  const { pushService, crashReporter } = useAdapters();
+  const call = useCallFunction();
+  const queryClient = useQueryClient();
+  const userId = useUserId();
+
+  function reportUnexpectedError(error) {
+    if (isUnexpectedError(error)) crashReporter.captureException(error);
+  }
+
+  return async function disablePush() {
+    const token = queryClient.getQueryData(getTokenQueryKey(userId));
+    const removals = Promise.all([
+      token && call('unregisterDeviceToken', { token }).catch(reportUnexpectedError),
+      pushService.unregister().catch(reportUnexpectedError),
+    ]);
+    let timeoutId;
+    const timeout = new Promise((resolve) => {
+      timeoutId = setTimeout(resolve, UNREGISTER_TIMEOUT_MS);
+    });
+    await Promise.race([removals, timeout]);
+    clearTimeout(timeoutId);
+  };
 }

@@ -44,7 +44,7 @@ function TabButton({ route, navigation, isSelected, unreadCount = 0 }) {
   function selectTab() {
     playSelectionHaptic();
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name);
+    navigation.navigate(route.name, route.params);
   }
 
   return (

@@ -9,6 +9,8 @@ import { ReportSheetHost } from '../components/safety/ReportSheetHost';
 import { useTheme } from '../contexts/ThemeContext';
 import { usePickupReminders } from '../hooks/usePickupReminders';
 import { usePushNotifications } from '../hooks/usePushNotifications';
+import { useUpdateInvalidation } from '../hooks/useUpdates';
+import { useSignInResumption } from '../hooks/useSignInFlow';
 import { AdminReportsScreen } from '../screens/AdminReportsScreen';
 import { AlertsScreen } from '../screens/AlertsScreen';
 import { BlockedUsersScreen } from '../screens/BlockedUsersScreen';
@@ -49,7 +51,9 @@ function buildNavigationTheme({ isDark, colors }) {
 /** Runs the effects that belong to no screen. They may navigate, so it mounts once navigation is ready. */
 function BackgroundEffects() {
   usePushNotifications();
+  useUpdateInvalidation();
   usePickupReminders();
+  useSignInResumption();
   return null;
 }
 
