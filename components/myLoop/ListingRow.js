@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useDisabledReason } from '../../hooks/useAvailability';
+import { useRelistItem } from '../../hooks/useItems';
+import { describeListing } from '../../utils/myLoopRows';
+import { Button } from '../common/Button';
+import { ChatButton } from './ChatButton';
+import { LoopRow } from './LoopRow';
+import { RenewalPrompt } from './RenewalPrompt';
+
+function ChooseButton({ item }) {
+  const navigation = useNavigation();
+  return (
+    <Button
+      isCompact
+      label="Choose"
+      accessibilityLabel={`Choose a family: ${item.title}`}
+      onPress={() => navigation.navigate('Requests', { itemId: item.id })}
+    />
+  );
+}
+
+function RelistButton({ item }) {
+  const disabledReason = useDisabledReason();
+  const relisting = useRelistItem();
+  return (
+    <Button
+      isCompact
+      variant="tinted"
+      label="List again"
+      accessibilityLabel={`List again: ${item.title}`}
+      accessibilityHint={disabledReason}
+      disabled={Boolean(disabledReason)}
+      isBusy={relisting.isPending}
+      onPress={() => relisting.run(item)}
+    />
+  );
+}
+
+function renderAction(item) {
+  if (item.isHidden) return null;
+  if (item.status === 'withdrawn') return <RelistButton item={item} />;
+  if (item.status === 'reserved') return <ChatButton threadId={item.threadId} title={item.title} />;
+  return item.pendingRequestCount > 0 ? <ChooseButton item={item} /> : null;
+}
+
+export function ListingRow({ item }) {
+  return (
+    <LoopRow
+      title={item.title}
+      photoUrl={item.photoUrls[0]}
+      blurhash={item.photoBlurhashes[0]}
+      description={describeListing(item)}
+      action={renderAction(item)}
+      footer={item.needsRenewal && <RenewalPrompt item={item} />}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useMyLoop } from '../../hooks/useMyLoop';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { joinDetails } from '../../utils/textFormatting';
+import { Card } from '../common/Card';
+import { MenuRow } from '../common/MenuRow';
+import { ThemedText } from '../common/ThemedText';
+import { StatusBanner } from '../feedback/StatusBanner';
+import { SegmentedControl } from '../forms/SegmentedControl';
+import { PagedList } from '../layout/PagedList';
+import { ListingRow } from './ListingRow';
+import { NoListings, NoReceivedItems, NoRequests } from './LoopEmptyStates';
+import { OwnRequestRow } from './OwnRequestRow';
+import { ReceivedItemRow } from './ReceivedItemRow';
+
+const SEGMENTS = {
+  giving: { label: 'Giving', RowComponent: ListingRow, emptyState: <NoListings /> },
+  requests: { label: 'Requests', RowComponent: OwnRequestRow, emptyState: <NoRequests /> },
+  received: { label: 'Received', RowComponent: ReceivedItemRow, emptyState: <NoReceivedItems /> },
+};
+
+function buildOptions(lists) {
+  return Object.entries(SEGMENTS).map(([value, { label }]) => {
+    const { count, isCountPartial } = lists[value];
+    return { value, label: joinDetails(label, isCountPartial ? `${count}+` : count) };
+  });
+}
+
+function AlertsLink() {
+  const navigation = useNavigation();
+  return (
+    <Card style={styles.alertsCard}>
+      <MenuRow
+        icon="sparkles-outline"
+        label="Your alerts"
+        description="Hear when something you need is listed"
+        onPress={() => navigation.navigate('Alerts')}
+      />
+    </Card>
+  );
+}
+
+/** The segmented control and the list of the selected `segment`. `header` scrolls above them. */
+export function LoopSegments({ segment, onSegmentChange, header }) {
+  const lists = useMyLoop();
+  const refreshProps = usePullToRefresh(lists.giving.query);
+  const { RowComponent, emptyState } = SEGMENTS[segment];
+
+  function renderRow({ item }) {
+    return (
+      <>
+        {item.isFirstPastItem && (
+          <ThemedText role="heading" variant="section" style={styles.heading}>
+            Past listings
+          </ThemedText>
+        )}
+        {/* The key keeps a recycled cell from showing another row's pending mutation. */}
+        <RowComponent key={item.id} item={item} />
+      </>
+    );
+  }
+
+  return (
+    <PagedList
+      query={lists[segment].query}
+      rows={lists[segment].rows}
+      renderItem={renderRow}
+      emptyState={emptyState}
+      header={
+        <>
+          {header}
+          <StatusBanner />
+          <SegmentedControl
+            label="Show"
+            options={buildOptions(lists)}
+            value={segment}
+            onChange={onSegmentChange}
+          />
+          {segment === 'requests' && <AlertsLink />}
+        </>
+      }
+      {...refreshProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  alertsCard: { padding: SPACING.md },
+  heading: { marginVertical: SPACING.md },
+});

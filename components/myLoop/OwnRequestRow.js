@@ -1,0 +1,40 @@
+import { useIsOnline } from '../../hooks/useAvailability';
+import { useCancelRequest } from '../../hooks/useRequests';
+import { describeRequest } from '../../utils/myLoopRows';
+import { Button } from '../common/Button';
+import { ChatButton } from './ChatButton';
+import { LoopRow } from './LoopRow';
+
+function CancelButton({ request }) {
+  const isOnline = useIsOnline();
+  const cancellation = useCancelRequest();
+  return (
+    <Button
+      isCompact
+      variant="surface"
+      label="Cancel"
+      accessibilityLabel={`Cancel request: ${request.itemTitle}`}
+      disabled={!isOnline}
+      isBusy={cancellation.isPending}
+      onPress={() => cancellation.run(request)}
+    />
+  );
+}
+
+function renderAction(request) {
+  if (request.status === 'pending') return <CancelButton request={request} />;
+  if (request.status !== 'chosen' || request.isReceived) return null;
+  return <ChatButton threadId={request.threadId} title={request.itemTitle} />;
+}
+
+export function OwnRequestRow({ item: request }) {
+  return (
+    <LoopRow
+      title={request.itemTitle}
+      photoUrl={request.itemPhotoUrl}
+      description={describeRequest(request)}
+      isUnread={request.hasUnreadUpdate}
+      action={renderAction(request)}
+    />
+  );
+}

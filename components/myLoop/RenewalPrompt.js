@@ -1,0 +1,50 @@
+import { StyleSheet } from 'react-native';
+
+import { useDisabledReason, useIsOnline } from '../../hooks/useAvailability';
+import { useRenewItem, useWithdrawItem } from '../../hooks/useItems';
+import { Button } from '../common/Button';
+import { Row } from '../common/Flex';
+import { Banner } from '../feedback/Banner';
+
+export function RenewalPrompt({ item }) {
+  const isOnline = useIsOnline();
+  const disabledReason = useDisabledReason();
+  const renewal = useRenewItem();
+  const withdrawal = useWithdrawItem();
+
+  return (
+    <>
+      <Banner
+        icon="hourglass-outline"
+        title="Still have it?"
+        message="Renew it to move it back to the top of Browse."
+      />
+      <Row wraps gap="sm">
+        <Button
+          isCompact
+          variant="surface"
+          label="Withdraw"
+          accessibilityLabel={`Withdraw: ${item.title}`}
+          disabled={!isOnline || renewal.isPending}
+          isBusy={withdrawal.isPending}
+          onPress={() => withdrawal.run(item)}
+          style={styles.button}
+        />
+        <Button
+          isCompact
+          label="Renew"
+          accessibilityLabel={`Renew: ${item.title}`}
+          accessibilityHint={disabledReason}
+          disabled={Boolean(disabledReason) || withdrawal.isPending}
+          isBusy={renewal.isPending}
+          onPress={() => renewal.run(item)}
+          style={styles.button}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, minWidth: '45%' },
+});

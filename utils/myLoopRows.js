@@ -1,0 +1,80 @@
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+
+import { formatTimeAgo } from './dateFormatting';
+import { formatCount, formatFirstName, formatOrdinal, joinDetails } from './textFormatting';
+
+/*
+ * Each `describe` function returns `{ tag?, caption?, route }`: the props of a row's `Tag`, the
+ * line under its title, and the `{ name, params }` that a press opens.
+ */
+
+const CLOSED_REQUEST_DESCRIPTIONS = {
+  otherFamilyChosen: { caption: 'This item went to another family' },
+  itemUnavailable: { caption: 'This item is no longer available' },
+  pickupCancelled: { caption: 'The pickup was cancelled' },
+  cancelledByRequester: { caption: 'You cancelled this request' },
+};
+
+function buildItemRoute(itemId) {
+  return { name: 'ItemDetail', params: { itemId } };
+}
+
+function buildJourneyRoute({ journeyId, title, photoUrls }) {
+  return { name: 'Journey', params: { journeyId, title, photoUrl: photoUrls[0] } };
+}
+
+function getListingTag({ isHidden, status, pendingRequestCount }) {
+  if (isHidden) return { label: 'Hidden by a moderator', icon: 'eye-off-outline', tone: 'danger' };
+  if (status === 'given') return { label: 'Found a family', icon: 'heart', tone: 'success' };
+  if (status === 'withdrawn') return { label: 'Withdrawn', tone: 'neutral' };
+  if (status === 'reserved') return { label: 'Reserved', tone: 'warning' };
+  if (pendingRequestCount === 0) return { label: 'No requests yet', tone: 'neutral' };
+  return { label: formatCount(pendingRequestCount, 'request'), icon: 'hand-left-outline' };
+}
+
+export function describeListing(item) {
+  const tag = getListingTag(item);
+  if (item.status === 'given') {
+    return { tag, caption: 'See its journey', route: buildJourneyRoute(item) };
+  }
+  return { tag, caption: `Listed ${formatTimeAgo(item.listedAt)}`, route: buildItemRoute(item.id) };
+}
+
+export function describeRequest(request) {
+  const { status, closeReason, threadId, itemId, isReceived } = request;
+  const giverName = formatFirstName(request.ownerFirstName);
+  if (status === 'chosen') {
+    return {
+      tag: isReceived
+        ? { label: 'Handed over', icon: 'checkmark', tone: 'success' }
+        : { label: 'It’s yours', icon: 'gift-outline', tone: 'success' },
+      caption: `${giverName} chose you`,
+      route: { name: 'Thread', params: { threadId } },
+    };
+  }
+  if (status === 'pending') {
+    return {
+      tag: { label: 'Waiting', icon: 'time-outline', tone: 'warning' },
+      caption: joinDetails(giverName, formatTimeAgo(request.createdAt)),
+      route: buildItemRoute(itemId),
+    };
+  }
+  return { ...CLOSED_REQUEST_DESCRIPTIONS[closeReason], route: buildItemRoute(itemId) };
+}
+
+export function describeReceivedItem(receivedItem, now = Date.now()) {
+  const { successorStatus, successorItemId, homeCount, giverFirstName, receivedAt } = receivedItem;
+  if (successorStatus === 'listed') {
+    return { tag: { label: 'Listed again' }, route: buildItemRoute(successorItemId) };
+  }
+
+  // The journey outlives the giver's listing and account.
+  const route = buildJourneyRoute(receivedItem);
+  if (successorStatus === 'given') {
+    const label = `Now in its ${formatOrdinal(homeCount)} home`;
+    return { tag: { label, icon: 'sync', tone: 'success' }, route };
+  }
+  const month = format(receivedAt, isSameYear(receivedAt, now) ? 'MMMM' : 'MMM yyyy');
+  return { caption: joinDetails(`From ${giverFirstName ?? 'a neighbor'}`, month), route };
+}
