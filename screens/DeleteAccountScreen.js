@@ -1,10 +1,89 @@
+import { Button } from '../components/common/Button';
+import { MenuRow } from '../components/common/MenuRow';
+import { Banner, ErrorBanner } from '../components/feedback/Banner';
+import { FooterBar } from '../components/layout/FooterBar';
 import { GradientHeader } from '../components/layout/GradientHeader';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
+import { ScrollBody } from '../components/layout/ScrollBody';
+import { TitledCard } from '../components/profile/TitledCard';
+import { OFFLINE_MESSAGE } from '../constants/errorMessages';
+import { useAccountEmail, useDeleteAccount } from '../hooks/useAccount';
+import { useIsOnline } from '../hooks/useAvailability';
+import { requestConfirmation } from '../stores/dialogStore';
+import { getErrorMessage } from '../utils/errors';
+import { showToast } from '../utils/toasts';
 
-export function DeleteAccountScreen() {
+const CONSEQUENCES = [
+  {
+    icon: 'home-outline',
+    label: 'Open pickups are cancelled',
+    description: 'We tell the other family, and erase the pickup spot.',
+  },
+  {
+    icon: 'trash-outline',
+    label: 'What you shared is removed',
+    description: 'Your profile, listings, photos, requests, messages, alerts and blocks.',
+  },
+  {
+    icon: 'person-outline',
+    label: 'You become “a neighbor”',
+    description: 'Journeys keep the month that an item was with you, and nothing else.',
+  },
+];
+
+const CONFIRMATION_DIALOG = {
+  icon: 'trash-outline',
+  title: 'Delete your account?',
+  message: 'Your profile, listings and messages will be gone for good.',
+  confirmLabel: 'Yes, delete it',
+  cancelLabel: 'Keep my account',
+  isDestructive: true,
+};
+
+export function DeleteAccountScreen({ navigation }) {
+  const isOnline = useIsOnline();
+  const email = useAccountEmail();
+  const deletion = useDeleteAccount({
+    onSuccess(isDeleted) {
+      if (!isDeleted) return;
+      showToast('Your account has been deleted.');
+      navigation.popTo('Tabs');
+    },
+  });
+
+  async function confirmDeletion() {
+    if (await requestConfirmation(CONFIRMATION_DIALOG)) deletion.mutate();
+  }
+
+  const footer = (
+    <FooterBar hint={!isOnline && OFFLINE_MESSAGE}>
+      <ErrorBanner message={deletion.error && getErrorMessage(deletion.error)} />
+      <Button
+        label="Delete my account"
+        variant="danger"
+        disabled={!isOnline}
+        isBusy={deletion.isPending}
+        onPress={confirmDeletion}
+      />
+    </FooterBar>
+  );
+
   return (
     <ScreenFrame>
-      <GradientHeader title="DeleteAccount" />
+      <GradientHeader title="Delete account" overline={email} exitType="back" />
+      <ScrollBody footer={footer}>
+        <Banner icon="warning-outline" message="This happens right away and can’t be undone." />
+        <TitledCard title="What happens">
+          {CONSEQUENCES.map((consequence) => (
+            <MenuRow key={consequence.label} {...consequence} trailing={null} />
+          ))}
+        </TitledCard>
+        <Button
+          label="See exactly what stays"
+          variant="plain"
+          onPress={() => navigation.navigate('Policy', { policyId: 'delete-account' })}
+        />
+      </ScrollBody>
     </ScreenFrame>
   );
 }

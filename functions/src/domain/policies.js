@@ -167,11 +167,31 @@ function buildAccountDeletionSections({ supportEmail }) {
   ];
 }
 
+function buildCreditSections() {
+  return [
+    {
+      heading: 'Place names and ZIP codes',
+      paragraphs: [
+        'Place names and postal codes come from GeoNames (geonames.org), under the CC BY 4.0 license (creativecommons.org/licenses/by/4.0). We kept the US entries and rounded their positions.',
+        'ZIP code centers come from the US Census Bureau.',
+      ],
+    },
+    {
+      heading: 'Pictures and icons',
+      paragraphs: [
+        'Illustrations are Fluent Emoji, © Microsoft Corporation, under the MIT License.',
+        'Icons are Ionicons (MIT License) and Material Design Icons (Apache License 2.0).',
+      ],
+    },
+  ];
+}
+
 const POLICIES = {
   terms: { title: 'Community terms', buildSections: buildTermsSections },
   privacy: { title: 'Privacy policy', buildSections: buildPrivacySections },
   support: { title: 'Help and support', buildSections: buildSupportSections },
   'delete-account': { title: 'Deleting your account', buildSections: buildAccountDeletionSections },
+  credits: { title: 'Credits', buildSections: buildCreditSections },
 };
 
 /** Each id is also the path of the policy's web page. */

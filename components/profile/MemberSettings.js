@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { SIZES } from '../../constants/theme';
+import { joinDetails } from '../../utils/textFormatting';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Column, Row } from '../common/Flex';
+import { InitialAvatar } from '../common/InitialAvatar';
+import { MenuRow } from '../common/MenuRow';
+import { ThemedText } from '../common/ThemedText';
+import { StatusBanner } from '../feedback/StatusBanner';
+import { NotificationSettings } from './NotificationSettings';
+
+export function MemberSettings({ profile }) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <StatusBanner offlineMessage="You’re offline. Reconnect to change your settings." />
+      <Card>
+        <Row>
+          <InitialAvatar firstName={profile.firstName} size={SIZES.thumbnail} />
+          <Column fills gap="xxs">
+            <ThemedText variant="section">{profile.firstName}</ThemedText>
+            <ThemedText color="secondaryText">
+              {joinDetails(profile.neighborhoodName, `Within ${profile.radiusMi} mi`)}
+            </ThemedText>
+          </Column>
+        </Row>
+        <Button
+          isCompact
+          label="Edit profile"
+          icon="create-outline"
+          variant="tinted"
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      </Card>
+      <Card>
+        <MenuRow
+          icon="notifications-outline"
+          label="Alerts"
+          description="Hear when what you need is listed"
+          onPress={() => navigation.navigate('Alerts')}
+        />
+        <MenuRow
+          icon="ban-outline"
+          label="Blocked families"
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
+        {profile.role === 'moderator' && (
+          <MenuRow
+            icon="flag-outline"
+            label="Reports"
+            description="For moderators"
+            onPress={() => navigation.navigate('AdminReports')}
+          />
+        )}
+      </Card>
+      <NotificationSettings notificationSettings={profile.notificationSettings} />
+    </>
+  );
+}

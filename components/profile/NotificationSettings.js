@@ -1,0 +1,78 @@
+import { Linking } from 'react-native';
+
+import { useDisabledReason } from '../../hooks/useAvailability';
+import { useUpdatePreferences } from '../../hooks/useProfile';
+import { useEnablePush, usePushPermission } from '../../hooks/usePushNotifications';
+import { Button } from '../common/Button';
+import { Banner } from '../feedback/Banner';
+import { SwitchRow } from './SwitchRow';
+import { TitledCard } from './TitledCard';
+
+const SETTING_ROWS = {
+  requests: {
+    icon: 'hand-left-outline',
+    label: 'Requests',
+    description: 'New requests and answers',
+  },
+  messages: { icon: 'chatbubble-outline', label: 'Messages', description: 'New chat messages' },
+  pickups: { icon: 'home-outline', label: 'Pickups', description: 'Spots, times and hand-overs' },
+  alerts: {
+    icon: 'search-outline',
+    label: 'Alert matches',
+    description: 'Items you’re looking for',
+  },
+  journeys: { icon: 'sync-outline', label: 'Journeys', description: 'When your gift is passed on' },
+};
+
+function PermissionNotice() {
+  const permissionStatus = usePushPermission();
+  const enablePush = useEnablePush();
+
+  if (permissionStatus === 'undetermined') {
+    return (
+      <Button
+        isCompact
+        label="Turn on notifications"
+        icon="notifications-outline"
+        variant="tinted"
+        onPress={() => enablePush()}
+      />
+    );
+  }
+  if (permissionStatus !== 'denied') return null;
+  return (
+    <>
+      <Banner
+        icon="notifications-off-outline"
+        title="Notifications are off on this phone"
+        message="You’ll still see what’s new in Chats and My loop."
+      />
+      <Button
+        isCompact
+        label="Open Settings"
+        variant="tinted"
+        onPress={() => Linking.openSettings()}
+      />
+    </>
+  );
+}
+
+export function NotificationSettings({ notificationSettings }) {
+  const { mutate: updatePreferences } = useUpdatePreferences();
+  const disabledReason = useDisabledReason();
+
+  return (
+    <TitledCard title="Notifications">
+      <PermissionNotice />
+      {Object.entries(SETTING_ROWS).map(([settingName, rowProps]) => (
+        <SwitchRow
+          key={settingName}
+          {...rowProps}
+          isOn={notificationSettings[settingName]}
+          disabled={Boolean(disabledReason)}
+          onChange={(isOn) => updatePreferences({ [`notificationSettings.${settingName}`]: isOn })}
+        />
+      ))}
+    </TitledCard>
+  );
+}
