@@ -1,25 +1,10 @@
 import { initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
-import { getMessaging } from 'firebase-admin/messaging';
 
-import { createSmtpMailSender } from './accounts/smtpMailSender.js';
-import { readConfiguration, SECRETS } from './configuration.js';
+import { SECRETS } from './configuration.js';
 import { createFunctions } from './createFunctions.js';
-import { createPushSender } from './notifications/pushSender.js';
+import { createProductionAdapters } from './productionAdapters.js';
 
 const app = initializeApp();
-
-function createAdapters() {
-  const { settings, smtp, apns } = readConfiguration();
-  return {
-    db: getFirestore(app),
-    auth: getAuth(app),
-    settings,
-    mailSender: createSmtpMailSender(smtp),
-    pushSender: createPushSender({ messaging: getMessaging(app), apns }),
-  };
-}
 
 // The Firebase CLI deploys the named exports of an ES module, so each function is listed.
 export const {
@@ -64,4 +49,4 @@ export const {
   updateItem,
   verifySignInCode,
   withdrawItem,
-} = createFunctions({ createAdapters, secrets: SECRETS });
+} = createFunctions({ createAdapters: () => createProductionAdapters(app), secrets: SECRETS });

@@ -2,9 +2,9 @@ import { HttpsError } from 'firebase-functions/https';
 
 import { DEFAULT_NOTIFICATION_SETTINGS } from '../domain/notificationTypes.js';
 import { syncOwnerListings } from '../items/syncOwnerListings.js';
+import { getSuspendedEmailRef } from '../moderation/suspension.js';
 import { readSnapshot } from '../runtime/documents.js';
 import { findAuthUser } from './authUsers.js';
-import { hashEmail } from './emailHash.js';
 import { assertNotDeleting } from './users.js';
 
 /** Returns the caller's email. An ID token outlives its deleted Auth user by up to an hour. */
@@ -20,9 +20,9 @@ async function getCallerEmail({ auth, userId }) {
 
 /** Returns the fields of a `users` document that are set once, at its creation. */
 async function buildInitialFields(transaction, context) {
-  const { db, settings, now } = context;
+  const { now } = context;
   const email = await getCallerEmail(context);
-  const suspension = await transaction.get(db.doc(`suspendedEmails/${hashEmail(settings, email)}`));
+  const suspension = await transaction.get(getSuspendedEmailRef(context, email));
   return {
     email,
     createdAt: now,

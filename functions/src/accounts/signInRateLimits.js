@@ -1,9 +1,8 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
 import { SECOND_MS } from '../domain/durations.js';
 import { SIGN_IN_RESEND_SECONDS } from '../domain/signInSchema.js';
-import { consumeDailyQuota } from '../runtime/quotas.js';
+import { consumeDailyQuota, refundDailyQuota } from '../runtime/quotas.js';
 import { computeKeyedHash, hashEmail } from './emailHash.js';
 
 function getCooldownRef(db, emailHash) {
@@ -43,11 +42,10 @@ export async function consumeEmailQuota(context, email) {
 }
 
 /** Reverses `consumeEmailQuota` for a message that was not sent. */
-export async function refundEmailQuota({ db, settings }, email) {
+export async function refundEmailQuota(context, email) {
+  const { db, settings } = context;
   const emailHash = hashEmail(settings, email);
-  await db
-    .batch()
-    .delete(getCooldownRef(db, emailHash))
-    .update(db.doc(`rateLimits/signInEmails_${emailHash}`), { count: FieldValue.increment(-1) })
-    .commit();
+  const batch = db.batch().delete(getCooldownRef(db, emailHash));
+  refundDailyQuota(batch, context, 'signInEmails', emailHash);
+  await batch.commit();
 }

@@ -37,3 +37,27 @@ export async function getActiveCaller(reader, context) {
   }
   return user;
 }
+
+export function createUserNotFoundError(userId) {
+  return new HttpsError('not-found', `user ${userId} has no profile or is being deleted`, {
+    errorCode: 'user-not-found',
+  });
+}
+
+/** Returns the profile of `userId`, or null if it is absent or has status "deleting". */
+export async function findMember(reader, { db }, userId) {
+  const [user] = (await reader.getAll(db.doc(`users/${userId}`))).map(readSnapshot);
+  return user?.status === 'deleting' ? null : user;
+}
+
+/** Like `findMember`, and throws if there is no such member or `userId` is the caller. */
+export async function getOtherMember(reader, context, userId) {
+  if (userId === context.userId) {
+    throw new HttpsError('failed-precondition', `user ${userId} is the caller`, {
+      errorCode: 'own-account',
+    });
+  }
+  const user = await findMember(reader, context, userId);
+  if (!user) throw createUserNotFoundError(userId);
+  return user;
+}

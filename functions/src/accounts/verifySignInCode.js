@@ -1,3 +1,4 @@
+import { deleteAccount } from '../deletion/deleteAccount.js';
 import { findAuthUser } from './authUsers.js';
 import { redeemSignInCode } from './signInCodes.js';
 
@@ -7,10 +8,11 @@ import { redeemSignInCode } from './signInCodes.js';
  * Anyone can register an address without verifying it. Such a user is replaced and not reused,
  * because its creator's credentials and ID tokens would remain valid for the same uid.
  */
-async function resolveVerifiedUser({ auth }, email) {
+async function resolveVerifiedUser(context, email) {
+  const { auth } = context;
   const existingUser = await findAuthUser(auth, { email });
   if (existingUser?.emailVerified) return existingUser;
-  if (existingUser) await auth.deleteUser(existingUser.uid);
+  if (existingUser) await deleteAccount({ ...context, userId: existingUser.uid });
   return auth.createUser({ email, emailVerified: true });
 }
 

@@ -5,19 +5,10 @@ import { matchesSearch } from '../browse/matchesSearch.js';
 import { getBlockedUserIds } from '../moderation/blockLists.js';
 import { notifyUsers } from '../notifications/notifyUsers.js';
 import { readSnapshot } from '../runtime/documents.js';
+import { scanPages } from '../runtime/pagination.js';
 import { buildAlertQuery } from './alertQuery.js';
 
 export const ALERT_PAGE_SIZE = 200;
-
-async function* readAlertPages(db, item) {
-  let query = buildAlertQuery(db, item).limit(ALERT_PAGE_SIZE);
-  while (true) {
-    const { docs } = await query.get();
-    yield docs.map(readSnapshot);
-    if (docs.length < ALERT_PAGE_SIZE) return;
-    query = query.startAfter(docs.at(-1));
-  }
-}
 
 /** Sets `lastMatchedAt`, unless the alert was deleted after it was read. */
 async function recordMatch({ db, now }, alert) {
@@ -38,7 +29,8 @@ async function sendAlertNotifications(context, item) {
     itemOwnerId: item.ownerId,
   };
 
-  for await (const alerts of readAlertPages(context.db, item)) {
+  for await (const snapshots of scanPages(buildAlertQuery(context.db, item), ALERT_PAGE_SIZE)) {
+    const alerts = snapshots.map(readSnapshot);
     const matchingAlerts = alerts.filter(
       ({ userId, lat, lng, radiusMi, criteria }) =>
         userId !== item.ownerId &&

@@ -1,5 +1,13 @@
 import { CATEGORIES } from './categories.js';
 
+const ANONYMOUS_STEP_FIELDS = {
+  itemId: null,
+  previousItemId: null,
+  userId: null,
+  firstName: null,
+  neighborhoodName: null,
+};
+
 function buildWeightFields(category) {
   return { category, estWeightKg: CATEGORIES[category].weightKg };
 }
@@ -62,6 +70,17 @@ export function computeHandOver(journey, item) {
       userIds: appendUnique(journey.userIds, item.recipientId),
       creditedUserIds: appendUnique(journey.creditedUserIds, item.ownerId),
     },
+  };
+}
+
+/** Returns the changes that remove `userId` from `journey`. The user's steps keep their month. */
+export function removeJourneyUser({ steps, userIds, creditedUserIds }, userId) {
+  return {
+    steps: steps.map((step) =>
+      step.userId === userId ? { ...ANONYMOUS_STEP_FIELDS, month: step.month } : step,
+    ),
+    userIds: userIds.filter((id) => id !== userId),
+    creditedUserIds: creditedUserIds.filter((id) => id !== userId),
   };
 }
 

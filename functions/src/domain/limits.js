@@ -29,3 +29,6 @@ export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 60_000_000;
 export const MAX_ALERT_COUNT = 10;
 export const PAGE_SIZE = 24;
+
+/** How long a report's photo copies are kept after it is resolved. */
+export const EVIDENCE_PHOTO_TTL_DAYS = 30;

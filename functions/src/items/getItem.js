@@ -2,6 +2,7 @@ import { getUserPoint } from '../domain/distance.js';
 import { projectJourney } from '../domain/journey.js';
 import { readJourney } from '../journeys/journeyLinks.js';
 import { getBlockedUserIds } from '../moderation/blockLists.js';
+import { isActiveModerator } from '../moderation/moderatorRole.js';
 import { getRequestRef } from '../requests/requestDocuments.js';
 import { readSnapshot } from '../runtime/documents.js';
 import { projectItemCard } from './itemCard.js';
@@ -43,8 +44,7 @@ export async function getItem(context, payload) {
     readViewerDocuments(context, item.id),
   ]);
   const isOwner = item.ownerId === userId;
-  const isModerator = viewer?.role === 'moderator' && viewer.status === 'active';
-  if (blockedUserIds.has(item.ownerId) || !(isPublic || isOwner || isModerator)) {
+  if (blockedUserIds.has(item.ownerId) || !(isPublic || isOwner || isActiveModerator(viewer))) {
     throw createItemNotFoundError();
   }
 

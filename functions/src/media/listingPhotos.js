@@ -1,5 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
 
+import { deleteDocuments } from '../runtime/pagination.js';
 import {
   consumePhotoQuota,
   createPhoto,
@@ -8,9 +9,8 @@ import {
   parsePhotoId,
   readPhotoMetadata,
   readVariant,
+  readVariants,
 } from './photoDocuments.js';
-
-const DELETION_PAGE_SIZE = 100;
 
 /**
  * Returns `[{ id, blurhash }]` in the order of `photoUrls`. Throws `photo-not-found` unless each
@@ -49,15 +49,11 @@ export function setPhotosHidden(writer, { db }, photoUrls, isHidden) {
 export async function copyPhotos(context, photoUrls) {
   const copyUrls = [];
   for (const photoUrl of photoUrls) {
-    const [large, thumbnail] = await Promise.all([
-      readVariant(context, photoUrl, 'large'),
-      readVariant(context, photoUrl, 'thumbnail'),
-    ]);
-    if (!large || !thumbnail || large.isHidden) continue;
+    const variants = await readVariants(context, photoUrl);
+    if (!variants || variants.large.isHidden) continue;
 
     await consumePhotoQuota(context);
-    const variants = { large, thumbnail };
-    copyUrls.push(await createPhoto(context, { blurhash: large.blurhash, variants }));
+    copyUrls.push(await createPhoto(context, { blurhash: variants.large.blurhash, variants }));
   }
   return copyUrls;
 }
@@ -84,12 +80,6 @@ export async function deleteUnusedPhoto(context, photoUrl) {
   });
 }
 
-/** Deletes every photo of `userId`, one document per commit because of the commit size limit. */
-export async function deleteUserPhotos({ db }, userId) {
-  const query = db.collection('media').where('ownerId', '==', userId).select();
-  let page;
-  do {
-    page = await query.limit(DELETION_PAGE_SIZE).get();
-    await Promise.all(page.docs.map((snapshot) => snapshot.ref.delete()));
-  } while (page.size === DELETION_PAGE_SIZE);
+export function deleteUserPhotos({ db }, userId) {
+  return deleteDocuments(db.collection('media').where('ownerId', '==', userId));
 }

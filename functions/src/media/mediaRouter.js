@@ -3,6 +3,7 @@ import { HttpsError } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 
 import { DAY_MS, SECOND_MS } from '../domain/durations.js';
+import { isActiveModerator } from '../moderation/moderatorRole.js';
 import { deleteUnusedPhoto } from './listingPhotos.js';
 import { createPhotoNotFoundError, parsePhotoId, readVariant } from './photoDocuments.js';
 
@@ -43,8 +44,7 @@ async function authenticateRequest(context, request) {
 async function isModeratorRequest({ auth, db }, request) {
   const userId = await getBearerUserId(auth, request);
   if (!userId) return false;
-  const user = (await db.doc(`users/${userId}`).get()).data();
-  return user?.role === 'moderator' && user.status === 'active';
+  return isActiveModerator((await db.doc(`users/${userId}`).get()).data());
 }
 
 function getPhotoUrl(request) {

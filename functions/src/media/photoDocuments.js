@@ -55,6 +55,15 @@ export async function readVariant({ db, now }, photoUrl, variantName) {
   return readUnexpiredData(await getVariantRef(db, photoUrl, variantName).get(), now);
 }
 
+/** Returns `{ large, thumbnail }` as `readVariant` does, or null unless both are available. */
+export async function readVariants(context, photoUrl) {
+  const [large, thumbnail] = await Promise.all([
+    readVariant(context, photoUrl, 'large'),
+    readVariant(context, photoUrl, 'thumbnail'),
+  ]);
+  return large && thumbnail && { large, thumbnail };
+}
+
 /** Returns each photo's metadata, without its bytes, or null for a missing or expired photo. */
 export async function readPhotoMetadata(transaction, { db, now }, photoUrls) {
   if (photoUrls.length === 0) return [];
@@ -72,24 +81,36 @@ export async function consumePhotoQuota(context) {
 }
 
 /**
- * Writes a new, unused photo of the caller and returns its URL.
- * `variants` maps each variant name to `{ bytes, contentType }`.
+ * Writes a new photo that no listing uses, and returns its URL. `writer` is a transaction or a
+ * batch, and `variants` maps each variant name to `{ bytes, contentType }`.
  */
-export async function createPhoto({ db, userId, now }, { blurhash, variants }) {
+export function writePhoto(writer, { db }, { variants, ownerId, blurhash, isHidden, expiresAt }) {
   const photoUrl = `/media/${randomBytes(PHOTO_ID_BYTE_COUNT).toString('hex')}`;
-  const batch = db.batch();
   for (const variantName of VARIANT_NAMES) {
     const { bytes, contentType } = variants[variantName];
-    batch.create(getVariantRef(db, photoUrl, variantName), {
-      ownerId: userId,
+    writer.create(getVariantRef(db, photoUrl, variantName), {
+      ownerId,
       itemId: null,
       blurhash,
-      isHidden: false,
-      expiresAt: new Date(now.getTime() + UNUSED_PHOTO_TTL_MS),
+      isHidden,
+      expiresAt,
       bytes,
       contentType,
     });
   }
+  return photoUrl;
+}
+
+/** Stores a new, unused photo of the caller and returns its URL. */
+export async function createPhoto(context, { blurhash, variants }) {
+  const batch = context.db.batch();
+  const photoUrl = writePhoto(batch, context, {
+    variants,
+    blurhash,
+    ownerId: context.userId,
+    isHidden: false,
+    expiresAt: new Date(context.now.getTime() + UNUSED_PHOTO_TTL_MS),
+  });
   await batch.commit();
   return photoUrl;
 }

@@ -1,7 +1,12 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
 import { DAY_MS } from '../domain/durations.js';
 import { DAILY_QUOTAS } from '../domain/limits.js';
+
+export function getQuotaRef({ db }, quotaName, subjectId) {
+  return db.doc(`rateLimits/${quotaName}_${subjectId}`);
+}
 
 /**
  * Counts one use of `quotaName` by `subjectId`, or throws `resource-exhausted` at the limit.
@@ -13,9 +18,9 @@ export async function consumeDailyQuota(
   quotaName,
   subjectId = context.userId,
 ) {
-  const { db, now } = context;
+  const { now } = context;
   const limit = DAILY_QUOTAS[quotaName];
-  const usageRef = db.doc(`rateLimits/${quotaName}_${subjectId}`);
+  const usageRef = getQuotaRef(context, quotaName, subjectId);
   const usage = (await transaction.get(usageRef)).data();
 
   if (!usage || usage.expiresAt.toDate() <= now) {
@@ -30,4 +35,9 @@ export async function consumeDailyQuota(
     });
   }
   transaction.update(usageRef, { count: usage.count + 1 });
+}
+
+/** Reverses one `consumeDailyQuota`. `writer` is a transaction or a batch. */
+export function refundDailyQuota(writer, context, quotaName, subjectId) {
+  writer.update(getQuotaRef(context, quotaName, subjectId), { count: FieldValue.increment(-1) });
 }

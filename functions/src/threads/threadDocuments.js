@@ -3,6 +3,10 @@ import { buildItemSummary } from '../items/itemSummary.js';
 
 export const EMPTY_PICKUP_FIELDS = { pickupSpot: null, pickupNote: null, pickupTime: null };
 
+export function buildUserThreadsQuery({ db }, userId) {
+  return db.collection('threads').where('participantIds', 'array-contains', userId);
+}
+
 function projectParticipant({ firstName, neighborhoodName }) {
   return { firstName, neighborhoodName };
 }

@@ -3,7 +3,8 @@ import { HttpsError } from 'firebase-functions/https';
 import { runItemTransaction } from '../items/itemTransaction.js';
 import { readSnapshot } from '../runtime/documents.js';
 
-function assertParticipant(thread, { userId, role }) {
+/** Throws unless `thread` exists and `userId` is a participant, with `role` if one is given. */
+export function assertParticipant(thread, { userId, role }) {
   if (!thread?.participantIds.includes(userId)) {
     throw new HttpsError('not-found', `user ${userId} is not a participant of the thread`, {
       errorCode: 'thread-not-found',
