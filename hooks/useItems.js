@@ -1,0 +1,112 @@
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+
+import { requestConfirmation } from '../stores/dialogStore';
+import { getErrorCode } from '../utils/errors';
+import { showToast } from '../utils/toasts';
+import { useBrowseOrigin } from './useBrowseOrigin';
+import { useCallableMutation, useCallableQuery } from './useCallable';
+import { useUserId } from './useSession';
+
+const CARD_LIST_QUERIES = ['browseItems', 'listOwnItems'];
+
+/** The queries whose results depend on an item's status. */
+export const ITEM_QUERIES = [...CARD_LIST_QUERIES, 'getItem', 'getJourney', 'listItemRequests'];
+
+/** Queries `{ item, journey, ownRequest }`. Disabled without `itemId` and `slug`. */
+export function useItem({ itemId, slug }, options) {
+  const origin = useBrowseOrigin();
+  return useCallableQuery(
+    'getItem',
+    { itemId, slug, lat: origin?.lat, lng: origin?.lng },
+    { enabled: Boolean(itemId ?? slug), staleTime: 0, ...options },
+  );
+}
+
+function useCachedItemCard(itemId) {
+  const queryClient = useQueryClient();
+  const userId = useUserId();
+  return CARD_LIST_QUERIES.flatMap((name) => queryClient.getQueriesData({ queryKey: [name] }))
+    .filter(([queryKey]) => queryKey.includes(userId))
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((card) => card.id === itemId);
+}
+
+/**
+ * Like `useItem`, but `item` is the card from a cached list until `getItem` responds.
+ * `isLoaded` is true once the data is the server's response to the current user.
+ */
+export function useItemDetail({ itemId, slug }) {
+  const query = useItem({ itemId, slug }, { placeholderData: keepPreviousData });
+  const cachedCard = useCachedItemCard(itemId);
+  const isNotFound = getErrorCode(query.error) === 'item-not-found';
+  const isLoaded = query.isSuccess && !query.isPlaceholderData;
+  return { query, isLoaded, isNotFound, item: cachedCard, ...query.data };
+}
+
+/** Returns `updateCachedItem(matchesData, getChanges)`, which patches cached `getItem` results. */
+export function useUpdateCachedItem() {
+  const queryClient = useQueryClient();
+  return function updateCachedItem(matchesData, getChanges) {
+    queryClient.setQueriesData({ queryKey: ['getItem'] }, (data) =>
+      data && matchesData(data) ? { ...data, ...getChanges(data) } : undefined,
+    );
+  };
+}
+
+function useItemTransition(callableName, { nextStatus, successMessage }) {
+  const updateCachedItem = useUpdateCachedItem();
+  const { mutate, isPending } = useCallableMutation(callableName, {
+    invalidatedQueries: ITEM_QUERIES,
+    onSuccess(result, { itemId }) {
+      updateCachedItem(
+        ({ item }) => item.id === itemId,
+        ({ item }) => ({ item: { ...item, status: nextStatus } }),
+      );
+      showToast(successMessage);
+    },
+  });
+  return { run: (item) => mutate({ itemId: item.id }), isPending };
+}
+
+/** Returns `{ run({ id, status }), isPending }`. `run` asks for confirmation and shows a toast. */
+export function useWithdrawItem() {
+  const withdrawal = useItemTransition('withdrawItem', {
+    nextStatus: 'withdrawn',
+    successMessage: 'Listing withdrawn',
+  });
+
+  async function confirmWithdrawal(item) {
+    const consequence =
+      item.status === 'reserved'
+        ? 'The pickup is cancelled and your chat with the other family ends.'
+        : 'It leaves Browse, and we’ll tell any family who asked.';
+    const isConfirmed = await requestConfirmation({
+      title: 'Withdraw this listing?',
+      message: consequence,
+      confirmLabel: 'Withdraw listing',
+      cancelLabel: 'Keep it',
+      icon: 'archive-outline',
+      isDestructive: true,
+    });
+    if (isConfirmed) withdrawal.run(item);
+  }
+
+  return { ...withdrawal, run: confirmWithdrawal };
+}
+
+/** Returns `{ run({ id }), isPending }`. `run` shows a toast. */
+export function useRelistItem() {
+  return useItemTransition('relistItem', {
+    nextStatus: 'available',
+    successMessage: 'It’s back in Browse',
+  });
+}
+
+/** Returns `{ run({ id }), isPending }`. `run` shows a toast. */
+export function useRenewItem() {
+  return useItemTransition('renewItem', {
+    nextStatus: 'available',
+    successMessage: 'It’s back at the top of Browse',
+  });
+}
