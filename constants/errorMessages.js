@@ -26,6 +26,9 @@ export const ERROR_MESSAGES = {
   'item-unavailable': 'This item is no longer available.',
   'journey-not-found': 'We couldn’t find this item’s journey.',
   'listener-timeout': 'This is taking longer than it should. Check your connection and try again.',
+  'location-denied': 'Location is off for Porchling. A ZIP or neighborhood works just as well.',
+  'location-unavailable':
+    'We couldn’t find your location. A ZIP or neighborhood works just as well.',
   'own-item': 'This is your own listing.',
   'photo-format-unsupported': 'That file isn’t a photo we can use. Please choose another.',
   'photo-in-use': 'That photo is part of a listing. Edit the listing to remove it.',
