@@ -4,7 +4,7 @@ import { assertPickupOpen, runThreadTransaction } from './threadTransaction.js';
 
 /** Stores the giver's address on the thread, which is the only document that ever holds it. */
 export async function sharePickupSpot(context, { threadId, address, note }) {
-  const changes = { pickupSpot: address, pickupNote: note || null };
+  const changes = { pickupSpot: address, pickupNote: note || null, pickupUpdatedAt: context.now };
   const target = { threadId, role: 'giver' };
   await runThreadTransaction(context, target, async (transaction, { thread }) => {
     const { id: actorId } = await getActiveCaller(transaction, context);

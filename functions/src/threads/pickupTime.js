@@ -27,7 +27,8 @@ function assertPickupTimeInRange(startsAt, now) {
 function writePickupTime(transaction, context, thread, { startsAt, proposedBy, isAccepted }) {
   assertPickupTimeInRange(startsAt, context.now);
   const pickupTime = { startsAt: new Date(startsAt), proposedBy, isAccepted };
-  updateThread(transaction, context, { threadId: thread.id, changes: { pickupTime } });
+  const changes = { pickupTime, pickupUpdatedAt: context.now };
+  updateThread(transaction, context, { threadId: thread.id, changes });
   const type = isAccepted ? 'pickupTimeAccepted' : 'pickupTimeProposed';
   return { notifications: [buildThreadNotification(thread, { type, actorId: context.userId })] };
 }
