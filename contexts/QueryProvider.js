@@ -61,7 +61,8 @@ function createQueryClient(crashReporter) {
         retry: (failureCount, error) => failureCount < 1 && isNetworkError(error),
       },
       // The default network mode would pause an offline mutation and run it later, unannounced.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // `gcTime` is also the interval at which a pending mutation without observers is polled.
+      mutations: { networkMode: 'always', gcTime: MINUTE_MS },
     },
   });
   return queryClient;

@@ -10,7 +10,8 @@ import { useUserId } from './useSession';
 export const LISTENER_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** Keeps the query cache entry `[name, id, userId]` equal to a Firestore listener's data. */
-function useSubscription(subscribe, name, buildSource, { id = null, isPersisted = false } = {}) {
+function useSubscription(subscribe, name, buildSource, options = {}) {
+  const { id = null, isEnabled = true, isPersisted = false } = options;
   const { db } = useAdapters().firebase;
   const userId = useUserId();
   const queryClient = useQueryClient();
@@ -21,7 +22,7 @@ function useSubscription(subscribe, name, buildSource, { id = null, isPersisted 
   const { data } = useQuery({ queryKey, queryFn: skipToken, meta: { isPersisted } });
 
   useEffect(() => {
-    if (!userId) return undefined;
+    if (!userId || !isEnabled) return undefined;
     const timeoutId = setTimeout(() => {
       const message = `listener "${name}" emitted nothing in ${LISTENER_TIMEOUT_MS} ms`;
       setError(createCodedError('listener-timeout', message));
@@ -43,7 +44,18 @@ function useSubscription(subscribe, name, buildSource, { id = null, isPersisted 
       settleAttempt(null);
       subscription.unsubscribe();
     };
-  }, [attemptIndex, buildSource, db, id, name, queryClient, queryKey, subscribe, userId]);
+  }, [
+    attemptIndex,
+    buildSource,
+    db,
+    id,
+    isEnabled,
+    name,
+    queryClient,
+    queryKey,
+    subscribe,
+    userId,
+  ]);
 
   const refetch = useCallback(() => setAttemptIndex((index) => index + 1), []);
   const fetchNextPage = useCallback(() => subscriptionRef.current?.fetchNextPage(), []);

@@ -7,6 +7,10 @@ export function getTextDraft(draftKey) {
   return useTextDraftStore.getState().drafts[draftKey] ?? '';
 }
 
+export function useTextDraft(draftKey) {
+  return useTextDraftStore((state) => state.drafts[draftKey] ?? '');
+}
+
 /** Saves `text` under `draftKey`. An empty `text` deletes the draft. */
 export function saveTextDraft(draftKey, text) {
   const drafts = { ...useTextDraftStore.getState().drafts, [draftKey]: text };
