@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useAdapters } from '../contexts/AdaptersContext';
-import { getReadMarkerRef, writeReadMarker } from '../services/readMarkers';
-import { useLiveDocument } from './useLiveData';
+import { buildReadMarkersQuery, getReadMarkerRef, writeReadMarker } from '../services/readMarkers';
+import { useLiveDocument, useLiveList } from './useLiveData';
 import { useUserId } from './useSession';
 
 /**
@@ -17,4 +17,14 @@ export function useReadMarker(markerId) {
     mutationFn: () => writeReadMarker({ db, userId, id: markerId }),
   });
   return { readAt: marker === null ? 0 : marker?.readAt, markRead };
+}
+
+/** Like `useReadMarker`, for at most one page of `markerIds`. Returns `getReadAt(markerId)`. */
+export function useReadMarkers(markerIds) {
+  const { data: markers } = useLiveList('readMarkers', buildReadMarkersQuery, {
+    // Sorting keeps the same listener when only the order of `markerIds` changes.
+    id: [...markerIds].sort().join(','),
+    isEnabled: markerIds.length > 0,
+  });
+  return (markerId) => markers && (markers.find(({ id }) => id === markerId)?.readAt ?? 0);
 }

@@ -1,3 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+
+import { buildThreadsQuery, buildUpcomingPickupsQuery, getThreadRef } from '../services/threads';
+import { isThreadUnread, projectThread } from '../utils/threads';
+import { useLiveDocument, useLiveList } from './useLiveData';
+import { useReadMarker, useReadMarkers } from './useReadMarkers';
+import { useUserId } from './useSession';
+
+function useProjectedThreads(name, buildQuery) {
+  const userId = useUserId();
+  const { data: documents, ...query } = useLiveList(name, buildQuery);
+  const data = useMemo(
+    () => documents?.map((document) => projectThread(document, userId)),
+    [documents, userId],
+  );
+  return { ...query, data };
+}
+
+/** The user's threads, most recently updated first. Every thread here is from `projectThread`. */
+export function useThreads() {
+  return useProjectedThreads('threads', buildThreadsQuery);
+}
+
+export function useUpcomingPickups() {
+  return useProjectedThreads('upcomingPickups', buildUpcomingPickupsQuery);
+}
+
+export function useThread(threadId) {
+  const userId = useUserId();
+  const { data: document, ...query } = useLiveDocument('thread', getThreadRef, { id: threadId });
+  return { ...query, data: document && projectThread(document, userId) };
+}
+
+/** Counts the unread threads of the first page only, which bounds the reads. */
 export function useUnreadThreadCount() {
-  return 0;
+  const { data: threads = [] } = useProjectedThreads('latestThreads', buildThreadsQuery);
+  const getReadAt = useReadMarkers(threads.map(({ id }) => id));
+  return threads.filter((thread) => isThreadUnread(thread, getReadAt(thread.id))).length;
+}
+
+/** Marks each change by the other family as read while the screen and the app are in front. */
+export function useMarkThreadRead({ id, userId, updatedAt, updatedBy }) {
+  const { markRead } = useReadMarker(id);
+  const isScreenFocused = useIsFocused();
+  const isAppFocused = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const shouldMarkRead = isScreenFocused && isAppFocused && updatedBy !== userId;
+
+  useEffect(() => {
+    if (shouldMarkRead) markRead();
+  }, [markRead, shouldMarkRead, updatedAt]);
 }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ReportSheetHost } from '../components/safety/ReportSheetHost';
 import { useTheme } from '../contexts/ThemeContext';
+import { useOutboxRecovery } from '../hooks/useMessages';
 import { usePickupReminders } from '../hooks/usePickupReminders';
 import { usePushNotifications } from '../hooks/usePushNotifications';
 import { useUpdateInvalidation } from '../hooks/useUpdates';
@@ -53,6 +54,7 @@ function BackgroundEffects() {
   usePushNotifications();
   useUpdateInvalidation();
   usePickupReminders();
+  useOutboxRecovery();
   useSignInResumption();
   return null;
 }

@@ -1,0 +1,82 @@
+import { TEXT_LIMITS } from '@porchling/functions/domain/limits';
+import { createTextSchema } from '@porchling/functions/domain/textSchemas';
+import { TextInput } from 'react-native';
+
+import { RADII, SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { createStyleHook, useTheme } from '../../contexts/ThemeContext';
+import { useDisabledReason } from '../../hooks/useAvailability';
+import { useMessageDraft } from '../../hooks/useMessages';
+import { Row } from '../common/Flex';
+import { IconButton } from '../common/IconButton';
+import { StatusBanner } from '../feedback/StatusBanner';
+import { FieldError } from '../forms/FieldFrame';
+import { FooterBar } from '../layout/FooterBar';
+import { ShortcutChips } from './ShortcutChips';
+
+const MAX_INPUT_HEIGHT = 120;
+
+const messageSchema = createTextSchema('message');
+
+/** Calls `onSend(text)` with a valid, normalized message. Text over the limit is never truncated. */
+export function ChatComposer({ thread, onOpenSheet, onSend }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const draft = useMessageDraft(thread.id);
+  const isSendDisabled = Boolean(useDisabledReason());
+  const { error } = messageSchema.safeParse(draft.text);
+  const isTooLong = draft.text.length > TEXT_LIMITS.message.max;
+
+  function sendDraft() {
+    const { success, data: text } = messageSchema.safeParse(draft.takeText());
+    if (success) onSend(text);
+  }
+
+  return (
+    <FooterBar>
+      <StatusBanner offlineMessage="You’re offline. Reconnect to send." />
+      <ShortcutChips
+        thread={thread}
+        isSendDisabled={isSendDisabled}
+        onOpenSheet={onOpenSheet}
+        onSend={onSend}
+      />
+      <Row gap="sm" style={styles.row}>
+        <TextInput
+          multiline
+          aria-label="Message"
+          placeholder={`Message ${thread.otherFamily.firstName}`}
+          placeholderTextColor={colors.secondaryText}
+          selectionColor={colors.accent}
+          value={draft.text}
+          onChangeText={draft.setText}
+          style={styles.input}
+        />
+        <IconButton
+          icon="arrow-up"
+          label="Send"
+          variant="filled"
+          disabled={isSendDisabled || Boolean(error)}
+          onPress={sendDraft}
+        />
+      </Row>
+      <FieldError message={isTooLong && error?.issues[0].message} />
+    </FooterBar>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  row: { alignItems: 'flex-end' },
+  input: {
+    flex: 1,
+    minHeight: SIZES.touchTarget,
+    maxHeight: MAX_INPUT_HEIGHT,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.card,
+    borderWidth: SIZES.border,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+    color: colors.text,
+    fontSize: TYPOGRAPHY.body.fontSize,
+  },
+}));

@@ -1,0 +1,73 @@
+import { StyleSheet } from 'react-native';
+import { disableMaintenanceNotice, GiftedChat } from 'react-native-gifted-chat';
+
+import { SPACING } from '../../constants/theme';
+import { useBottomMargin } from '../../hooks/useBottomInset';
+import { useMessages, useSendMessage } from '../../hooks/useMessages';
+import { buildChatEntries } from '../../utils/chatEntries';
+import { Button } from '../common/Button';
+import { ChatComposer } from './ChatComposer';
+import { ChatEntry, DayLabel } from './ChatEntry';
+import { ClosedThreadFooter } from './ClosedThreadFooter';
+import { NextStepCard } from './NextStepCard';
+import { ThreadFallback } from './ThreadFallback';
+
+disableMaintenanceNotice();
+
+/** The messages of `thread` and the composer under them. */
+export function Conversation({ thread, isNew, reservationActions, onOpenSheet }) {
+  const messagesQuery = useMessages(thread.id);
+  const sendMessage = useSendMessage(thread.id);
+  const bottomMargin = useBottomMargin();
+  const { data: messages, hasNextPage, fetchNextPage } = messagesQuery;
+  if (!messages) return <ThreadFallback query={messagesQuery} />;
+
+  function renderInputToolbar({ onSend }) {
+    if (thread.closed) return <ClosedThreadFooter thread={thread} />;
+    return (
+      <ChatComposer thread={thread} onOpenSheet={onOpenSheet} onSend={(text) => onSend({ text })} />
+    );
+  }
+
+  return (
+    <GiftedChat
+      user={{ _id: thread.userId }}
+      messages={buildChatEntries(thread, messages, { hasNextPage })}
+      onSend={([message]) => sendMessage(message.text)}
+      // `App` has the only KeyboardProvider. The keyboard covers the composer's home bar margin.
+      disableKeyboardProvider
+      keyboardAvoidingViewProps={{
+        behavior: 'padding',
+        automaticOffset: true,
+        keyboardVerticalOffset: SPACING.md - bottomMargin,
+      }}
+      isAlignedTop
+      isDayAnimationEnabled={false}
+      listProps={{ contentContainerStyle: styles.entries }}
+      loadEarlierMessagesProps={{
+        isAvailable: hasNextPage,
+        isInfiniteScrollEnabled: true,
+        onPress: fetchNextPage,
+      }}
+      renderLoadEarlier={() => (
+        <Button isCompact label="Show earlier messages" variant="plain" onPress={fetchNextPage} />
+      )}
+      renderDay={({ currentMessage }) => <DayLabel entry={currentMessage} thread={thread} />}
+      renderMessage={({ currentMessage }) => (
+        <ChatEntry entry={currentMessage} thread={thread} isNew={isNew} onOpenSheet={onOpenSheet} />
+      )}
+      renderFooter={() => (
+        <NextStepCard
+          thread={thread}
+          reservationActions={reservationActions}
+          onOpenSheet={onOpenSheet}
+        />
+      )}
+      renderInputToolbar={renderInputToolbar}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  entries: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { TEXT_LIMITS } from '@porchling/functions/domain/limits';
+import { pickupSpotSchema } from '@porchling/functions/domain/pickupSchema';
+import { useForm } from 'react-hook-form';
+
+import { useDisabledReason, useIsOnline } from '../../hooks/useAvailability';
+import { useRemovePickupSpot, useSharePickupSpot } from '../../hooks/usePickups';
+import { getTextDraft, saveTextDraft } from '../../stores/textDraftStore';
+import { setSubmissionError } from '../../utils/formErrors';
+import { Button } from '../common/Button';
+import { ErrorBanner } from '../feedback/Banner';
+import { StatusBanner } from '../feedback/StatusBanner';
+import { FormTextField } from '../forms/FormTextField';
+import { PrivacyNote } from './PrivacyNote';
+
+export function PickupSpotForm({ thread, onDone }) {
+  const { firstName } = thread.otherFamily;
+  const addressKey = `pickupAddress.${thread.id}`;
+  const noteKey = `pickupNote.${thread.id}`;
+  const isOnline = useIsOnline();
+  const isDisabled = Boolean(useDisabledReason());
+  const sharing = useSharePickupSpot();
+  const removal = useRemovePickupSpot();
+  const form = useForm({
+    resolver: zodResolver(pickupSpotSchema),
+    defaultValues: {
+      threadId: thread.id,
+      address: getTextDraft(addressKey) || (thread.pickupSpot ?? ''),
+      note: getTextDraft(noteKey) || (thread.pickupNote ?? ''),
+    },
+  });
+
+  function finishEditing() {
+    saveTextDraft(addressKey, '');
+    saveTextDraft(noteKey, '');
+    onDone();
+  }
+
+  const shareSpot = form.handleSubmit((payload) =>
+    sharing.mutate(payload, {
+      onSuccess: finishEditing,
+      onError: (error) => setSubmissionError(form, error),
+    }),
+  );
+
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="address"
+        label="Address"
+        placeholder="Street and city, or a public place"
+        autoComplete="street-address"
+        textContentType="fullStreetAddress"
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('note')}
+        onChangeText={(text) => saveTextDraft(addressKey, text)}
+      />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label="How to find it"
+        placeholder="In the blue bin by the steps"
+        isOptional
+        multiline
+        characterLimit={TEXT_LIMITS.pickupNote.max}
+        onChangeText={(text) => saveTextDraft(noteKey, text)}
+      />
+      <PrivacyNote firstName={firstName} />
+      <StatusBanner offlineMessage="You’re offline. Reconnect to share the pickup spot." />
+      <ErrorBanner message={form.formState.errors.root?.message} />
+      <Button
+        label={`Share with ${firstName}`}
+        isBusy={sharing.isPending}
+        disabled={isDisabled}
+        onPress={shareSpot}
+      />
+      {Boolean(thread.pickupSpot) && (
+        <Button
+          label="Remove pickup spot"
+          variant="danger"
+          isBusy={removal.isPending}
+          disabled={!isOnline}
+          onPress={() => removal.mutate({ threadId: thread.id }, { onSuccess: finishEditing })}
+        />
+      )}
+    </>
+  );
+}

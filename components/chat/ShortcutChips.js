@@ -1,0 +1,48 @@
+import { SECOND_MS } from '@porchling/functions/domain/durations';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { Chip, ChipScroller } from '../common/Chip';
+
+function getQuickReplies({ isGiver, isPickupPending }) {
+  if (!isPickupPending) return isGiver ? ['You’re welcome!', 'Enjoy!'] : ['Thank you so much!'];
+  return isGiver
+    ? ['It’s on the porch', 'When can you come by?', 'Running late']
+    : ['Thank you so much!', 'On my way', 'Running late'];
+}
+
+/** The pickup actions and quick replies above the composer. */
+export function ShortcutChips({ thread, isSendDisabled, onOpenSheet, onSend }) {
+  const { isGiver, isPickupPending, hasPickupDetails, pickupSpot, pickupTime } = thread;
+  // A double tap sends one message.
+  const sendQuickReply = useDebouncedCallback(onSend, SECOND_MS, {
+    leading: true,
+    trailing: false,
+  });
+
+  return (
+    <ChipScroller>
+      {isPickupPending && isGiver && !pickupSpot && (
+        <Chip
+          icon="location-outline"
+          label="Share pickup spot"
+          onPress={() => onOpenSheet('spot')}
+        />
+      )}
+      {isPickupPending && !pickupTime && (
+        <Chip icon="time-outline" label="Suggest a time" onPress={() => onOpenSheet('time')} />
+      )}
+      {hasPickupDetails && (
+        <Chip icon="home-outline" label="Pickup details" onPress={() => onOpenSheet('details')} />
+      )}
+      {getQuickReplies(thread).map((reply) => (
+        <Chip
+          key={reply}
+          label={reply}
+          accessibilityHint="Sends this reply"
+          disabled={isSendDisabled}
+          onPress={() => sendQuickReply(reply)}
+        />
+      ))}
+    </ChipScroller>
+  );
+}

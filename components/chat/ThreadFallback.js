@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useUserId } from '../../hooks/useSession';
+import { isPermissionError } from '../../utils/errors';
+import { Button } from '../common/Button';
+import { EmptyState } from '../feedback/EmptyState';
+import { QueryFallback } from '../feedback/QueryFallback';
+import { ScrollBody } from '../layout/ScrollBody';
+import { ChatGuestPrompt } from './ChatGuestPrompt';
+import { ChatSkeleton } from './ChatSkeleton';
+
+function FallbackContent({ query }) {
+  const navigation = useNavigation();
+  if (!useUserId()) return <ChatGuestPrompt />;
+
+  // The rules deny a missing thread in the same way as another family's thread.
+  if (query.data === null || (query.error && isPermissionError(query.error))) {
+    return (
+      <EmptyState illustration="speechBalloon" title="This chat is no longer here">
+        <Button
+          label="See your chats"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Chats' })}
+        />
+      </EmptyState>
+    );
+  }
+  return <QueryFallback query={query} skeleton={<ChatSkeleton />} />;
+}
+
+/** What the chat shows while `query`, of the thread or of its messages, has no usable data. */
+export function ThreadFallback({ query }) {
+  return (
+    <ScrollBody>
+      <FallbackContent query={query} />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { requestConfirmation } from '../stores/dialogStore';
+import { playSuccessHaptic } from '../utils/haptics';
+import { useCallableMutation } from './useCallable';
+import { useEnablePush } from './usePushNotifications';
+
+const RESERVATION_QUERIES = ['getItem', 'listOwnItems', 'listItemRequests'];
+
+export function useSharePickupSpot() {
+  return useCallableMutation('sharePickupSpot', { meta: { hasInlineError: true } });
+}
+
+export function useRemovePickupSpot() {
+  return useCallableMutation('removePickupSpot');
+}
+
+/** Asks for the notification permission after a success, because the reminder needs it. */
+function usePickupTimeMutation(name, options) {
+  const enablePush = useEnablePush();
+  return useCallableMutation(name, {
+    onSuccess() {
+      enablePush();
+    },
+    ...options,
+  });
+}
+
+export function useProposePickupTime() {
+  return usePickupTimeMutation('proposePickupTime', { meta: { hasInlineError: true } });
+}
+
+export function useAcceptPickupTime() {
+  return usePickupTimeMutation('acceptPickupTime');
+}
+
+/**
+ * Returns the actions that end the reservation of `thread`, each with its confirmation dialog.
+ * `handOverResult` is `{ addedWeightKg }` from a successful hand-over until `clearHandOverResult()`.
+ */
+export function useReservationActions({ id: threadId, itemId, isGiver, otherFamily, stage }) {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const handOver = useCallableMutation('markItemHandedOver', {
+    invalidatedQueries: [...RESERVATION_QUERIES, 'getJourney'],
+  });
+  const receipt = useCallableMutation('confirmItemReceived', { onSuccess: playSuccessHaptic });
+  const cancellation = useCallableMutation('cancelReservation', {
+    invalidatedQueries: [...RESERVATION_QUERIES, 'browseItems'],
+  });
+
+  // The other family can also end the reservation, without any mutation on this device.
+  useEffect(() => {
+    if (stage === 'reserved') return;
+    for (const name of RESERVATION_QUERIES) queryClient.invalidateQueries({ queryKey: [name] });
+  }, [queryClient, stage]);
+
+  async function markHandedOver() {
+    const isConfirmed = await requestConfirmation({
+      icon: 'gift',
+      title: `Handed over to ${otherFamily.firstName}?`,
+      message: 'This marks the item as given, and can’t be undone. Your chat stays open.',
+      confirmLabel: 'Yes, it’s handed over',
+      cancelLabel: 'Not yet',
+    });
+    if (isConfirmed) handOver.mutate({ threadId });
+  }
+
+  async function cancelPickup(onSuccess) {
+    const isConfirmed = await requestConfirmation({
+      icon: 'close',
+      title: `Cancel the pickup with ${otherFamily.firstName}?`,
+      message: isGiver
+        ? 'This chat ends and the pickup spot is erased. Your item is listed again, with its earlier requests.'
+        : 'This chat ends, and the item is offered to other families again.',
+      confirmLabel: 'Yes, cancel pickup',
+      cancelLabel: 'Keep pickup',
+      isDestructive: true,
+    });
+    if (isConfirmed) cancellation.mutate({ threadId }, { onSuccess });
+  }
+
+  return {
+    markHandedOver,
+    confirmReceived: () => receipt.mutate({ threadId }),
+    cancelPickup: () => cancelPickup(),
+    chooseAnotherFamily: () => cancelPickup(() => navigation.replace('Requests', { itemId })),
+    isPending: handOver.isPending || receipt.isPending || cancellation.isPending,
+    handOverResult: handOver.data,
+    clearHandOverResult: handOver.reset,
+  };
+}
