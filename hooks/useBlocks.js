@@ -2,10 +2,8 @@ import { buildBlocksQuery } from '../services/blocks';
 import { requestConfirmation } from '../stores/dialogStore';
 import { showToast } from '../utils/toasts';
 import { useCallableMutation } from './useCallable';
+import { ITEM_QUERIES } from './useItems';
 import { useLiveList } from './useLiveData';
-
-/** The callable queries whose results change with a block, a hidden item or a suspension. */
-export const VISIBILITY_QUERIES = ['browseItems', 'getItem', 'listOwnItems', 'listItemRequests'];
 
 export function useBlocks() {
   return useLiveList('blocks', buildBlocksQuery);
@@ -13,7 +11,7 @@ export function useBlocks() {
 
 /** Returns `blockUser({ userId, firstName, onBlocked? })`, which asks for confirmation first. */
 export function useBlockUser() {
-  const mutation = useCallableMutation('blockUser', { invalidatedQueries: VISIBILITY_QUERIES });
+  const mutation = useCallableMutation('blockUser', { invalidatedQueries: ITEM_QUERIES });
 
   return async function blockUser({ userId, firstName, onBlocked }) {
     const isConfirmed = await requestConfirmation({
@@ -26,7 +24,7 @@ export function useBlockUser() {
     if (!isConfirmed) return;
 
     function completeBlock() {
-      showToast(`${firstName} is blocked.`);
+      showToast(`${firstName} is blocked`);
       onBlocked?.();
     }
     showToast(`Blocking ${firstName}…`, 'info');
@@ -37,8 +35,8 @@ export function useBlockUser() {
 /** Returns `{ unblockUser, isPending }` for one user. `unblockUser()` asks for confirmation first. */
 export function useUnblockUser({ userId, firstName }) {
   const mutation = useCallableMutation('unblockUser', {
-    invalidatedQueries: VISIBILITY_QUERIES,
-    onSuccess: () => showToast(`${firstName} is unblocked.`),
+    invalidatedQueries: ITEM_QUERIES,
+    onSuccess: () => showToast(`${firstName} is unblocked`),
   });
 
   async function unblockUser() {

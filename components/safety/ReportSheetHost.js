@@ -1,3 +1,24 @@
+import { SIZES } from '../../constants/theme';
+import { closeReportSheet, useReportStore } from '../../stores/reportStore';
+import { IconCircle } from '../common/IconCircle';
+import { Sheet } from '../overlays/Sheet';
+import { ReportForm } from './ReportForm';
+
+const TARGET_NAMES = { item: 'this item', message: 'this message' };
+
+/** Renders the sheet that `openReportSheet` opens. */
 export function ReportSheetHost() {
-  return null;
+  const target = useReportStore((state) => state.reportTarget);
+  if (!target) return null;
+
+  return (
+    <Sheet
+      title={`Report ${TARGET_NAMES[target.targetType] ?? target.firstName}`}
+      subtitle="Only our moderators will see this."
+      leading={<IconCircle icon="flag" tone="danger" size={SIZES.touchTarget} />}
+      onClose={closeReportSheet}
+    >
+      <ReportForm key={target.reportId} target={target} onSent={closeReportSheet} />
+    </Sheet>
+  );
 }
