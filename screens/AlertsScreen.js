@@ -2,6 +2,7 @@ import { MAX_ALERT_COUNT } from '@porchling/functions/domain/limits';
 import { useEffect } from 'react';
 
 import { AlertCard } from '../components/alerts/AlertCard';
+import { PushDisabledBanner } from '../components/alerts/PushDisabledBanner';
 import { Button } from '../components/common/Button';
 import { ThemedText } from '../components/common/ThemedText';
 import { EmptyState } from '../components/feedback/EmptyState';
@@ -54,6 +55,7 @@ export function AlertsScreen({ navigation, route }) {
         header={
           <>
             <StatusBanner offlineMessage="You’re offline. Reconnect to change your alerts." />
+            {hasAlerts && <PushDisabledBanner />}
             {hasAlerts && (
               <ThemedText color="secondaryText">
                 We’ll tell you as soon as a neighbor lists a match. Tap an alert to see what’s there

@@ -13,7 +13,7 @@ const NULL_OPTION_VALUE = '';
 /** A labelled wheel on iOS and dropdown on Android. `options` is an array of `{ value, label }`. */
 export function PickerField({ label, options, value, onChange, style }) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
 
   return (
     <FieldFrame label={label} style={style}>
@@ -21,7 +21,6 @@ export function PickerField({ label, options, value, onChange, style }) {
         <Picker
           accessibilityLabel={label}
           mode="dropdown"
-          themeVariant={isDark ? 'dark' : 'light'}
           dropdownIconColor={colors.accent}
           selectedValue={value ?? NULL_OPTION_VALUE}
           onValueChange={(_, optionIndex) => onChange(options[optionIndex]?.value ?? null)}

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { Linking } from 'react-native';
+
+import { useProfile } from '../../hooks/useProfile';
+import { usePushPermission } from '../../hooks/usePushNotifications';
+import { Button } from '../common/Button';
+import { Row } from '../common/Flex';
+import { Banner } from '../feedback/Banner';
+
+/** Says that matches send no push, because of the system permission or the member's setting. */
+export function PushDisabledBanner() {
+  const navigation = useNavigation();
+  const isPermissionDenied = usePushPermission() === 'denied';
+  const isSettingOff = useProfile().data?.notificationSettings.alerts === false;
+  if (!isPermissionDenied && !isSettingOff) return null;
+
+  const buttonProps = isPermissionDenied
+    ? { label: 'Open Settings', onPress: () => Linking.openSettings() }
+    : { label: 'Open Profile', onPress: () => navigation.popTo('Tabs', { screen: 'Profile' }) };
+  return (
+    <Banner
+      icon="notifications-off-outline"
+      message="Notifications are off, so matches will appear only in My loop’s updates."
+    >
+      <Row>
+        <Button variant="surface" isCompact {...buttonProps} />
+      </Row>
+    </Banner>
+  );
+}
