@@ -29,6 +29,9 @@ export const ERROR_MESSAGES = {
   'location-denied': 'Location is off for Porchling. A ZIP or neighborhood works just as well.',
   'location-unavailable':
     'We couldn’t find your location. A ZIP or neighborhood works just as well.',
+  'message-not-found': 'That message is no longer here.',
+  'moderator-required': 'Only moderators can do that.',
+  'own-account': 'You can’t report or block yourself.',
   'own-item': 'This is your own listing.',
   'photo-format-unsupported': 'That file isn’t a photo we can use. Please choose another.',
   'photo-in-use': 'That photo is part of a listing. Edit the listing to remove it.',
@@ -42,6 +45,8 @@ export const ERROR_MESSAGES = {
   'profile-required': 'Finish setting up your profile first.',
   'quota-exceeded': 'You’ve reached today’s limit. Please try again tomorrow.',
   'renewal-not-due': 'This listing is still fresh. You can renew it after two weeks.',
+  'report-id-taken': 'We couldn’t send this report. Please close it and try again.',
+  'report-not-found': 'That report is no longer here.',
   'request-not-found': 'That request is no longer here.',
   'request-not-pending': 'That request is no longer open.',
   'sign-in-attempts-exceeded': 'That was too many tries. Please ask for a new code.',
@@ -56,6 +61,7 @@ export const ERROR_MESSAGES = {
   'thread-not-found': 'This chat is no longer here.',
   'thread-role-mismatch': 'Only the other family can do that.',
   'upload-failed': 'Upload failed, try again',
+  'user-not-found': 'This family is no longer on Porchling.',
 };
 
 /** What each daily quota counts, as it reads in "today’s limit of 60 listings". */

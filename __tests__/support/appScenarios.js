@@ -3,7 +3,11 @@ import { roundPoint } from '@porchling/functions/domain/distance';
 import { createHttpMember } from '../../dev/emulators/httpBackend.mjs';
 import { createScenarios } from '../../dev/emulators/scenarios.mjs';
 
-export { setUserFields, signInOverHttp } from '../../dev/emulators/httpBackend.mjs';
+export {
+  setDocumentTimes,
+  setUserFields,
+  signInOverHttp,
+} from '../../dev/emulators/httpBackend.mjs';
 export { buildListing, postItem, requestItem } from '../../dev/emulators/scenarios.mjs';
 
 const MILES_PER_LATITUDE_DEGREE = 69.09;

@@ -24,10 +24,14 @@ async function postRequest(
   throw new Error(`POST ${url} returned status ${response.status}: ${text}`);
 }
 
-/** Sets string fields of the document at `path`, and `timestampFields` to the request time. */
-function writeDocument(idToken, path, stringFields, timestampFields = []) {
+function encodeValue(value) {
+  return typeof value === 'string' ? { stringValue: value } : { timestampValue: value };
+}
+
+/** Sets string or Date `values` on the document at `path`, and `timestampFields` to the request time. */
+function writeDocument(idToken, path, values, timestampFields = []) {
   const fields = Object.fromEntries(
-    Object.entries(stringFields).map(([name, stringValue]) => [name, { stringValue }]),
+    Object.entries(values).map(([name, value]) => [name, encodeValue(value)]),
   );
   const write = {
     update: { name: `${DOCUMENTS_PATH}/${path}`, fields },
@@ -96,4 +100,9 @@ export async function createHttpMember({ email, ...profileOverrides } = {}) {
 /** Sets server-only string fields of `member`, such as `{ role: 'moderator' }`. */
 export function setUserFields(member, stringFields) {
   return writeDocument(ADMIN_TOKEN, `users/${member.id}`, stringFields);
+}
+
+/** Sets server-only Date fields of the document at `path`, such as an item's `listedAt`. */
+export function setDocumentTimes(path, dateFields) {
+  return writeDocument(ADMIN_TOKEN, path, dateFields);
 }
