@@ -1,14 +1,21 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 
 import { AccountScreen } from '../screens/AccountScreen';
 import { BrowseScreen } from '../screens/BrowseScreen';
 import { ChatsScreen } from '../screens/ChatsScreen';
 import { MyLoopScreen } from '../screens/MyLoopScreen';
+import { markWelcomeSeen } from '../stores/sessionStore';
 import { FloatingTabBar } from './FloatingTabBar';
 
 const Tab = createBottomTabNavigator();
 
 export function TabNavigator() {
+  // A link mounts the tabs without Welcome, which must not appear at a later launch either.
+  useEffect(() => {
+    markWelcomeSeen();
+  }, []);
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

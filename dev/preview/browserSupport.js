@@ -17,6 +17,9 @@ export function prepareBrowserPreview() {
   // The browser has no Back button event, and react-native-web logs an error for each listener.
   BackHandler.addEventListener = () => ({ remove() {} });
 
+  // Some desktop browsers have no share sheet.
+  navigator.share ??= async ({ text }) => window.prompt('Copy the link', text);
+
   const styleElement = document.createElement('style');
   styleElement.textContent = 'input:focus, textarea:focus { outline: none; }';
   document.head.append(styleElement);
