@@ -1,10 +1,88 @@
-import { GradientHeader } from '../components/layout/GradientHeader';
-import { ScreenFrame } from '../components/layout/ScreenFrame';
+import { getSafetyReminder } from '@porchling/functions/domain/safetyGuidance';
+import { useNavigation } from '@react-navigation/native';
 
-export function ItemDetailScreen() {
+import { ThemedText } from '../components/common/ThemedText';
+import { Banner } from '../components/feedback/Banner';
+import { ItemDetailFallback } from '../components/items/ItemDetailFallback';
+import { ItemDetailLayout } from '../components/items/ItemDetailLayout';
+import { ItemFooter } from '../components/items/ItemFooter';
+import { ItemGallery } from '../components/items/ItemGallery';
+import { ItemHeading } from '../components/items/ItemHeading';
+import { ItemJourney } from '../components/items/ItemJourney';
+import { ItemSafetyReminder } from '../components/items/ItemSafetyReminder';
+import { OwnerActions } from '../components/items/OwnerActions';
+import { ActionMenu } from '../components/overlays/ActionMenu';
+import { RequestSheet } from '../components/requests/RequestSheet';
+import { ITEM_VARIANTS } from '../constants/itemVariants';
+import { useItemDetail } from '../hooks/useItems';
+import { useRequestSheet } from '../hooks/useRequestSheet';
+import { useSafetyActions } from '../hooks/useSafetyActions';
+import { getItemVariantName } from '../utils/itemVariant';
+
+function SafetyMenu({ item }) {
+  const navigation = useNavigation();
+  const actions = useSafetyActions({
+    userId: item.ownerId,
+    firstName: item.ownerFirstName,
+    itemId: item.id,
+    onBlocked: () => navigation.isFocused() && navigation.goBack(),
+  });
   return (
-    <ScreenFrame>
-      <GradientHeader title="ItemDetail" />
-    </ScreenFrame>
+    <ActionMenu
+      variant="surface"
+      title={item.title}
+      subtitle={`From ${item.ownerFirstName}`}
+      actions={actions}
+    />
   );
+}
+
+function ItemDetail({ itemId, slug }) {
+  const { query, item, journey, ownRequest, isLoaded, isNotFound } = useItemDetail({
+    itemId,
+    slug,
+  });
+  const variantName = item && !isNotFound ? getItemVariantName({ item, ownRequest }) : null;
+  const requestSheet = useRequestSheet({
+    item,
+    isLoaded,
+    canRequest: variantName === 'requestable',
+  });
+  if (!variantName) return <ItemDetailFallback query={query} isNotFound={isNotFound} />;
+
+  const { notice, actions, nextStepLabel } = ITEM_VARIANTS[variantName];
+  const reminder = getSafetyReminder(item);
+  const reminderBanner = reminder && <ItemSafetyReminder reminder={reminder} />;
+
+  return (
+    <ItemDetailLayout
+      query={query}
+      title={item.title}
+      gallery={<ItemGallery item={item} />}
+      menu={!item.isOwn && <SafetyMenu item={item} />}
+      footer={
+        <ItemFooter
+          actions={actions}
+          item={item}
+          ownRequest={ownRequest}
+          onRequest={requestSheet.openSheet}
+        />
+      }
+    >
+      {notice && <Banner {...notice} />}
+      <ItemHeading item={item} />
+      {item.isOwn && <OwnerActions item={item} />}
+      {Boolean(item.description) && <ThemedText selectable>{item.description}</ThemedText>}
+      {reminder?.isRestricted && reminderBanner}
+      <ItemJourney query={query} journey={journey} nextStepLabel={nextStepLabel} />
+      {!reminder?.isRestricted && reminderBanner}
+      {requestSheet.isOpen && <RequestSheet item={item} onClose={requestSheet.closeSheet} />}
+    </ItemDetailLayout>
+  );
+}
+
+export function ItemDetailScreen({ route }) {
+  const { itemId, slug } = route.params;
+  // A link or a push replaces the params of a mounted screen. The key discards the old item's state.
+  return <ItemDetail key={itemId ?? slug} itemId={itemId} slug={slug} />;
 }

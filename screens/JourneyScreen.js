@@ -1,10 +1,58 @@
+import { StyleSheet } from 'react-native';
+
+import { Column } from '../components/common/Flex';
+import { PhotoThumbnail } from '../components/common/Photo';
+import { CenteredMessage } from '../components/feedback/EmptyState';
+import { Illustration } from '../components/feedback/Illustration';
+import { QueryFallback } from '../components/feedback/QueryFallback';
+import { JourneySkeleton, JourneyTimeline } from '../components/journeys/JourneyTimeline';
 import { GradientHeader } from '../components/layout/GradientHeader';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
+import { ScrollBody } from '../components/layout/ScrollBody';
+import { SPACING } from '../constants/theme';
+import { useJourney } from '../hooks/useJourney';
+import { formatCount } from '../utils/textFormatting';
 
-export function JourneyScreen() {
+const PICTURE_SIZE = 132;
+
+function JourneySummary({ homeCount, photoUrl }) {
+  return (
+    <Column gap="lg" style={styles.summary}>
+      {photoUrl ? (
+        <PhotoThumbnail photoUrl={photoUrl} size={PICTURE_SIZE} />
+      ) : (
+        <Illustration name="houseWithGarden" maxSize={PICTURE_SIZE} />
+      )}
+      <CenteredMessage
+        title={`Loved by ${formatCount(homeCount, 'family', 'families')}`}
+        message="Each new home keeps it out of landfill a little longer."
+      />
+    </Column>
+  );
+}
+
+export function JourneyScreen({ route }) {
+  const { journeyId, title, photoUrl } = route.params;
+  const query = useJourney(journeyId);
+  const journey = query.data;
+
   return (
     <ScreenFrame>
-      <GradientHeader title="Journey" />
+      <GradientHeader exitType="back" overline="From family to family" title={title ?? 'Journey'} />
+      <ScrollBody>
+        {journey ? (
+          <>
+            <JourneySummary homeCount={journey.homeCount} photoUrl={photoUrl} />
+            <JourneyTimeline journey={journey} />
+          </>
+        ) : (
+          <QueryFallback query={query} skeleton={<JourneySkeleton />} />
+        )}
+      </ScrollBody>
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', paddingVertical: SPACING.sm },
+});

@@ -1,10 +1,73 @@
-import { GradientHeader } from '../components/layout/GradientHeader';
-import { ScreenFrame } from '../components/layout/ScreenFrame';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Zoom from 'react-native-zoom-reanimated';
 
-export function PhotoViewerScreen() {
+import { Row } from '../components/common/Flex';
+import { Tag } from '../components/common/Tag';
+import { LargePhoto } from '../components/items/LargePhoto';
+import { PhotoPager } from '../components/items/PhotoPager';
+import { ExitButton } from '../components/layout/GradientHeader';
+import { SPACING } from '../constants/theme';
+import { createStyleHook } from '../contexts/ThemeContext';
+
+const DOUBLE_TAP_CONFIG = { defaultScale: 2.5 };
+
+export function PhotoViewerScreen({ route }) {
+  const { title, photoUrls, initialIndex } = route.params;
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const top = useSafeAreaInsets().top + SPACING.sm;
+  const [selectedIndex, setSelectedIndex] = useState(initialIndex);
+  const [isZoomed, setIsZoomed] = useState(false);
+
+  function renderPhoto(photoUrl, index) {
+    return (
+      <View style={{ width, height }}>
+        <Zoom doubleTapConfig={DOUBLE_TAP_CONFIG} onZoomStateChange={setIsZoomed}>
+          <LargePhoto
+            photoUrl={photoUrl}
+            contentFit="contain"
+            label={`${title}, photo ${index + 1}`}
+            style={{ width, height }}
+          />
+        </Zoom>
+      </View>
+    );
+  }
+
   return (
-    <ScreenFrame>
-      <GradientHeader title="PhotoViewer" />
-    </ScreenFrame>
+    <View style={styles.screen}>
+      <Row style={[styles.controls, { top }]}>
+        <ExitButton type="close" variant="surface" />
+        {photoUrls.length > 1 && (
+          <Tag
+            tone="surface"
+            label={`${selectedIndex + 1} of ${photoUrls.length}`}
+            style={styles.counter}
+          />
+        )}
+      </Row>
+      <PhotoPager
+        photoUrls={photoUrls}
+        renderPhoto={renderPhoto}
+        initialScrollIndex={initialIndex}
+        scrollEnabled={!isZoomed}
+        onIndexChange={setSelectedIndex}
+      />
+    </View>
   );
 }
+
+const useStyles = createStyleHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.photoViewer },
+  controls: {
+    position: 'absolute',
+    zIndex: 1,
+    left: SPACING.gutter,
+    right: SPACING.gutter,
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  counter: { alignSelf: 'center' },
+}));

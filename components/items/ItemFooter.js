@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { useDisabledReason, useIsOnline } from '../../hooks/useAvailability';
+import { useRelistItem } from '../../hooks/useItems';
+import { useCancelRequest } from '../../hooks/useRequests';
+import { Button } from '../common/Button';
+import { Row } from '../common/Flex';
+import { FooterBar } from '../layout/FooterBar';
+import { BrowseNearbyButton } from './BrowseNearbyButton';
+import { OpenChatButton } from './OpenChatButton';
+import { ShareLinkButton } from './ShareLinkButton';
+
+function ShareAction({ item }) {
+  return <ShareLinkButton item={item} style={styles.secondary} />;
+}
+
+function RequestAction({ onRequest }) {
+  const disabled = Boolean(useDisabledReason());
+  return <Button label="Request" disabled={disabled} onPress={onRequest} style={styles.primary} />;
+}
+
+function CancelRequestAction({ ownRequest }) {
+  const isOnline = useIsOnline();
+  const cancellation = useCancelRequest();
+  return (
+    <Button
+      label="Cancel request"
+      variant="tinted"
+      disabled={!isOnline}
+      isBusy={cancellation.isPending}
+      onPress={() => cancellation.run(ownRequest)}
+      style={styles.primary}
+    />
+  );
+}
+
+function OpenChatAction({ item, ownRequest }) {
+  const { threadId } = item.isOwn ? item : ownRequest;
+  return <OpenChatButton threadId={threadId} style={styles.primary} />;
+}
+
+function BrowseAction() {
+  return <BrowseNearbyButton style={styles.primary} />;
+}
+
+function ViewRequestsAction({ item }) {
+  const navigation = useNavigation();
+  return (
+    <Button
+      label={item.pendingRequestCount ? `Requests · ${item.pendingRequestCount}` : 'Requests'}
+      onPress={() => navigation.navigate('Requests', { itemId: item.id })}
+      style={styles.primary}
+    />
+  );
+}
+
+function RelistAction({ item }) {
+  const disabled = Boolean(useDisabledReason());
+  const relisting = useRelistItem();
+  return (
+    <Button
+      label="List again"
+      disabled={disabled}
+      isBusy={relisting.isPending}
+      onPress={() => relisting.run(item)}
+      style={styles.primary}
+    />
+  );
+}
+
+function ContactSupportAction() {
+  const navigation = useNavigation();
+  return (
+    <Button
+      label="Contact support"
+      variant="outlined"
+      onPress={() => navigation.navigate('Policy', { policyId: 'support' })}
+      style={styles.primary}
+    />
+  );
+}
+
+const ACTION_COMPONENTS = {
+  share: ShareAction,
+  request: RequestAction,
+  cancelRequest: CancelRequestAction,
+  openChat: OpenChatAction,
+  browse: BrowseAction,
+  viewRequests: ViewRequestsAction,
+  relist: RelistAction,
+  contactSupport: ContactSupportAction,
+};
+
+/** `actions` are keys of `ACTION_COMPONENTS`. Each receives `item`, `ownRequest` and `onRequest`. */
+export function ItemFooter({ actions, ...actionProps }) {
+  return (
+    <FooterBar hint={useDisabledReason()}>
+      <Row wraps gap="sm">
+        {actions.map((actionName) => {
+          const Action = ACTION_COMPONENTS[actionName];
+          return <Action key={actionName} {...actionProps} />;
+        })}
+      </Row>
+    </FooterBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  secondary: { flexGrow: 1 },
+  primary: { flexGrow: 12 },
+});

@@ -1,0 +1,34 @@
+import { CATEGORIES, CONDITION_LABELS } from '@porchling/functions/domain/categories';
+
+import { formatTimeAgo } from '../../utils/dateFormatting';
+import { joinDetails } from '../../utils/textFormatting';
+import { Column, Row } from '../common/Flex';
+import { Tag } from '../common/Tag';
+import { ThemedText } from '../common/ThemedText';
+
+export function ItemHeading({ item }) {
+  const details = joinDetails(
+    item.isOwn ? 'Your listing' : item.ownerFirstName,
+    item.neighborhoodName,
+    !item.isOwn && item.distanceLabel,
+    formatTimeAgo(item.listedAt),
+  );
+  return (
+    <Column>
+      <Column gap="xxs">
+        <ThemedText role="heading" variant="title">
+          {item.title}
+        </ThemedText>
+        <ThemedText color="secondaryText">{details}</ThemedText>
+      </Column>
+      <Row wraps gap="sm">
+        <Tag label={CATEGORIES[item.category].label} />
+        <Tag label={item.ageRange} />
+        <Tag
+          label={`${CONDITION_LABELS[item.condition]} condition`}
+          tone={item.condition === 'fair' ? 'warning' : 'success'}
+        />
+      </Row>
+    </Column>
+  );
+}

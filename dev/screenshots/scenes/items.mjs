@@ -1,0 +1,253 @@
+import { setUserFields } from '../../emulators/httpBackend.mjs';
+import { buildListing, postItem, requestItem } from '../../emulators/scenarios.mjs';
+import { pressControl, PREVIEW_URL } from '../../preview/previewBrowser.mjs';
+import { renderPhoto } from '../../seed/renderPhoto.mjs';
+import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
+
+const SEED_BEAR = { id: 'cuddly-bear-3' };
+const GALLERY_EMOJIS = ['teddy-bear', 'kite', 'drum', 'bicycle', 'dress', 'locomotive'];
+const JOURNEY_STEP_COUNT = 10;
+
+function selectNames({ firstName, neighborhoodName }) {
+  return { firstName, neighborhoodName };
+}
+
+async function getSharePath(member, item) {
+  const { slug } = await member.callFunction('createShareLink', { itemId: item.id });
+  return `/s/${slug}`;
+}
+
+async function openItem(page, member, item) {
+  await page.goto(`${PREVIEW_URL}${await getSharePath(member, item)}`, { timeout: 120_000 });
+  await waitForText(page, 'Its journey');
+}
+
+function waitForText(page, text) {
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+function scrollToText(page, text) {
+  return page.getByText(text).last().scrollIntoViewIfNeeded();
+}
+
+/** Passes `firstItem` from `families[0]` through the others. Returns the last family's listing. */
+async function passThroughFamilies(firstItem, families, lastListing) {
+  let item = firstItem;
+  for (const [index, recipient] of families.slice(1).entries()) {
+    const giver = families[index];
+    const request = await requestItem(recipient, item);
+    const { threadId } = await giver.callFunction('chooseRecipient', { requestId: request.id });
+    await giver.callFunction('markItemHandedOver', { threadId });
+    const listing = await buildListing(recipient, index === families.length - 2 ? lastListing : {});
+    await recipient.callFunction('passOnItem', { ...listing, previousItemId: item.id });
+    item = { id: listing.itemId };
+  }
+  return item;
+}
+
+export async function captureGuestDetail({ openApp, captureScreen }) {
+  const member = await createSceneArea().createMember();
+  const path = await getSharePath(member, SEED_BEAR);
+  const page = await openApp({ path });
+  await waitForText(page, 'Its journey');
+  await captureScreen(page, 'guest');
+  await scrollToText(page, 'Check for recalls');
+  await captureScreen(page, 'scrolled');
+  await pressControl(page, 'More options');
+  await captureScreen(page, 'menu');
+  await pressControl(page, 'Close');
+
+  await page.route('**/getItem', () => {});
+  await page.goto(`${PREVIEW_URL}${path}`);
+  await page.getByRole('button', { name: 'Back' }).waitFor();
+  await captureScreen(page, 'loading');
+  await page.route('**/getItem', (route) => route.abort());
+  await page.goto(`${PREVIEW_URL}${path}`);
+  await waitForText(page, 'That didn’t load');
+  await captureScreen(page, 'error');
+  await page.unroute('**/getItem');
+  await page.goto(`${PREVIEW_URL}/s/unknown1`);
+  await waitForText(page, 'This item is no longer here');
+  await captureScreen(page, 'not-found');
+}
+
+export async function captureRequesterDetail({ openApp, captureScreen }) {
+  const area = createSceneArea();
+  const { giver, item, requests } = await area.createItemWithRequests();
+  const member = await area.createMember({ firstName: 'Ana' });
+  const page = await openApp({ email: member.email, ...area.appOptions });
+  await openItem(page, member, item);
+  await pressControl(page, 'Request');
+  await page.getByLabel('Your note').fill('Call me on 503-555-0142');
+  await pressControl(page, 'Send');
+  await captureScreen(page, 'request-sheet-invalid');
+  await page
+    .getByLabel('Your note')
+    .fill('Hi Maya! Our daughter turns two next week and would love him.');
+  await pressControl(page, 'Tomorrow', 'checkbox');
+  await captureScreen(page, 'request-sheet');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'request-sheet-offline');
+  await pressControl(page, 'Close');
+  await captureScreen(page, 'offline');
+  await page.context().setOffline(false);
+  await pressControl(page, 'Request');
+  await pressControl(page, 'Send');
+  await waitForText(page, 'You asked for this');
+  await captureScreen(page, 'pending');
+  await pressControl(page, 'Cancel request');
+  await captureScreen(page, 'cancel-dialog');
+  await pressControl(page, 'Keep waiting');
+
+  const reservation = await giver.callFunction('chooseRecipient', { requestId: requests[0].id });
+  await waitForText(page, 'This item went to another family');
+  await captureScreen(page, 'declined');
+  await giver.callFunction('cancelReservation', reservation);
+  await giver.callFunction('chooseRecipient', { requestId: `${item.id}_${member.id}` });
+  await waitForText(page, 'Your family was chosen');
+  await captureScreen(page, 'chosen');
+}
+
+export async function captureOwnerDetail({ openApp, captureScreen }) {
+  const area = createSceneArea();
+  const giver = await area.createMember();
+  const item = await postItem(giver);
+  const page = await openApp({ email: giver.email, ...area.appOptions });
+  await openItem(page, giver, item);
+  await captureScreen(page, 'owner');
+  await pressControl(page, 'Withdraw');
+  await captureScreen(page, 'withdraw-dialog');
+  await pressControl(page, 'Withdraw listing');
+  await waitForText(page, 'You withdrew this listing');
+  await captureScreen(page, 'owner-withdrawn');
+  await pressControl(page, 'List again');
+  await pressControl(page, /^Requests/);
+  await waitForText(page, 'No requests yet');
+  await captureScreen(page, 'requests-empty');
+
+  const jordanTexts = {
+    firstName: 'Jordan',
+    neighborhoodName: 'Woodstock',
+    requestNote: 'Hi Maya! Our daughter turns two next week and would love him.',
+  };
+  for (const texts of [jordanTexts, NON_LATIN_TEXTS, LONGEST_TEXTS]) {
+    const requester = await area.createMember(selectNames(texts));
+    await requestItem(requester, item, {
+      note: texts.requestNote,
+      availability: ['tomorrow', 'weekend'],
+    });
+  }
+  await waitForText(page, '3 families asked');
+  await captureScreen(page, 'requests');
+  await scrollToText(page, `Choose ${LONGEST_TEXTS.firstName}`);
+  await captureScreen(page, 'requests-longest');
+  await pressControl(page, 'Choose Jordan');
+  await captureScreen(page, 'choose-dialog');
+  await pressControl(page, 'Yes, choose Jordan');
+  await page.waitForURL(/Thread/);
+  const threadId = new URL(page.url()).searchParams.get('threadId');
+  await openItem(page, giver, item);
+  await captureScreen(page, 'owner-reserved');
+  await giver.callFunction('markItemHandedOver', { threadId });
+  await openItem(page, giver, item);
+  await captureScreen(page, 'owner-given');
+}
+
+export async function captureUnavailableDetail({ openApp, captureScreen }) {
+  const area = createSceneArea();
+  const { giver, item, threadId } = await area.createReservation();
+  const page = await openApp({ path: await getSharePath(giver, item), ...area.appOptions });
+  await waitForText(page, 'Promised to a family');
+  await captureScreen(page, 'reserved');
+  await giver.callFunction('markItemHandedOver', { threadId });
+  await openItem(page, giver, item);
+  await captureScreen(page, 'found-a-family');
+}
+
+export async function captureModeratedDetail({ openApp, captureScreen }) {
+  const area = createSceneArea({ emoji: 'seat' });
+  const { giver, item, requests } = await area.createItemWithRequests();
+  const [{ id: requestId, requester: moderator }] = requests;
+  const carSeat = await postItem(moderator, {
+    title: 'Blue booster',
+    category: 'car_seat',
+    safetyAck: true,
+  });
+  const page = await openApp({ email: giver.email, ...area.appOptions });
+  await openItem(page, giver, item);
+  await giver.callFunction('chooseRecipient', { requestId });
+  await pressControl(page, /^Requests/);
+  await waitForText(page, 'Promised to a family');
+  await captureScreen(page, 'requests-reserved');
+
+  const path = await getSharePath(giver, item);
+  const reportId = crypto.randomUUID();
+  await setUserFields(moderator, { role: 'moderator' });
+  await moderator.callFunction('createReport', {
+    reportId,
+    targetType: 'item',
+    targetId: item.id,
+    reason: 'spam',
+    comment: '',
+    shouldBlock: false,
+  });
+  await moderator.callFunction('moderateReport', { reportId, action: 'hide' });
+  await page.goto(`${PREVIEW_URL}${path}`);
+  await waitForText(page, 'A moderator hid this listing');
+  await captureScreen(page, 'owner-hidden');
+  await setUserFields(giver, { status: 'suspended' });
+  await openItem(page, giver, carSeat);
+  await captureScreen(page, 'suspended-car-seat');
+}
+
+export async function captureLongestDetail({ openApp, captureScreen }) {
+  const area = createSceneArea();
+  const [firstGiver, ...otherFamilies] = await Promise.all(
+    [
+      {},
+      selectNames(LONGEST_TEXTS),
+      selectNames(NON_LATIN_TEXTS),
+      { firstName: 'Lena' },
+      { firstName: 'Tom' },
+    ].map(area.createMember),
+  );
+  const laterFamilies = Array.from(
+    { length: JOURNEY_STEP_COUNT - 1 },
+    (_, index) => otherFamilies[index % otherFamilies.length],
+  );
+  const photoUrls = await Promise.all(
+    GALLERY_EMOJIS.map(async (emoji) =>
+      laterFamilies.at(-1).uploadPhoto(await renderPhoto({ emoji, background: 'peach' })),
+    ),
+  );
+  const item = await passThroughFamilies(
+    await postItem(firstGiver),
+    [firstGiver, ...laterFamilies],
+    {
+      title: LONGEST_TEXTS.title,
+      description: NON_LATIN_TEXTS.title,
+      photoUrls,
+    },
+  );
+
+  const page = await openApp({ email: firstGiver.email, ...area.appOptions });
+  await page.route(`**${photoUrls[1]}*`, (route) => route.abort());
+  await openItem(page, firstGiver, item);
+  await captureScreen(page, 'longest');
+  await pressControl(page, 'Photo 1 of 6');
+  await captureScreen(page, 'viewer');
+  await page.mouse.dblclick(195, 400, { delay: 40 });
+  await captureScreen(page, 'viewer-zoomed');
+  await pressControl(page, 'Close');
+  await page.getByRole('button', { name: 'Photo 2 of 6' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'failed-photo');
+  await scrollToText(page, 'Your family could be next');
+  await captureScreen(page, 'ten-step-journey');
+
+  await pressControl(page, 'Back');
+  await pressControl(page, /^My loop/, 'tab');
+  await pressControl(page, /^Updates/);
+  await pressControl(page, /another family|new home/);
+  await waitForText(page, 'Loved by 10 families');
+  await captureScreen(page, 'journey');
+}
