@@ -41,7 +41,10 @@ function createPhoneProject(name, { watchPlugins, ...preset }) {
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
     ],
     setupFiles: ['<rootDir>/__tests__/support/phoneEnvironment.js', ...preset.setupFiles],
-    setupFilesAfterEnv: ['<rootDir>/__tests__/support/nativeModuleMocks.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/__tests__/support/nativeModuleMocks.js',
+      '<rootDir>/__tests__/support/imageMocks.js',
+    ],
   };
 }
 

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { ReportSheetHost } from '../components/safety/ReportSheetHost';
 import { useTheme } from '../contexts/ThemeContext';
 import { useOutboxRecovery } from '../hooks/useMessages';
+import { useInterruptedPickerRecovery } from '../hooks/usePhotoPicker';
 import { usePickupReminders } from '../hooks/usePickupReminders';
 import { usePushNotifications } from '../hooks/usePushNotifications';
 import { useUpdateInvalidation } from '../hooks/useUpdates';
@@ -56,6 +57,7 @@ function BackgroundEffects() {
   usePickupReminders();
   useOutboxRecovery();
   useSignInResumption();
+  useInterruptedPickerRecovery();
   return null;
 }
 

@@ -1,10 +1,76 @@
+import { CONDITION_LABELS } from '@porchling/functions/domain/categories';
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../components/common/Button';
+import { Row } from '../components/common/Flex';
+import { ItemRow } from '../components/common/ItemRow';
+import { ThemedText } from '../components/common/ThemedText';
+import { Celebration } from '../components/feedback/Celebration';
+import { ShareLinkButton } from '../components/items/ShareLinkButton';
+import { FooterBar } from '../components/layout/FooterBar';
 import { GradientHeader } from '../components/layout/GradientHeader';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
+import { ScrollBody } from '../components/layout/ScrollBody';
+import { useDisabledReason } from '../hooks/useAvailability';
+import { useEnablePush } from '../hooks/usePushNotifications';
+import { joinDetails } from '../utils/textFormatting';
 
-export function PostedScreen() {
+export function PostedScreen({ navigation, route }) {
+  const { itemId, title, category, ageRange, condition, photoUrls, previousItemId } =
+    route.params.listing;
+  const details = joinDetails(ageRange, `${CONDITION_LABELS[condition]} condition`);
+  const disabledReason = useDisabledReason();
+  const enablePush = useEffectEvent(useEnablePush());
+
+  useEffect(() => {
+    enablePush();
+  }, []);
+
+  function listAnotherItem() {
+    navigation.replace('Give', { defaults: { category, ageRange, condition } });
+  }
+
   return (
     <ScreenFrame>
-      <GradientHeader title="Posted" />
+      <GradientHeader exitType="close" overline="Thank you for giving" title="It’s posted" />
+      <ScrollBody
+        contentContainerStyle={styles.content}
+        footer={
+          <FooterBar hint={disabledReason}>
+            <Row wraps gap="sm">
+              <ShareLinkButton item={{ id: itemId, title }} style={styles.action} />
+              <Button
+                label="List another"
+                disabled={Boolean(disabledReason)}
+                onPress={listAnotherItem}
+                style={styles.action}
+              />
+            </Row>
+            <Button label="Done" variant="plain" onPress={() => navigation.goBack()} />
+          </FooterBar>
+        }
+      >
+        <Celebration
+          title={previousItemId ? 'Its journey continues!' : 'Ready for a new home!'}
+          message="Families nearby can see it now. We’ll tell you when one asks."
+        />
+        <ItemRow
+          title={title}
+          details={details}
+          photoUrl={photoUrls[0]}
+          onPress={() => navigation.replace('ItemDetail', { itemId })}
+        >
+          <ThemedText variant="caption" color="secondaryText">
+            {details}
+          </ThemedText>
+        </ItemRow>
+      </ScrollBody>
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  action: { flexGrow: 1 },
+});

@@ -28,8 +28,7 @@ async function listPhotoDocuments(owner) {
 describe('createItem', () => {
   test('refuses a repeated itemId with changed content', async () => {
     const giver = await createMember();
-    const listing = await buildListing(giver);
-    await giver.callFunction('createItem', listing);
+    const listing = await postItem(giver);
 
     await expect(
       giver.callFunction('createItem', { ...listing, title: 'Small cuddly bear' }),

@@ -1,0 +1,253 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
+
+import { createCodedError } from '../../utils/errors';
+import { createMember, postItem } from '../support/appScenarios';
+import { interceptCallable } from '../support/callableInterception';
+import {
+  listActiveItems,
+  pickLibraryFiles,
+  postDraft,
+  renderGiveScreen,
+} from '../support/giveActions';
+import { buildPickerResult } from '../support/imageMocks';
+import { renderApp, restartApp, setOnline } from '../support/renderApp';
+import { expectText, pressControl, typeText } from '../support/userActions';
+
+async function fillValidDraft() {
+  await pressControl('Camera');
+  await typeText('Title', 'Wooden puzzle');
+}
+
+function createPendingPromise() {
+  return new Promise(() => {});
+}
+
+describe('photos', () => {
+  test('resized JPEG copies are posted with the chosen cover first and no removed photo', async () => {
+    const { member, mediaStore } = await renderGiveScreen();
+    await pickLibraryFiles('front.heic', 'blurry.png', 'box.webp');
+    await typeText('Title', 'Wooden puzzle');
+
+    await pressControl('Photo 2');
+    await pressControl('Remove photo');
+    await pressControl('Photo 2');
+    await pressControl('Make it the cover');
+    const [{ photoUrls }] = await postDraft(member);
+
+    expect(photoUrls.map((url) => mediaStore.files.get(url))).toEqual([
+      'file:///box.webp.1200x1600.jpeg',
+      'file:///front.heic.1200x1600.jpeg',
+    ]);
+    expect(mediaStore.files.size).toBe(2);
+  });
+
+  test('a file that is no image gets an error and is not uploaded', async () => {
+    const { mediaStore } = await renderGiveScreen();
+
+    await pickLibraryFiles('notes.txt');
+
+    await expectText(/^We couldn’t read that photo/);
+    expect(mediaStore.attemptCount).toBe(0);
+  });
+
+  test('a network failure is retried 3 times, and then by "Try again"', async () => {
+    const { mediaStore } = await renderGiveScreen();
+    mediaStore.failNextUploads(4);
+
+    await pressControl('Camera');
+    await expectText('Upload failed, try again');
+    expect(mediaStore.attemptCount).toBe(4);
+
+    await pressControl('Try again');
+    expect(await screen.findByLabelText('Photo 1, cover')).toBeOnTheScreen();
+  });
+
+  test('a refused upload is explained and not retried', async () => {
+    const { mediaStore } = await renderGiveScreen();
+    const refusal = createCodedError('photo-too-large', 'media POST returned status 400');
+    const upload = jest.spyOn(mediaStore, 'upload').mockRejectedValue(refusal);
+
+    await pressControl('Camera');
+
+    await expectText(/^That photo is too large/);
+    expect(upload).toHaveBeenCalledTimes(1);
+  });
+
+  test('a denied camera offers Settings and the library', async () => {
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+    await renderGiveScreen();
+
+    await pressControl('Camera');
+    await pressControl('Open Settings');
+
+    expect(Linking.openSettings).toHaveBeenCalled();
+    expect(screen.getByRole('button', { name: 'Use library' })).toBeOnTheScreen();
+  });
+
+  test('the analysis of a photo fills in marked suggestions and flags a dark photo', async () => {
+    const result = { title: 'Winter coat', category: 'clothes', ageRange: '3T', isDark: true };
+    interceptCallable('suggestListingDetails', async () => Response.json({ result }));
+    await renderGiveScreen();
+
+    await pressControl('Camera');
+
+    await expectText(/^This photo looks dark/);
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Winter coat');
+    expect(screen.getAllByText('Suggested')).toHaveLength(3);
+  });
+});
+
+describe('posting', () => {
+  test('a double tap during an upload waits for it and posts one item', async () => {
+    const { member, mediaStore } = await renderGiveScreen();
+    let finishUpload;
+    jest.spyOn(mediaStore, 'upload').mockImplementation((uri, { onProgress }) => {
+      onProgress(0.4);
+      return new Promise((resolve) => (finishUpload = resolve));
+    });
+    await fillValidDraft();
+    await screen.findByLabelText('Photo 1, cover, uploading 40%');
+
+    const postButton = screen.getByRole('button', { name: 'Post for free' });
+    fireEvent.press(postButton);
+    fireEvent.press(postButton);
+    await expectText('Finishing your photos…');
+    const url = await member.uploadPhoto();
+    finishUpload({ url });
+
+    await expectText('It’s posted');
+    expect(await listActiveItems(member)).toMatchObject([{ photoUrls: [url] }]);
+  });
+
+  test('posting asks for the push permission', async () => {
+    const { member, pushService } = await renderGiveScreen();
+    await fillValidDraft();
+    expect(await pushService.getPermissionStatus()).toBe('undetermined');
+
+    await postDraft(member);
+
+    expect(await pushService.getPermissionStatus()).toBe('granted');
+  });
+
+  test('text changed after a lost response is saved to the same item', async () => {
+    const { member } = await renderGiveScreen();
+    const stopIntercepting = interceptCallable('createItem', async (sendRequest) => {
+      await sendRequest();
+      throw new TypeError('simulated lost response');
+    });
+    await fillValidDraft();
+    await pressControl('Post for free');
+    await expectText(/^We couldn’t reach Porchling/);
+    stopIntercepting();
+
+    await typeText('Title', 'Farm puzzle');
+
+    expect(await postDraft(member)).toMatchObject([{ title: 'Farm puzzle' }]);
+  });
+
+  test('a photo whose upload has expired is uploaded again', async () => {
+    const { member, mediaStore } = await renderGiveScreen();
+    jest.spyOn(mediaStore, 'upload').mockResolvedValueOnce({ url: `/media/${'0'.repeat(32)}` });
+    await fillValidDraft();
+
+    const [{ photoUrls }] = await postDraft(member);
+
+    expect(photoUrls).toEqual([...mediaStore.files.keys()]);
+  });
+
+  test('posting is disabled offline, with the reason', async () => {
+    await renderGiveScreen();
+    await setOnline(false);
+
+    await fillValidDraft();
+    await screen.findByLabelText(/^Photo 1/);
+
+    await expectText('You’re offline. Reconnect to continue.');
+    expect(screen.getByRole('button', { name: 'Post for free' })).toBeDisabled();
+  });
+});
+
+describe('drafts', () => {
+  test('a draft survives a restart and resumes its unfinished upload', async () => {
+    const { member, mediaStore } = await renderGiveScreen();
+    const upload = jest.spyOn(mediaStore, 'upload').mockImplementation(createPendingPromise);
+    await fillValidDraft();
+    await waitFor(() => expect(upload).toHaveBeenCalled());
+
+    await restartApp();
+    await pressControl('Give');
+
+    expect(await postDraft(member)).toMatchObject([{ title: 'Wooden puzzle' }]);
+  });
+
+  test('an app that was ended behind the camera reopens the draft with the taken photo', async () => {
+    ImagePicker.launchCameraAsync.mockClear().mockImplementation(createPendingPromise);
+    await renderGiveScreen();
+    await fillValidDraft();
+    await waitFor(() => expect(ImagePicker.launchCameraAsync).toHaveBeenCalled());
+
+    ImagePicker.getPendingResultAsync.mockResolvedValue(buildPickerResult('camera.jpg'));
+    await restartApp();
+
+    expect(await screen.findByLabelText('Photo 1, cover')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Wooden puzzle');
+  });
+
+  test('discarding a draft removes its text and uploads', async () => {
+    const { mediaStore } = await renderGiveScreen();
+    await fillValidDraft();
+    await screen.findByLabelText('Photo 1, cover');
+
+    await pressControl('Discard draft');
+    await pressControl('Yes, discard it');
+    await pressControl('Give');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+    expect(mediaStore.files.size).toBe(0);
+  });
+});
+
+describe('editing', () => {
+  async function renderOwnerApp() {
+    const member = await createMember();
+    await postItem(member);
+    await renderApp({ member });
+  }
+
+  async function editTitle(title) {
+    await pressControl(/^Big cuddly bear/);
+    await pressControl('Edit');
+    await typeText('Title', title);
+  }
+
+  test('saving an edit updates the item and keeps an unrelated draft', async () => {
+    await renderOwnerApp();
+    await pressControl('Give');
+    await typeText('Title', 'Wooden puzzle');
+    await pressControl('Close');
+
+    await editTitle('Huge cuddly bear');
+    await pressControl('Save changes');
+    await expectText('Huge cuddly bear');
+
+    await pressControl('Back');
+    await pressControl('Give');
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Wooden puzzle');
+  });
+
+  test('leaving a changed edit discards it only after confirmation', async () => {
+    await renderOwnerApp();
+    await editTitle('Huge cuddly bear');
+
+    await pressControl('Close');
+    await pressControl('Keep editing');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Huge cuddly bear');
+
+    await pressControl('Close');
+    await pressControl('Discard changes');
+    await pressControl('Edit');
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Big cuddly bear');
+  });
+});

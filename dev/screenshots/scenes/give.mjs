@@ -1,0 +1,155 @@
+import sharp from 'sharp';
+
+import { setUserFields } from '../../emulators/httpBackend.mjs';
+import { pressControl } from '../../preview/previewBrowser.mjs';
+import { renderPhoto } from '../../seed/renderPhoto.mjs';
+import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
+
+const TOY_PICTURES = [
+  { emoji: 'teddy-bear', background: 'peach' },
+  { emoji: 'locomotive', background: 'green' },
+  { emoji: 'kite', background: 'blue' },
+  { emoji: 'drum', background: 'pink' },
+  { emoji: 'puzzle-piece', background: 'yellow' },
+  { emoji: 'yo-yo', background: 'lavender' },
+];
+
+async function openGive(openApp) {
+  const { appOptions, createMember } = createSceneArea();
+  const member = await createMember();
+  const page = await openApp({ email: member.email, ...appOptions });
+  await pressControl(page, 'Give');
+  return { page, member };
+}
+
+async function pickPhotos(page, buffers) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressControl(page, 'Library'),
+  ]);
+  await fileChooser.setFiles(
+    buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
+  );
+}
+
+function fillField(page, label, text) {
+  return page.getByRole('textbox', { name: label, exact: true }).fill(text);
+}
+
+function scrollToText(page, text) {
+  return page
+    .getByText(text)
+    .last()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+export async function capturePosting({ openApp, captureScreen }) {
+  const { page } = await openGive(openApp);
+  await captureScreen(page, 'empty');
+
+  await pickPhotos(page, [await renderPhoto({ drawing: 'car-seat', background: 'blue' })]);
+  await fillField(page, 'Title', 'Blue booster car seat');
+  await pressControl(page, /^Age,/);
+  await captureScreen(page, 'age-sheet');
+
+  await pressControl(page, '4–12 yrs', 'radio');
+  await pressControl(page, /crash/, 'checkbox');
+  await pressControl(page, /expiry/, 'checkbox');
+  await scrollToText(page, /^Cover$/);
+  await captureScreen(page, 'checklist');
+
+  await pressControl(page, /manual/, 'checkbox');
+  await pressControl(page, /recalls/, 'checkbox');
+  await page.route('**/createItem', (route) => route.abort(), { times: 1 });
+  await pressControl(page, 'Post for free');
+  await page.getByText(/^We couldn’t reach/).waitFor();
+  await scrollToText(page, /^Description/);
+  await captureScreen(page, 'post-failed');
+
+  await pressControl(page, 'Post for free');
+  await page.getByText('It’s posted').waitFor();
+  await captureScreen(page, 'posted');
+}
+
+export async function capturePhotosAndErrors({ openApp, captureScreen }) {
+  const { page } = await openGive(openApp);
+  const photos = await Promise.all(TOY_PICTURES.map(renderPhoto));
+  await pickPhotos(page, [Buffer.from('not an image')]);
+  await page.getByText(/^We couldn’t read/).waitFor();
+  await captureScreen(page, 'unreadable');
+  await pressControl(page, 'Remove photo');
+
+  const heldRoutes = [];
+  await page.route('**/media', (route) => heldRoutes.push(route));
+  await pickPhotos(page, [await sharp(photos[0]).linear(0.12).toBuffer()]);
+  await pressControl(page, 'Toys', 'radio');
+  await captureScreen(page, 'uploading');
+
+  await page.route('**/media', (route) => route.abort());
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await page.getByText('Upload failed, try again').waitFor();
+  await captureScreen(page, 'upload-failed');
+
+  await page.unroute('**/media');
+  await pressControl(page, 'Try again');
+  await pickPhotos(page, photos.slice(1));
+  await fillField(page, 'Title', LONGEST_TEXTS.title);
+  await page.getByText(/looks dark/).waitFor();
+  await captureScreen(page, 'six-photos');
+
+  await pressControl(page, 'Photo 2');
+  await captureScreen(page, 'photo-sheet');
+  await pressControl(page, 'Make it the cover');
+
+  await fillField(page, 'Title', 'Rock n Play, 0-6 months');
+  await fillField(page, 'Description', `${NON_LATIN_TEXTS.title} for only $10`);
+  await scrollToText(page, /^Everything here is free/);
+  await captureScreen(page, 'text-errors');
+}
+
+export async function capturePassOnAndEdit({ openApp, captureScreen }) {
+  const { appOptions, createHandOver } = createSceneArea();
+  const { recipient } = await createHandOver();
+  const page = await openApp({ email: recipient.email, ...appOptions });
+  await pressControl(page, /^My loop/, 'tab');
+  await pressControl(page, /^Received/, 'radio');
+
+  const heldRoutes = [];
+  await page.route('**/preparePassOn', (route) => heldRoutes.push(route));
+  await pressControl(page, /^Pass it on/);
+  await captureScreen(page, 'loading');
+
+  await page.route('**/preparePassOn', (route) => route.abort());
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await page.getByText('That didn’t load').waitFor();
+  await captureScreen(page, 'load-failed');
+
+  await page.unroute('**/preparePassOn');
+  await pressControl(page, 'Try again');
+  await page.getByText(/^Add a fresh photo/).waitFor();
+  await captureScreen(page, 'pass-on');
+
+  await pressControl(page, 'Post for free');
+  await page.getByText('It’s posted').waitFor();
+  await pressControl(page, /^Big cuddly bear/);
+  await pressControl(page, 'Edit');
+  await fillField(page, 'Title', NON_LATIN_TEXTS.title);
+  await pressControl(page, 'Close');
+  await captureScreen(page, 'discard-changes');
+  await pressControl(page, 'Keep editing');
+
+  await page.context().setOffline(true);
+  await page
+    .getByText(/^You’re offline/)
+    .last()
+    .waitFor();
+  await captureScreen(page, 'edit-offline');
+  await page.context().setOffline(false);
+
+  await setUserFields(recipient, { status: 'suspended' });
+  await page
+    .getByText(/^Your account is suspended/)
+    .last()
+    .waitFor();
+  await captureScreen(page, 'suspended');
+}
