@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { requestConfirmation } from '../stores/dialogStore';
 import { playSuccessHaptic } from '../utils/haptics';
 import { useCallableMutation } from './useCallable';
+import { ITEM_QUERIES } from './useItems';
 import { useEnablePush } from './usePushNotifications';
-
-const RESERVATION_QUERIES = ['getItem', 'listOwnItems', 'listItemRequests'];
 
 export function useSharePickupSpot() {
   return useCallableMutation('sharePickupSpot', { meta: { hasInlineError: true } });
@@ -40,22 +37,15 @@ export function useAcceptPickupTime() {
  * Returns the actions that end the reservation of `thread`, each with its confirmation dialog.
  * `handOverResult` is `{ addedWeightKg }` from a successful hand-over until `clearHandOverResult()`.
  */
-export function useReservationActions({ id: threadId, itemId, isGiver, otherFamily, stage }) {
+export function useReservationActions({ id: threadId, itemId, isGiver, otherFamily }) {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   const handOver = useCallableMutation('markItemHandedOver', {
-    invalidatedQueries: [...RESERVATION_QUERIES, 'getJourney'],
+    invalidatedQueries: ITEM_QUERIES,
   });
   const receipt = useCallableMutation('confirmItemReceived', { onSuccess: playSuccessHaptic });
   const cancellation = useCallableMutation('cancelReservation', {
-    invalidatedQueries: [...RESERVATION_QUERIES, 'browseItems'],
+    invalidatedQueries: ITEM_QUERIES,
   });
-
-  // The other family can also end the reservation, without any mutation on this device.
-  useEffect(() => {
-    if (stage === 'reserved') return;
-    for (const name of RESERVATION_QUERIES) queryClient.invalidateQueries({ queryKey: [name] });
-  }, [queryClient, stage]);
 
   async function markHandedOver() {
     const isConfirmed = await requestConfirmation({

@@ -102,7 +102,7 @@ function RecipientPrompt({ thread }) {
         label="See it in My loop"
         variant="tinted"
         onPress={() =>
-          navigation.popTo('Tabs', { screen: 'MyLoop', params: { section: 'received' } })
+          navigation.popTo('Tabs', { screen: 'MyLoop', params: { segment: 'received' } })
         }
       />
     </PromptCard>
