@@ -3,7 +3,7 @@ import { SIGN_IN_CODE_TTL_MINUTES } from '@porchling/functions/domain/signInSche
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { markWelcomeSeen, useSessionStore } from '../stores/sessionStore';
+import { useSessionStore } from '../stores/sessionStore';
 import { clearSignInProgress, useSignInStore } from '../stores/signInStore';
 import { findSignInStartIndex, replaceSignInRoutes } from '../utils/signInRoutes';
 import { useProfile } from './useProfile';
@@ -14,7 +14,6 @@ const DISMISSAL_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 function replaceSignInScreens(navigation, target) {
   const routes = replaceSignInRoutes(navigation.getState().routes, target);
-  markWelcomeSeen();
   navigation.reset({ index: routes.length - 1, routes });
 }
 

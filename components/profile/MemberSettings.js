@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { SIZES } from '../../constants/theme';
-import { joinDetails } from '../../utils/textFormatting';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Flex';
@@ -19,10 +18,11 @@ export function MemberSettings({ profile }) {
       <Card>
         <Row>
           <InitialAvatar firstName={profile.firstName} size={SIZES.thumbnail} />
-          <Column fills gap="xxs">
+          <Column fills gap="none">
             <ThemedText variant="section">{profile.firstName}</ThemedText>
-            <ThemedText color="secondaryText">
-              {joinDetails(profile.neighborhoodName, `Within ${profile.radiusMi} mi`)}
+            <ThemedText>{profile.neighborhoodName}</ThemedText>
+            <ThemedText variant="caption" color="secondaryText">
+              Browsing within {profile.radiusMi} mi
             </ThemedText>
           </Column>
         </Row>
@@ -38,7 +38,7 @@ export function MemberSettings({ profile }) {
         <MenuRow
           icon="notifications-outline"
           label="Alerts"
-          description="Hear when what you need is listed"
+          description="Your saved searches"
           onPress={() => navigation.navigate('Alerts')}
         />
         <MenuRow

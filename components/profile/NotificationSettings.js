@@ -45,7 +45,7 @@ function PermissionNotice() {
       <Banner
         icon="notifications-off-outline"
         title="Notifications are off on this phone"
-        message="You’ll still see what’s new in Chats and My loop."
+        message="Chats and My loop still show what’s new."
       />
       <Button
         isCompact

@@ -20,6 +20,7 @@ export function SwitchRow({ icon, label, description, isOn, disabled, onChange }
         value={isOn}
         trackColor={{ true: colors.primary, false: colors.secondaryText }}
         thumbColor={colors.onPrimary}
+        activeThumbColor={colors.onPrimary}
       />
     </View>
   );

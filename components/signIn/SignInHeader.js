@@ -1,10 +1,8 @@
-import { TAGLINE } from '@porchling/functions/domain/brand';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
+import { BrandHeading } from '../common/BrandHeading';
 import { BrandMark } from '../common/BrandMark';
-import { Column } from '../common/Flex';
-import { ThemedText } from '../common/ThemedText';
 import { GradientHeader } from '../layout/GradientHeader';
 
 /** In a shorter window, the tall header and the keyboard would leave no room for the email field. */
@@ -25,19 +23,11 @@ export function SignInHeader() {
   }
   return (
     <GradientHeader exitType="close">
-      <Column gap="xs" style={styles.brand}>
-        <BrandMark />
-        <ThemedText role="heading" variant="title" color="onPrimary">
-          Porchling
-        </ThemedText>
-        <ThemedText color="onPrimary" align="center">
-          {TAGLINE}
-        </ThemedText>
-      </Column>
+      <BrandHeading style={styles.brand} />
     </GradientHeader>
   );
 }
 
 const styles = StyleSheet.create({
-  brand: { alignItems: 'center', marginTop: -SPACING.sm, paddingBottom: SPACING.sm },
+  brand: { marginTop: -SPACING.sm, paddingBottom: SPACING.sm },
 });
