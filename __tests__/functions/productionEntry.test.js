@@ -7,26 +7,9 @@ import { SERVER_SETTINGS } from '../../dev/emulators/emulatorSettings.mjs';
 import { readConfiguration } from '../../functions/src/configuration.js';
 import { createFunctions } from '../../functions/src/createFunctions.js';
 import * as productionEntry from '../../functions/src/index.js';
+import { FINGERPRINT, VALID_VARIABLES } from '../support/serverVariables.js';
 
 jest.mock('firebase-functions/logger');
-
-const FINGERPRINT = Array(32).fill('AB').join(':');
-
-const VALID_VARIABLES = {
-  PUBLIC_BASE_URL: 'https://porchling.example',
-  SUPPORT_EMAIL: 'help@porchling.example',
-  MAIL_FROM_ADDRESS: 'Porchling <hello@porchling.example>',
-  APPLE_TEAM_ID: 'ABCDE12345',
-  IOS_BUNDLE_ID: 'app.porchling',
-  APP_STORE_URL: 'https://apps.apple.com/app/id0000000000',
-  APNS_KEY_ID: 'KEY1234567',
-  APNS_ENVIRONMENT: 'production',
-  ANDROID_PACKAGE_NAME: 'app.porchling',
-  ANDROID_CERTIFICATE_FINGERPRINTS: FINGERPRINT,
-  HASH_KEY: 'k'.repeat(32),
-  SMTP_URL: 'smtps://user:password@mail.porchling.example:465',
-  APNS_PRIVATE_KEY: 'BEGIN PRIVATE KEY',
-};
 
 afterEach(() => jest.restoreAllMocks());
 

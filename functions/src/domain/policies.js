@@ -1,3 +1,4 @@
+import { EVIDENCE_PHOTO_TTL_DAYS } from './limits.js';
 import { NOTIFICATION_TTL_DAYS } from './notificationTypes.js';
 import { SIGN_IN_CODE_TTL_MINUTES } from './signInSchema.js';
 
@@ -50,7 +51,7 @@ const DELETED_DATA_PARAGRAPH =
   'Deleting your account cancels your open pickups and removes your profile, sign-in, listings, photos, requests, messages, pickup spots, alerts, blocks and device tokens. On an item’s journey you become “a neighbor”, with only the month left. If you signed in with Apple, deleting on your iPhone ends that link too.';
 
 const RETAINED_DATA_PARAGRAPHS = [
-  'What other families wrote or posted stays, including the listing of an item that they received from you and passed on. A copy of reported content stays with a report that is still open.',
+  'What other families wrote or posted stays, including the listing of an item that they received from you and passed on. An open report keeps its comment and its copy of the reported content until a moderator resolves it.',
   'If your account is suspended when you delete it, we keep a keyed hash (a scrambled fingerprint) of your email address, so that signing up again doesn’t lift the suspension.',
 ];
 
@@ -78,7 +79,7 @@ function buildPrivacySections({ supportEmail }) {
       paragraphs: [
         'Anyone, even without an account, can see your listings with your first name, neighborhood and rough distance, and can share a link to one. An item’s journey shows the first name, neighborhood and month of each family that listed it.',
         'Your request note goes only to the giver. A chat and its pickup spot are visible only to the two families in it.',
-        'When something is reported, moderators see a copy of it, without the pickup spot. We don’t tell anyone who reported or blocked them.',
+        'When something is reported, moderators see a copy of it, without the pickup spot. If a giver reports you, that includes your latest request note to them. We don’t tell anyone who reported or blocked them.',
       ],
     },
     {
@@ -91,7 +92,7 @@ function buildPrivacySections({ supportEmail }) {
     {
       heading: 'How long we keep it',
       paragraphs: [
-        `A pickup spot is erased when the pickup is cancelled, when both families confirm the hand-over, or whenever the giver removes it. Sign-in codes expire after ${SIGN_IN_CODE_TTL_MINUTES} minutes, and in-app updates after ${NOTIFICATION_TTL_DAYS} days. The rest of your account stays until you delete it.`,
+        `A pickup spot is erased when the pickup is cancelled, when both families confirm the hand-over, or whenever the giver removes it. Sign-in codes expire after ${SIGN_IN_CODE_TTL_MINUTES} minutes, and in-app updates after ${NOTIFICATION_TTL_DAYS} days. Copies of reported photos expire ${EVIDENCE_PHOTO_TTL_DAYS} days after the report is resolved. The rest of your account stays until you delete it.`,
         DELETED_DATA_PARAGRAPH,
         ...RETAINED_DATA_PARAGRAPHS,
       ],
