@@ -98,3 +98,19 @@ test.each([
 test('one pickup is cancelled', async () => {
   expect(await getThread('high-chair')).toMatchObject({ closed: true, handedOverAt: null });
 });
+
+test('the queue has an open report of each target type', async () => {
+  const reports = await readDocuments(db.collection('reports').where('status', '==', 'open'));
+
+  expect(reports.map(({ targetType }) => targetType).sort()).toEqual(['item', 'message', 'user']);
+});
+
+test('one reported item is hidden', async () => {
+  expect(await getDocument('items/mystery-box')).toMatchObject({ status: 'hidden' });
+});
+
+test('Maya has blocked one member', async () => {
+  const blocks = await readDocuments(db.collection('blocks').where('blockerId', '==', maya.id));
+
+  expect(blocks).toHaveLength(1);
+});

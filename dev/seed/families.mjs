@@ -70,6 +70,14 @@ export const SEED_ACCOUNTS = [
     summary: 'Lives 7 miles away, outside the default radius',
   },
   {
+    email: 'casey@example.com',
+    firstName: 'Casey',
+    neighborhoodName: 'Montavilla',
+    lat: 45.52,
+    lng: -122.57,
+    summary: 'Has been reported, has a hidden listing and is blocked by Maya',
+  },
+  {
     email: MODERATOR_EMAIL,
     firstName: 'Robin',
     neighborhoodName: 'Hillsdale',

@@ -1,10 +1,12 @@
 import { DEFAULT_RADIUS_MI } from '@porchling/functions/domain/distance';
 
+import { setUserRole } from '../../functions/src/moderation/moderatorRole.js';
 import { MODERATOR_EMAIL, SEED_ACCOUNTS, SEED_CENTER } from './families.mjs';
 import { SEED_LISTINGS } from './listings/index.mjs';
 import { renderPhoto } from './renderPhoto.mjs';
 import { JOURNEY_SCENARIOS } from './scenarios/journeys.mjs';
 import { PICKUP_SCENARIOS } from './scenarios/pickups.mjs';
+import { REPORT_SCENARIOS } from './scenarios/reports.mjs';
 import { REQUEST_SCENARIOS } from './scenarios/requests.mjs';
 import { createSeedSession } from './seedSession.mjs';
 
@@ -12,8 +14,7 @@ async function createMembers(backend) {
   const members = await Promise.all(
     SEED_ACCOUNTS.map(({ summary, ...account }) => backend.createMember(account)),
   );
-  const moderator = members.find(({ email }) => email === MODERATOR_EMAIL);
-  await backend.db.doc(`users/${moderator.id}`).update({ role: 'moderator' });
+  await setUserRole(backend, { email: MODERATOR_EMAIL, role: 'moderator' });
   return members;
 }
 
@@ -57,6 +58,7 @@ const SCENARIOS = [
   ...JOURNEY_SCENARIOS,
   ...REQUEST_SCENARIOS,
   ...PICKUP_SCENARIOS,
+  ...REPORT_SCENARIOS,
   seedWithdrawnListing,
   seedReadNotifications,
 ];

@@ -1,6 +1,7 @@
 import { BOOK_AND_SUPPLY_LISTINGS } from './booksAndSupplies.mjs';
 import { CLOTHES_LISTINGS } from './clothes.mjs';
 import { GEAR_LISTINGS } from './gear.mjs';
+import { REPORTED_LISTINGS } from './reported.mjs';
 import { TOY_LISTINGS } from './toys.mjs';
 
 /**
@@ -13,4 +14,5 @@ export const SEED_LISTINGS = [
   ...TOY_LISTINGS,
   ...GEAR_LISTINGS,
   ...BOOK_AND_SUPPLY_LISTINGS,
+  ...REPORTED_LISTINGS,
 ];
