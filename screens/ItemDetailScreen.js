@@ -9,10 +9,10 @@ import { ItemFooter } from '../components/items/ItemFooter';
 import { ItemGallery } from '../components/items/ItemGallery';
 import { ItemHeading } from '../components/items/ItemHeading';
 import { ItemJourney } from '../components/items/ItemJourney';
-import { ItemSafetyReminder } from '../components/items/ItemSafetyReminder';
 import { OwnerActions } from '../components/items/OwnerActions';
 import { ActionMenu } from '../components/overlays/ActionMenu';
 import { RequestSheet } from '../components/requests/RequestSheet';
+import { SafetyReminder } from '../components/safety/SafetyReminder';
 import { ITEM_VARIANTS } from '../constants/itemVariants';
 import { useItemDetail } from '../hooks/useItems';
 import { useRequestSheet } from '../hooks/useRequestSheet';
@@ -51,8 +51,7 @@ function ItemDetail({ itemId, slug }) {
   if (!variantName) return <ItemDetailFallback query={query} isNotFound={isNotFound} />;
 
   const { notice, actions, nextStepLabel } = ITEM_VARIANTS[variantName];
-  const reminder = getSafetyReminder(item);
-  const reminderBanner = reminder && <ItemSafetyReminder reminder={reminder} />;
+  const isRestricted = getSafetyReminder(item)?.isRestricted;
 
   return (
     <ItemDetailLayout
@@ -73,9 +72,9 @@ function ItemDetail({ itemId, slug }) {
       <ItemHeading item={item} />
       {item.isOwn && <OwnerActions item={item} />}
       {Boolean(item.description) && <ThemedText selectable>{item.description}</ThemedText>}
-      {reminder?.isRestricted && reminderBanner}
+      {isRestricted && <SafetyReminder listing={item} />}
       <ItemJourney query={query} journey={journey} nextStepLabel={nextStepLabel} />
-      {!reminder?.isRestricted && reminderBanner}
+      {!isRestricted && <SafetyReminder listing={item} />}
       {requestSheet.isOpen && <RequestSheet item={item} onClose={requestSheet.closeSheet} />}
     </ItemDetailLayout>
   );
