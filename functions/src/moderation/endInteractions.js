@@ -31,7 +31,8 @@ function closePendingRequests(context, requestsQuery, actorId) {
       if (request?.status !== 'pending') return;
 
       const userId = request.requesterId;
-      const closeReason = userId === context.userId ? 'cancelledByRequester' : 'itemUnavailable';
+      const isOwnCancellation = userId === actorId && userId === context.userId;
+      const closeReason = isOwnCancellation ? 'cancelledByRequester' : 'itemUnavailable';
       closeRequests(transaction, context, { item, requests: [request], closeReason });
       if (userId === actorId) return;
       return { notifications: [buildItemNotification(item, { userId, type: 'requestClosed' })] };

@@ -14,10 +14,10 @@ export function suspendUser(transaction, { db }, { user }) {
   return { isChanged: true };
 }
 
-/** Ends the threads and requests of the suspended `userId`, and takes the listings out of Browse. */
+/** Takes the listings of the suspended `userId` out of Browse, and ends threads and requests. */
 export async function enforceSuspension(context, userId) {
-  await endUserInteractions(context, userId);
   await syncOwnerListings(context, userId);
+  await endUserInteractions(context, userId);
 }
 
 /** Writes only. Returns `{ isChanged }`. Call `syncOwnerListings` after the commit. */
