@@ -168,7 +168,7 @@ function buildAccountDeletionSections({ supportEmail }) {
   ];
 }
 
-function buildCreditSections() {
+function buildCreditSections({ supportEmail }) {
   return [
     {
       heading: 'Place names and ZIP codes',
@@ -183,6 +183,10 @@ function buildCreditSections() {
         'Illustrations are Fluent Emoji, © Microsoft Corporation, under the MIT License.',
         'Icons are Ionicons (MIT License) and Material Design Icons (Apache License 2.0).',
       ],
+    },
+    {
+      heading: 'Did we miss someone?',
+      paragraphs: [`If a credit is missing or wrong, write to ${supportEmail}.`],
     },
   ];
 }
