@@ -1,0 +1,105 @@
+import { screen } from '@testing-library/react-native';
+
+import { openLink } from '../support/appLinks';
+import { createMember, postItem } from '../support/appScenarios';
+import { interceptCallable } from '../support/callableInterception';
+import { renderApp, restartApp } from '../support/renderApp';
+import {
+  buildEmail,
+  completeProfileSetup,
+  readSignInEmail,
+  requestSignInCode,
+} from '../support/signInActions';
+import { expectText, pressControl, typeText } from '../support/userActions';
+
+const REQUEST_SHEET_TITLE = 'Say hello to Maya';
+
+/** Opens Maya's item as a guest and presses Request. Takes the options of `renderApp`. */
+async function requestAsGuest(options) {
+  await postItem(await createMember());
+  await renderApp(options);
+  await pressControl(/^Big cuddly bear/);
+  await pressControl('Request');
+}
+
+describe('acceptance check 2: a guest who taps Request signs in and gets the Request sheet', () => {
+  test('after Google, with only Browse under the item', async () => {
+    await requestAsGuest({ account: await createMember({ firstName: 'Jordan' }) });
+    await expectText('Sign in to request Big cuddly bear');
+
+    await pressControl('Continue with Google');
+
+    await expectText(REQUEST_SHEET_TITLE);
+    await pressControl('Close');
+    await pressControl('Back');
+    expect(await screen.findByRole('tab', { name: 'Browse', selected: true })).toBeOnTheScreen();
+  });
+
+  test('after Google, a restart and Profile setup, which has the provider’s first name', async () => {
+    await requestAsGuest({ account: { email: buildEmail(), firstName: 'Sakura' } });
+    await pressControl('Continue with Google');
+    await expectText('Set up your profile');
+
+    await restartApp();
+    expect(await screen.findByLabelText('First name')).toHaveDisplayValue('Sakura');
+    await completeProfileSetup();
+
+    await expectText(REQUEST_SHEET_TITLE);
+  });
+
+  test('after an email typed in capitals and a code pasted with spaces', async () => {
+    const { email } = await createMember({ firstName: 'Jordan' });
+    await requestAsGuest();
+    await requestSignInCode(` ${email.toUpperCase()} `);
+    const { code } = readSignInEmail(email);
+
+    await typeText('Sign-in code', ` ${code.slice(0, 4)} ${code.slice(4)} `);
+
+    await expectText(REQUEST_SHEET_TITLE);
+  });
+
+  test('after a network failure, an emailed code and Profile setup', async () => {
+    const email = buildEmail();
+    await requestAsGuest();
+    const endInterception = interceptCallable('sendSignInCode', () =>
+      Promise.reject(new TypeError('Network request failed')),
+    );
+    await typeText('Email', email);
+    await pressControl('Email me a sign-in link');
+    await expectText(/We couldn’t reach Porchling/);
+    endInterception();
+
+    await pressControl('Email me a sign-in link');
+    await expectText('Check your email');
+    await typeText('Sign-in code', readSignInEmail(email).code);
+    await completeProfileSetup();
+
+    await expectText(REQUEST_SHEET_TITLE);
+  });
+
+  test('after a restart on the code screen and a tap on the emailed link', async () => {
+    const { email } = await createMember({ firstName: 'Jordan' });
+    await requestAsGuest();
+    await requestSignInCode(email);
+
+    await restartApp();
+    await expectText('Check your email');
+    openLink(readSignInEmail(email).url);
+
+    await expectText(REQUEST_SHEET_TITLE);
+  });
+
+  test('unless the guest closes Sign in, which drops the target', async () => {
+    const { email } = await createMember({ firstName: 'Jordan' });
+    await requestAsGuest();
+    await requestSignInCode(email);
+    await pressControl('Use a different address');
+    await pressControl('Close');
+    await pressControl('Back');
+
+    openLink(readSignInEmail(email).url);
+
+    await expectText(`Signed in as ${email}`);
+    expect(await screen.findByRole('tab', { name: 'Browse', selected: true })).toBeOnTheScreen();
+  });
+});
