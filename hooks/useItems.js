@@ -1,6 +1,7 @@
 import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 
 import { requestConfirmation } from '../stores/dialogStore';
+import { getSavedItems } from '../stores/savedResultStore';
 import { getErrorCode } from '../utils/errors';
 import { showToast } from '../utils/toasts';
 import { useBrowseOrigin } from './useBrowseOrigin';
@@ -25,11 +26,13 @@ export function useItem({ itemId, slug }, options) {
 function useCachedItemCard(itemId) {
   const queryClient = useQueryClient();
   const userId = useUserId();
-  return CARD_LIST_QUERIES.flatMap((name) => queryClient.getQueriesData({ queryKey: [name] }))
+  const cachedCards = CARD_LIST_QUERIES.flatMap((name) =>
+    queryClient.getQueriesData({ queryKey: [name] }),
+  )
     .filter(([queryKey]) => queryKey.includes(userId))
     .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((card) => card.id === itemId);
+    .flatMap((page) => page.items);
+  return [...getSavedItems(), ...cachedCards].find((card) => card.id === itemId);
 }
 
 /**

@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
@@ -11,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FIXED_HEIGHT_FONT_SCALE, RADII, SIZES, SPACING } from '../../constants/theme';
 import { createStyleHook, useTheme } from '../../contexts/ThemeContext';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useHasOpenSheet } from '../../stores/sheetStore';
 import { Row } from '../common/Flex';
 import { ThemedText } from '../common/ThemedText';
 import { ExitButton } from '../layout/GradientHeader';
@@ -19,9 +22,25 @@ import { useGallerySize } from './ItemGallery';
 
 const HEADER_FADE_DISTANCE = 60;
 
+/** Draws the status bar in the theme's text color, on a scrim that keeps it legible over any photo. */
+function StatusBarScrim() {
+  const styles = useStyles();
+  const { surface } = useTheme().colors;
+  const isFocused = useIsFocused();
+  const hasOpenSheet = useHasOpenSheet();
+  // The "transparent" keyword is black at zero alpha, which would turn the gradient gray.
+  const transparentSurface = `${surface}00`;
+  return (
+    <>
+      {isFocused && !hasOpenSheet && <StatusBar style="auto" />}
+      <LinearGradient colors={[surface, transparentSurface]} style={styles.scrim} />
+    </>
+  );
+}
+
 /**
- * A scrolling page that starts with `gallery` under the status bar. A scrim keeps the status bar
- * legible over any photo, and an opaque header with `title` fades in as the gallery scrolls away.
+ * A scrolling page that starts with `gallery` under the status bar. An opaque header with `title`
+ * fades in as the gallery scrolls away.
  */
 export function ItemDetailLayout({ query, title, gallery, menu, footer, children }) {
   const styles = useStyles();
@@ -41,11 +60,10 @@ export function ItemDetailLayout({ query, title, gallery, menu, footer, children
   return (
     <ScreenFrame>
       <Row style={[styles.header, { height: headerHeight, paddingTop }]}>
-        <LinearGradient colors={[colors.backdrop, colors.transparent]} style={styles.scrim} />
+        <StatusBarScrim />
         <Animated.View aria-hidden style={[styles.titleBar, { paddingTop }, fadeStyle]}>
           <ThemedText
             variant="cardTitle"
-            color="onPrimary"
             numberOfLines={1}
             maxFontSizeMultiplier={FIXED_HEIGHT_FONT_SCALE}
           >
@@ -85,7 +103,7 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     paddingBottom: SPACING.md,
     pointerEvents: 'box-none',
   },
-  scrim: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  scrim: { ...StyleSheet.absoluteFill, bottom: SPACING.xl, opacity: 0.8, pointerEvents: 'none' },
   titleBar: {
     ...StyleSheet.absoluteFill,
     justifyContent: 'center',
@@ -93,8 +111,8 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     paddingBottom: SPACING.md,
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
-    backgroundColor: colors.headerEnd,
-    boxShadow: shadows.primary,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
     pointerEvents: 'none',
   },
   content: {

@@ -10,7 +10,7 @@ import { Touchable } from '../common/Touchable';
 import { LargePhoto } from './LargePhoto';
 import { PhotoPager } from './PhotoPager';
 
-const WINDOW_HEIGHT_RATIO = 0.42;
+const WINDOW_HEIGHT_RATIO = 0.39;
 const DOT_SIZE = 7;
 
 /** Returns the gallery's size. The content below covers its last `RADII.card` points. */

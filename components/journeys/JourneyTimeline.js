@@ -109,7 +109,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   markerColumn: { alignItems: 'center' },
   connector: { flex: 1, width: SPACING.xxs, backgroundColor: colors.border },
   rowText: { justifyContent: 'center' },
-  spacedRowText: { paddingBottom: SPACING.lg },
+  spacedRowText: { paddingBottom: SPACING.md },
   nextStepMarker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,

@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useSafetyActions } from '../../hooks/useSafetyActions';
-import { formatTimeAgo } from '../../utils/dateFormatting';
 import { getAvailabilityLabels } from '../../utils/requestAvailability';
 import { joinDetails } from '../../utils/textFormatting';
 import { Card } from '../common/Card';
@@ -14,7 +13,7 @@ import { ActionMenu } from '../overlays/ActionMenu';
 
 /** One family's request, as the giver sees it. `children` is its action. */
 export function RequesterCard({ request, children }) {
-  const { requesterId, firstName, neighborhoodName, distanceLabel, note, createdAt } = request;
+  const { requesterId, firstName, neighborhoodName, distanceLabel, note } = request;
   const safetyActions = useSafetyActions({ userId: requesterId, firstName });
   const availabilityLabels = getAvailabilityLabels(request);
 
@@ -27,7 +26,7 @@ export function RequesterCard({ request, children }) {
             {firstName}
           </ThemedText>
           <ThemedText variant="caption" color="secondaryText">
-            {joinDetails(neighborhoodName, distanceLabel, formatTimeAgo(createdAt))}
+            {joinDetails(neighborhoodName, distanceLabel)}
           </ThemedText>
         </Column>
         <Column style={styles.menu}>

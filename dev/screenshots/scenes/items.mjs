@@ -7,6 +7,7 @@ import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mj
 const SEED_BEAR = { id: 'cuddly-bear-3' };
 const GALLERY_EMOJIS = ['teddy-bear', 'kite', 'drum', 'bicycle', 'dress', 'locomotive'];
 const JOURNEY_STEP_COUNT = 10;
+const TOAST_WAIT_MS = 4000;
 
 function selectNames({ firstName, neighborhoodName }) {
   return { firstName, neighborhoodName };
@@ -123,6 +124,7 @@ export async function captureOwnerDetail({ openApp, captureScreen }) {
   await pressControl(page, 'List again');
   await pressControl(page, /^Requests/);
   await waitForText(page, 'No requests yet');
+  await page.waitForTimeout(TOAST_WAIT_MS);
   await captureScreen(page, 'requests-empty');
 
   const jordanTexts = {
@@ -165,13 +167,16 @@ export async function captureUnavailableDetail({ openApp, captureScreen }) {
 }
 
 export async function captureModeratedDetail({ openApp, captureScreen }) {
-  const area = createSceneArea({ emoji: 'seat' });
+  const area = createSceneArea();
   const { giver, item, requests } = await area.createItemWithRequests();
   const [{ id: requestId, requester: moderator }] = requests;
   const carSeat = await postItem(moderator, {
     title: 'Blue booster',
     category: 'car_seat',
     safetyAck: true,
+    photoUrls: [
+      await moderator.uploadPhoto(await renderPhoto({ drawing: 'car-seat', background: 'peach' })),
+    ],
   });
   const page = await openApp({ email: giver.email, ...area.appOptions });
   await openItem(page, giver, item);

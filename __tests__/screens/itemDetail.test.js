@@ -1,0 +1,76 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { launchAtItem } from '../support/appLinks';
+import { createMember, createReservation, postItem } from '../support/appScenarios';
+import { interceptCallable } from '../support/callableInterception';
+import { renderApp } from '../support/renderApp';
+import { expectText, pressControl } from '../support/userActions';
+
+test('an item opened from Browse shows its card’s content before getItem responds', async () => {
+  const item = await postItem(await createMember());
+  let releaseResponse;
+  const responseDelay = new Promise((resolve) => {
+    releaseResponse = resolve;
+  });
+  interceptCallable('getItem', (sendRequest) => responseDelay.then(sendRequest));
+  await renderApp();
+
+  await pressControl(/^Big cuddly bear/);
+
+  await expectText(item.description);
+  expect(screen.queryByText('Its journey')).not.toBeOnTheScreen();
+  releaseResponse();
+  await expectText('Maya in Sellwood');
+});
+
+test('the reminder of a car seat links to NHTSA recalls', async () => {
+  const listing = { title: 'Blue booster', category: 'car_seat', safetyAck: true };
+  await launchAtItem(await postItem(await createMember(), listing));
+  Linking.openURL.mockResolvedValueOnce(true);
+  await expectText(/Check the expiry date/);
+
+  await pressControl(/recalls/, 'link');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('https://www.nhtsa.gov/recalls');
+});
+
+test('the viewer opens at the pressed photo', async () => {
+  const giver = await createMember();
+  const photoUrls = [await giver.uploadPhoto(), await giver.uploadPhoto()];
+  await launchAtItem(await postItem(giver, { photoUrls }));
+
+  await pressControl('Photo 2 of 2');
+
+  await expectText('2 of 2');
+});
+
+test('the owner can withdraw a listing and list it again', async () => {
+  const giver = await createMember();
+  await launchAtItem(await postItem(giver), { member: giver });
+
+  await pressControl('Withdraw');
+  await pressControl('Withdraw listing');
+  await pressControl('List again');
+
+  expect(await screen.findByRole('button', { name: 'Edit' })).toBeEnabled();
+});
+
+test('Requests offers Share link when nobody has asked', async () => {
+  const giver = await createMember();
+  await launchAtItem(await postItem(giver), { member: giver });
+
+  await pressControl('Requests');
+
+  await expectText('No requests yet');
+  expect(screen.getByRole('button', { name: 'Share link' })).toBeEnabled();
+});
+
+test('the chosen family opens the chat from the item', async () => {
+  const { item, recipient } = await createReservation();
+  await launchAtItem(item, { member: recipient });
+
+  await pressControl('Open chat');
+
+  expect(await screen.findByRole('button', { name: 'Confirm received' })).toBeOnTheScreen();
+});
