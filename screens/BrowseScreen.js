@@ -17,7 +17,6 @@ import { useDevicePlaceSync } from '../hooks/useLocations';
 import { useProfile } from '../hooks/useProfile';
 import { setBrowseOrigin } from '../stores/browseStore';
 import { getProfilePlace } from '../utils/browseOrigin';
-import { hasFilters } from '../utils/browseSearch';
 
 export function BrowseScreen() {
   const { data: profile } = useProfile();
@@ -33,10 +32,9 @@ export function BrowseScreen() {
   const gridHeader = (
     <>
       <BrowseBanner query={query} search={search} result={result} />
-      <FilterBar
-        hasFilteredItems={result?.items.length > 0 && hasFilters(search)}
-        onOpenFilters={openFilters}
-      />
+      {(result !== null || !query.isError) && (
+        <FilterBar result={result} onOpenFilters={openFilters} />
+      )}
     </>
   );
 

@@ -35,7 +35,7 @@ export function WelcomeScreen({ navigation }) {
       <ScrollBody
         contentContainerStyle={styles.content}
         footer={
-          <FooterBar hint="Next, we’ll ask for your rough location to show what’s nearby. A ZIP works too.">
+          <FooterBar hint="Next, we’ll ask roughly where you are.">
             <Button label="Get started" onPress={openBrowse} />
           </FooterBar>
         }

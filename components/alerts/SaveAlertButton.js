@@ -9,7 +9,7 @@ import { isSameSearch } from '../../utils/browseSearch';
 import { Button } from '../common/Button';
 
 /** Saves the current Browse search as an alert, after sign-in for a guest. Takes `Button` props. */
-export function SaveAlertButton({ label = 'Tell me when one is listed', ...buttonProps }) {
+export function SaveAlertButton(buttonProps) {
   const navigation = useNavigation();
   const search = useBrowseSearch();
   const origin = useBrowseOrigin();
@@ -38,7 +38,7 @@ export function SaveAlertButton({ label = 'Tell me when one is listed', ...butto
   return (
     <Button
       {...buttonProps}
-      label={label}
+      label="Tell me when one is listed"
       icon="notifications-outline"
       accessibilityHint={disabledReason}
       disabled={Boolean(disabledReason)}

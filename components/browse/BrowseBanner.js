@@ -24,7 +24,9 @@ function buildOfflineMessage(result, search) {
 export function BrowseBanner({ query, search, result }) {
   const isOnline = useIsOnline();
   if (!result) return <StatusBanner />;
-  if (!isOnline || !query.error || query.isFetchNextPageError) {
+  // The list's footer reports a failure to extend the result that is shown.
+  const isPagingError = query.isFetchNextPageError && isSameSearch(result.search, search);
+  if (!isOnline || !query.error || isPagingError) {
     return <StatusBanner offlineMessage={buildOfflineMessage(result, search)} />;
   }
 

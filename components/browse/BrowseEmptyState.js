@@ -1,6 +1,7 @@
 import { MAX_RADIUS_MI } from '@porchling/functions/domain/distance';
 
 import { useDisabledReason } from '../../hooks/useAvailability';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOpenGive } from '../../hooks/useOpenGive';
 import { clearBrowseFilters } from '../../stores/browseStore';
 import { describeFilters, hasFilters } from '../../utils/browseSearch';
@@ -10,10 +11,10 @@ import { Card } from '../common/Card';
 import { EmptyState } from '../feedback/EmptyState';
 import { BrowseRadiusSlider } from './BrowseRadiusSlider';
 
-function NoMatchState({ search }) {
+function NoMatchState({ search, showsIllustration }) {
   return (
     <EmptyState
-      illustration="magnifyingGlass"
+      illustration={showsIllustration && 'magnifyingGlass'}
       title="No matches yet"
       message={`Nothing for ${describeFilters(search)} within ${search.radiusMi} mi right now.`}
     >
@@ -23,13 +24,13 @@ function NoMatchState({ search }) {
   );
 }
 
-function EmptyAreaState({ radiusMi }) {
+function EmptyAreaState({ search, showsIllustration }) {
   const openGive = useOpenGive();
   const disabledReason = useDisabledReason();
-  const advice = radiusMi < MAX_RADIUS_MI ? 'Widen your radius.' : 'You could be the first.';
+  const advice = search.radiusMi < MAX_RADIUS_MI ? 'Widen your radius.' : 'You could be the first.';
 
   return (
-    <EmptyState illustration="kite" title={`Nothing nearby yet.\n${advice}`}>
+    <EmptyState illustration={showsIllustration && 'kite'} title={`Nothing nearby yet.\n${advice}`}>
       <Card>
         <BrowseRadiusSlider />
       </Card>
@@ -40,13 +41,14 @@ function EmptyAreaState({ radiusMi }) {
         disabled={Boolean(disabledReason)}
         onPress={() => openGive()}
       />
-      <SaveAlertButton label="Tell me when anything is listed" variant="plain" />
     </EmptyState>
   );
 }
 
 /** What Browse shows when `search` found no items. */
 export function BrowseEmptyState({ search }) {
-  if (hasFilters(search)) return <NoMatchState search={search} />;
-  return <EmptyAreaState radiusMi={search.radiusMi} />;
+  // In a short window, an illustration would push the actions behind the tab bar.
+  const showsIllustration = !useIsShortWindow();
+  const State = hasFilters(search) ? NoMatchState : EmptyAreaState;
+  return <State search={search} showsIllustration={showsIllustration} />;
 }

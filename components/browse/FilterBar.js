@@ -1,20 +1,44 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useAvailability';
 import { clearBrowseFilters } from '../../stores/browseStore';
+import { describeFilters, hasFilters } from '../../utils/browseSearch';
 import { SaveAlertButton } from '../alerts/SaveAlertButton';
 import { Button } from '../common/Button';
+import { Row } from '../common/Flex';
+import { ThemedText } from '../common/ThemedText';
 import { FilterChips } from './FilterChips';
 
-/** The controls above the grid. Offline, filters can only be cleared, because that needs no request. */
-export function FilterBar({ hasFilteredItems, onOpenFilters }) {
+/** The controls above `result`. Offline, filters can only be cleared, which needs no request. */
+export function FilterBar({ result, onOpenFilters }) {
   const isOnline = useIsOnline();
-  if (isOnline) {
-    return (
-      <>
-        <FilterChips onOpenFilters={onOpenFilters} />
-        {hasFilteredItems && <SaveAlertButton variant="tinted" isCompact />}
-      </>
-    );
-  }
-  if (!hasFilteredItems) return null;
-  return <Button label="Clear filters" variant="tinted" isCompact onPress={clearBrowseFilters} />;
+  const hasFilteredItems = result?.items.length > 0 && hasFilters(result.search);
+
+  return (
+    <>
+      {isOnline && <FilterChips onOpenFilters={onOpenFilters} />}
+      {hasFilteredItems && (
+        <Row style={styles.summary}>
+          <ThemedText role="heading" variant="cardTitle" style={styles.summaryText}>
+            {describeFilters(result.search)}
+          </ThemedText>
+          <Button
+            label="Clear filters"
+            variant="plain"
+            isCompact
+            onPress={clearBrowseFilters}
+            style={styles.clearButton}
+          />
+        </Row>
+      )}
+      {hasFilteredItems && isOnline && <SaveAlertButton variant="tinted" isCompact />}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  summary: { marginVertical: -SPACING.sm },
+  summaryText: { flex: 1 },
+  clearButton: { paddingHorizontal: 0 },
+});

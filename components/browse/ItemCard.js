@@ -28,11 +28,17 @@ export const ItemCard = memo(function ItemCard({ item, onOpen }) {
       onPress={() => onOpen(item)}
       style={styles.card}
     >
-      <Photo photoUrl={item.photoUrls[0]} blurhash={item.photoBlurhashes[0]} style={styles.photo} />
-      <Row wraps gap="xs" style={styles.tags}>
-        <Tag label={distanceText} tone={item.isOwn ? 'accent' : 'surface'} style={styles.tag} />
-        {homeText && <Tag label={homeText} icon="sync" tone="success" style={styles.tag} />}
-      </Row>
+      <View>
+        <Photo
+          photoUrl={item.photoUrls[0]}
+          blurhash={item.photoBlurhashes[0]}
+          style={styles.photo}
+        />
+        <Row wraps gap="xs" style={styles.tags}>
+          <Tag label={distanceText} tone={item.isOwn ? 'accent' : 'surface'} style={styles.tag} />
+          {homeText && <Tag label={homeText} icon="sync" tone="success" style={styles.tag} />}
+        </Row>
+      </View>
       <Column gap="xxs" style={styles.details}>
         <ThemedText variant="cardTitle" numberOfLines={2}>
           {item.title}
@@ -71,11 +77,11 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopRightRadius: RADII.card,
     backgroundColor: colors.accentTint,
   },
+  // On a narrow card the second tag wraps to the photo's bottom edge, clear of its subject.
   tags: {
     position: 'absolute',
-    top: SPACING.sm,
-    left: SPACING.sm,
-    right: SPACING.sm,
+    inset: SPACING.sm,
+    alignContent: 'space-between',
     justifyContent: 'space-between',
   },
   tag: { gap: SPACING.xxs, paddingHorizontal: SPACING.sm, backgroundColor: colors.surface },

@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SPACING } from '../../constants/theme';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { Column } from '../common/Flex';
+import { QueryFallback } from '../feedback/QueryFallback';
 import { SkeletonGroup } from '../feedback/SkeletonBlock';
 import { PagedList } from '../layout/PagedList';
 import { ItemCard, ItemCardSkeleton } from './ItemCard';
@@ -59,7 +60,6 @@ export function ItemGrid({ query, search, items, header, emptyState }) {
   return (
     <PagedList
       ref={listRef}
-      testID="item-grid"
       query={query}
       rows={items}
       renderItem={renderItem}
@@ -67,8 +67,15 @@ export function ItemGrid({ query, search, items, header, emptyState }) {
       numColumns={columnCount}
       ItemSeparatorComponent={null}
       header={<Column style={styles.fullRow}>{header}</Column>}
-      emptyState={<View style={styles.fullRow}>{emptyState}</View>}
-      skeleton={<GridSkeleton columnCount={columnCount} />}
+      ListEmptyComponent={
+        <View style={[styles.fullRow, items && styles.emptyState]}>
+          {items ? (
+            emptyState
+          ) : (
+            <QueryFallback query={query} skeleton={<GridSkeleton columnCount={columnCount} />} />
+          )}
+        </View>
+      }
       contentContainerStyle={styles.content}
       {...(search && refreshProps)}
     />
@@ -79,5 +86,6 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.gutter - CELL_PADDING, paddingTop: SPACING.md },
   fullRow: { paddingHorizontal: CELL_PADDING },
   cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingBottom: SPACING.md },
-  skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
+  skeleton: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING },
+  emptyState: { marginTop: -SPACING.md },
 });

@@ -24,7 +24,7 @@ export function CenteredMessage({ title, message }) {
 export function EmptyState({ illustration, title, message, children }) {
   return (
     <Column gap="gutter" style={styles.container}>
-      <Illustration name={illustration} />
+      {illustration && <Illustration name={illustration} />}
       <CenteredMessage title={title} message={message} />
       {children && <Column>{children}</Column>}
     </Column>

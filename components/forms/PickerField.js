@@ -23,7 +23,9 @@ export function PickerField({ label, options, value, onChange, style }) {
           mode="dropdown"
           dropdownIconColor={colors.accent}
           selectedValue={value ?? NULL_OPTION_VALUE}
-          onValueChange={(_, optionIndex) => onChange(options[optionIndex]?.value ?? null)}
+          onValueChange={(optionValue) =>
+            onChange(optionValue === NULL_OPTION_VALUE ? null : optionValue)
+          }
           style={styles.picker}
           itemStyle={styles.wheel}
         >

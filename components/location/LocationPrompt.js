@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { isLocationDenied } from '../../hooks/useLocations';
 import { getErrorMessage } from '../../utils/errors';
 import { Button } from '../common/Button';
@@ -7,9 +8,10 @@ import { EmptyState } from '../feedback/EmptyState';
 
 /** Asks for a ZIP or neighborhood after locating the device has failed with `error`. */
 export function LocationPrompt({ error, onEnterPlace, onRetry }) {
+  const isShortWindow = useIsShortWindow();
   return (
     <EmptyState
-      illustration="roundPushpin"
+      illustration={!isShortWindow && 'roundPushpin'}
       title="Where should we look?"
       message={getErrorMessage(error)}
     >

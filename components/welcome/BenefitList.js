@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { SIZES, SPACING } from '../../constants/theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { Card } from '../common/Card';
 import { Column } from '../common/Flex';
 import { ThemedText } from '../common/ThemedText';
@@ -21,19 +23,22 @@ const BENEFITS = [
   {
     illustration: 'locked',
     title: 'Private',
-    text: 'Families see only your first name, neighborhood and rough distance.',
+    text: 'Others see just your first name, area and rough distance.',
   },
 ];
 
 export function BenefitList() {
+  const isCompact = useIsShortWindow();
   return (
-    <Column>
+    <Column gap={isCompact ? 'sm' : 'md'}>
       {BENEFITS.map(({ illustration, title, text }) => (
-        <Card key={title} accessible style={styles.card}>
-          <Illustration name={illustration} maxSize={ILLUSTRATION_SIZE} />
+        <Card key={title} accessible style={[styles.card, isCompact && styles.compactCard]}>
+          <Illustration name={illustration} maxSize={isCompact ? SIZES.field : ILLUSTRATION_SIZE} />
           <Column fills gap="xxs">
             <ThemedText variant="cardTitle">{title}</ThemedText>
-            <ThemedText color="secondaryText">{text}</ThemedText>
+            <ThemedText variant={isCompact ? 'caption' : 'body'} color="secondaryText">
+              {text}
+            </ThemedText>
           </Column>
         </Card>
       ))}
@@ -43,4 +48,5 @@ export function BenefitList() {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
+  compactCard: { padding: SPACING.sm },
 });

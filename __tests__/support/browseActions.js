@@ -1,0 +1,27 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createMember, getTestPoint, postItem } from './appScenarios';
+import { pressControl } from './userActions';
+
+/** Posts each of `listings` as a new member who lives `milesNorth` of the device. */
+export async function postNearbyItems(listings, milesNorth = 0) {
+  const giver = await createMember(getTestPoint(milesNorth));
+  for (const listing of listings) await postItem(giver, listing);
+  return giver;
+}
+
+/** Drags the filter sheet's slider through `radiiMi`, releases it at the last one and closes the sheet. */
+export async function dragRadius(...radiiMi) {
+  await pressControl(/^Change distance/);
+  const slider = await screen.findByLabelText('Distance');
+  for (const radiusMi of radiiMi) fireEvent(slider, 'valueChange', radiusMi);
+  fireEvent(slider, 'slidingComplete', radiiMi.at(-1));
+  await pressControl('Show items');
+}
+
+/** Asserts that `text` is absent before the timeout, also from the screen behind a sheet. */
+export function expectTextRemoved(text) {
+  return waitFor(() =>
+    expect(screen.queryByText(text, { includeHiddenElements: true })).not.toBeOnTheScreen(),
+  );
+}
