@@ -60,7 +60,7 @@ export function ReceivedBubble({ message, senderName, onReport }) {
         <Row gap="sm" style={styles.notice}>
           <Icon name="shield-outline" size="sm" color="warning" />
           <ThemedText variant="caption" color="warning" style={styles.noticeText}>
-            {SCAM_NOTICES[scamSignal.kind]} Press and hold the message to report it.
+            {SCAM_NOTICES[scamSignal.kind]} Hold the message to report it.
           </ThemedText>
         </Row>
       )}
@@ -86,6 +86,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   status: { alignSelf: 'flex-end' },
-  notice: { maxWidth: '90%', alignItems: 'flex-start', padding: SPACING.xs },
+  notice: { alignItems: 'flex-start', padding: SPACING.xs },
   noticeText: { flex: 1 },
 }));

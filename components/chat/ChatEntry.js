@@ -22,7 +22,7 @@ export function DayLabel({ entry, thread }) {
 }
 
 function ChatStart({ thread, isNew }) {
-  if (thread.stage !== 'reserved') return null;
+  if (thread.stage !== 'reserved' || thread.lastMessage || thread.hasPickupDetails) return null;
   const hint = thread.isGiver
     ? 'Say hello, then share your pickup spot and a time.'
     : 'Say hello, and suggest a time that suits you.';
@@ -35,7 +35,6 @@ function ChatStart({ thread, isNew }) {
       </View>
     );
   }
-  if (thread.lastMessage || thread.hasPickupDetails) return null;
   return (
     <ThemedText color="secondaryText" align="center">
       {hint}

@@ -20,8 +20,8 @@ import { PrivacyNote } from './PrivacyNote';
 const TIME_STATUS_TAGS = {
   agreed: { label: 'Agreed', tone: 'success', icon: 'checkmark' },
   awaitingOther: { label: 'Waiting for a reply', tone: 'warning' },
-  awaitingViewer: { label: 'Does this work for you?', tone: 'warning' },
-  expired: { label: 'This time has passed', tone: 'neutral' },
+  awaitingViewer: { label: 'Suggested', tone: 'warning' },
+  expired: { label: 'Has passed', tone: 'neutral' },
 };
 
 function DetailRow({ icon, editLabel, onEdit, children }) {
@@ -69,15 +69,13 @@ function TimeRow({ thread, onEdit }) {
   return (
     <>
       <DetailRow icon="time" editLabel="Suggest another time" onEdit={onEdit}>
-        <ThemedText variant="caption" color="secondaryText">
-          Pickup time
-        </ThemedText>
-        <Row wraps gap="xs">
-          <ThemedText variant="cardTitle" style={styles.time}>
-            {formatDayAndTime(startsAt, now)}
+        <Row wraps gap="sm">
+          <ThemedText variant="caption" color="secondaryText">
+            Pickup time
           </ThemedText>
           <Tag {...TIME_STATUS_TAGS[status]} />
         </Row>
+        <ThemedText variant="cardTitle">{formatDayAndTime(startsAt, now)}</ThemedText>
       </DetailRow>
       {status === 'awaitingViewer' && (
         <Button
@@ -107,6 +105,5 @@ export function PickupDetails({ thread, onOpenSheet }) {
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
   spot: { gap: SPACING.xxs },
-  time: { marginRight: SPACING.xs },
   edit: { marginTop: -SPACING.xs, marginHorizontal: -SPACING.sm },
 });

@@ -21,7 +21,8 @@ export function prepareBrowserPreview() {
   navigator.share ??= async ({ text }) => window.prompt('Copy the link', text);
 
   const styleElement = document.createElement('style');
-  styleElement.textContent = 'input:focus, textarea:focus { outline: none; }';
+  styleElement.textContent =
+    'input:focus, textarea:focus { outline: none; } textarea { field-sizing: content; }';
   document.head.append(styleElement);
 
   return {

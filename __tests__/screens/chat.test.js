@@ -1,0 +1,240 @@
+import { PAGE_SIZE } from '@porchling/functions/domain/limits';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { disableNetwork, enableNetwork, getDocsFromServer, setLogLevel } from 'firebase/firestore';
+
+import { ERROR_MESSAGES, REFUSED_MESSAGE } from '../../constants/errorMessages';
+import { LISTENER_TIMEOUT_MS } from '../../hooks/useLiveData';
+import { buildMessagesQuery } from '../../services/messages';
+import { addOutboxMessage, getOutboxMessages } from '../../stores/outboxStore';
+import { createMember, createReservation, setUserFields } from '../support/appScenarios';
+import { layOutChat, openChat, renderChat } from '../support/chatActions';
+import { renderApp, restartApp, setOnline } from '../support/renderApp';
+import { expectText, openTab, pressControl, typeText } from '../support/userActions';
+
+// The Firestore SDK warns of each denied write, and two tests cause one.
+setLogLevel('error');
+
+async function sendMessage(text) {
+  await typeText('Message', text);
+  await pressControl('Send');
+}
+
+/** Waits until the outbox is empty, then returns the stored texts of the thread `threadId`. */
+async function readDeliveredTexts({ firebase }, threadId) {
+  await waitFor(() => expect(getOutboxMessages()).toEqual([]));
+  const { docs } = await getDocsFromServer(buildMessagesQuery({ db: firebase.db, id: threadId }));
+  return docs.map((snapshot) => snapshot.get('text'));
+}
+
+describe('the chat list', () => {
+  test('a received message is unread until its chat is opened', async () => {
+    const { giver, recipient, threadId } = await createReservation();
+    await renderApp({ member: giver });
+
+    await recipient.sendMessage(threadId, 'Thank you!');
+    await pressControl('Chats, 1 unread', 'tab');
+    await pressControl(/^Jordan, unread, Big cuddly bear, Reserved, Thank you!/);
+    await layOutChat();
+    await pressControl('Back');
+
+    expect(await screen.findByLabelText(/^Jordan, Big cuddly bear/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByLabelText('Chats, 1 unread')).not.toBeOnTheScreen());
+  });
+
+  test('a listener that never emits times out and offers "Try again"', async () => {
+    const { giver, recipient, threadId } = await createReservation();
+    await recipient.sendMessage(threadId, 'Thank you!');
+    const { firebase } = await renderApp({ member: giver });
+    await openTab('Chats');
+    await expectText('Jordan');
+    await disableNetwork(firebase.db);
+
+    jest.useFakeTimers();
+    fireEvent.press(screen.getByRole('button', { name: /^Jordan,/ }));
+    act(() => jest.advanceTimersByTime(LISTENER_TIMEOUT_MS));
+    jest.useRealTimers();
+    await pressControl('Try again');
+    await enableNetwork(firebase.db);
+
+    await layOutChat();
+    expect(await screen.findByLabelText(/^Jordan: Thank you!/)).toBeOnTheScreen();
+  });
+});
+
+describe('sending', () => {
+  test('a message is pending until confirmed, and a double tap delivers it once', async () => {
+    const { giver, recipient, threadId } = await createReservation();
+    const adapters = await renderChat(giver, recipient);
+    await disableNetwork(adapters.firebase.db);
+    await typeText('Message', ' Hello Jordan ');
+
+    const sendButton = screen.getByRole('button', { name: 'Send' });
+    fireEvent.press(sendButton);
+    fireEvent.press(sendButton);
+    await screen.findByLabelText('You: Hello Jordan, Sending…');
+    await enableNetwork(adapters.firebase.db);
+
+    await screen.findByLabelText(/^You: Hello Jordan, \d/);
+    expect(await readDeliveredTexts(adapters, threadId)).toEqual(['Hello Jordan']);
+  });
+
+  test('a pending quick reply is delivered after a restart', async () => {
+    const { giver, recipient, threadId } = await createReservation();
+    const { firebase } = await renderChat(recipient, giver);
+    await disableNetwork(firebase.db);
+    await pressControl('On my way');
+    await expectText('Sending…');
+
+    const adapters = await restartApp();
+
+    expect(await readDeliveredTexts(adapters, threadId)).toEqual(['On my way']);
+  });
+
+  test('a stored message whose response was lost is not repeated after a restart', async () => {
+    const { giver, recipient, threadId } = await createReservation();
+    const id = await giver.sendMessage(threadId, 'Hello');
+    await renderChat(giver, recipient);
+    addOutboxMessage({ id, threadId, senderId: giver.id, text: 'Hello' });
+
+    const adapters = await restartApp();
+    await openChat(recipient);
+
+    expect(await readDeliveredTexts(adapters, threadId)).toEqual(['Hello']);
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  });
+
+  test('a refused message returns to the composer with a toast and the reason', async () => {
+    const { giver, recipient } = await createReservation();
+    const { firebase } = await renderChat(giver, recipient);
+    await disableNetwork(firebase.db);
+    await sendMessage('See you soon');
+
+    await setUserFields(giver, { status: 'suspended' });
+    await enableNetwork(firebase.db);
+
+    await expectText(REFUSED_MESSAGE);
+    await expectText(ERROR_MESSAGES['account-suspended']);
+    expect(await screen.findByDisplayValue('See you soon')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  test('Send is disabled offline, with the reason', async () => {
+    const { giver, recipient } = await createReservation();
+    await renderChat(giver, recipient);
+    await typeText('Message', 'Hello');
+
+    await setOnline(false);
+
+    await expectText('You’re offline. Reconnect to send.');
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  test('a message over 2,000 characters is kept but cannot be sent', async () => {
+    const { giver, recipient } = await createReservation();
+    await renderChat(giver, recipient);
+
+    await typeText('Message', 'a'.repeat(2001));
+
+    await expectText(/keep it to 2000 characters/);
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('a'.repeat(2001));
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  test('the draft survives a restart', async () => {
+    const { giver, recipient } = await createReservation();
+    await renderChat(giver, recipient);
+    await typeText('Message', 'Would Saturday');
+
+    await restartApp();
+    await openChat(recipient);
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Would Saturday');
+  });
+});
+
+describe('received messages', () => {
+  test('earlier messages load a page at a time', async () => {
+    const { giver, recipient, threadId } = await createReservation();
+    for (let index = 0; index <= PAGE_SIZE; index += 1) {
+      await recipient.sendMessage(threadId, `Message ${index}`);
+    }
+    await renderChat(giver, recipient);
+    const getLoadedMessages = () =>
+      screen.UNSAFE_getByProps({ inverted: true }).props.data.filter(({ system }) => !system);
+    expect(getLoadedMessages()).toHaveLength(PAGE_SIZE);
+
+    await pressControl('Show earlier messages');
+
+    await waitFor(() => expect(getLoadedMessages()).toHaveLength(PAGE_SIZE + 1));
+  });
+
+  test('only a received request for money gets a notice', async () => {
+    const { giver, recipient, threadId } = await createReservation();
+    await giver.sendMessage(threadId, 'Just Venmo me $20 for delivery');
+    await recipient.sendMessage(threadId, 'Why would I Venmo you $20?');
+
+    await renderChat(recipient, giver);
+
+    expect(await screen.findAllByText(/never send money/)).toHaveLength(1);
+  });
+
+  test.each(['longPress', 'accessibilityAction'])(
+    '%s opens the Report sheet',
+    async (eventName) => {
+      const { giver, recipient, threadId } = await createReservation();
+      await giver.sendMessage(threadId, 'Hurry up');
+      await renderChat(recipient, giver);
+
+      fireEvent(await screen.findByLabelText(/^Maya: Hurry up/), eventName);
+
+      await expectText('Report this message');
+    },
+  );
+});
+
+describe('a closed chat', () => {
+  const CANCELLED_TEXT = 'The pickup was cancelled, so this chat has ended.';
+
+  async function moderateItem({ recipient, item }, action) {
+    const moderator = await createMember({ firstName: 'Robin' });
+    await setUserFields(moderator, { role: 'moderator' });
+    const reportId = crypto.randomUUID();
+    const report = { targetType: 'item', targetId: item.id, reason: 'spam', shouldBlock: false };
+    await recipient.callFunction('createReport', { reportId, comment: '', ...report });
+    await moderator.callFunction('moderateReport', { reportId, action });
+  }
+
+  test.each([
+    ['block', ({ giver, recipient }) => giver.callFunction('blockUser', { userId: recipient.id })],
+    ['suspension', (scenario) => moderateItem(scenario, 'suspend')],
+    ['hide', (scenario) => moderateItem(scenario, 'hide')],
+    ['withdrawal', ({ giver, item }) => giver.callFunction('withdrawItem', { itemId: item.id })],
+    ['deletion', ({ giver }) => giver.callFunction('deleteAccount')],
+  ])('a %s reads to the recipient as an ordinary cancellation', async (_, endReservation) => {
+    const scenario = await createReservation();
+    const { giver, recipient, threadId } = scenario;
+    await giver.callFunction('sharePickupSpot', { threadId, address: '12 Elm Street' });
+    await renderChat(recipient, giver);
+    await expectText('12 Elm Street');
+
+    await endReservation(scenario);
+
+    await expectText(CANCELLED_TEXT);
+    expect(screen.queryByText('12 Elm Street')).not.toBeOnTheScreen();
+    expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'See what else is nearby' })).toBeEnabled();
+  });
+
+  test('a giver who cancels the pickup is offered the earlier requests', async () => {
+    const { giver, recipient } = await createReservation({ requestCount: 2 });
+    await renderChat(giver, recipient);
+
+    await pressControl('More options');
+    await pressControl('Cancel pickup');
+    await pressControl('Yes, cancel pickup');
+    await expectText(CANCELLED_TEXT);
+    await pressControl('Choose another family');
+
+    expect(await screen.findByRole('button', { name: 'Choose Ana' })).toBeOnTheScreen();
+  });
+});
