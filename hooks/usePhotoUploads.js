@@ -69,11 +69,14 @@ export function usePhotoUploads({ draftKey, photos }) {
     };
   }
 
-  function waitForPhotoUrls() {
+  /** Resolves to every photo's URL, or to null if an upload fails, which `uploads` then reports. */
+  async function waitForPhotoUrls() {
     const latestPhotos = getSavedDraft(draftKey)?.photos ?? photos;
-    return Promise.all(
+    const results = await Promise.allSettled(
       latestPhotos.map((photo) => photo.url ?? queryClient.query(buildUploadQuery(photo))),
     );
+    const photoUrls = results.map((result) => result.value);
+    return photoUrls.every(Boolean) ? photoUrls : null;
   }
 
   const pendingPhotos = photos.filter((photo) => !photo.url);

@@ -9,7 +9,7 @@ import { getErrorCode } from '../utils/errors';
 import { setSubmissionError } from '../utils/formErrors';
 import { resetUploads } from '../utils/listingDraft';
 import { showErrorToast, showToast } from '../utils/toasts';
-import { ITEM_QUERIES } from './useItems';
+import { ITEM_QUERIES, useUpdateCachedItem } from './useItems';
 
 /**
  * Returns `{ submitForm(), isPending }`. A submission validates `form`, waits for the uploads, saves
@@ -20,12 +20,13 @@ export function useSubmitListing({ params, draft, form, waitForPhotoUrls }) {
   const { functions } = useAdapters().firebase;
   const navigation = useNavigation();
   const queryClient = useQueryClient();
+  const updateCachedItem = useUpdateCachedItem();
   const mutationKey = ['submitListing', useRoute().key];
 
-  /** Resolves to the saved listing, or to null if the submission was cancelled. */
+  /** Resolves to the saved listing, or to null if an upload failed or the user left. */
   async function saveListing(details) {
     const photoUrls = await waitForPhotoUrls();
-    if (!navigation.isFocused()) return null;
+    if (!photoUrls || !navigation.isFocused()) return null;
     const listing = { ...details, itemId: draft.itemId, photoUrls, previousItemId };
     await (editItemId ? updateListing : postListing)(functions, listing);
     return listing;
@@ -44,11 +45,16 @@ export function useSubmitListing({ params, draft, form, waitForPhotoUrls }) {
 
   function finishSubmission(listing) {
     if (!listing) {
-      showToast('Not posted yet. Your draft is saved.', 'info');
+      const message = editItemId ? 'Changes not saved' : 'Not posted yet. Your draft is saved.';
+      showToast(message, 'info');
       return;
     }
     deleteDraft(draft.draftKey);
     if (editItemId) {
+      updateCachedItem(
+        ({ item }) => item.id === editItemId,
+        ({ item }) => ({ item: { ...item, ...listing } }),
+      );
       showToast('Changes saved');
       if (navigation.isFocused()) navigation.goBack();
     } else if (navigation.isFocused()) {

@@ -4,7 +4,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { createMember } from './appScenarios';
 import { buildPickerResult } from './imageMocks';
 import { renderApp } from './renderApp';
-import { pressControl } from './userActions';
+import { pressControl, typeText } from './userActions';
 
 /** Opens Give as a new member. Returns that `member` and the app's adapters. */
 export async function renderGiveScreen() {
@@ -12,6 +12,11 @@ export async function renderGiveScreen() {
   const adapters = await renderApp({ member });
   await pressControl('Give');
   return { member, ...adapters };
+}
+
+export async function fillValidDraft() {
+  await pressControl('Camera');
+  await typeText('Title', 'Wooden puzzle');
 }
 
 export function pickLibraryFiles(...fileNames) {

@@ -1,8 +1,8 @@
 import { CATEGORIES, CATEGORY_IDS } from '@porchling/functions/domain/categories';
 import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { SIZES } from '../../constants/theme';
 import { Chip, ChipScroller } from '../common/Chip';
 import { FieldFrame } from '../forms/FieldFrame';
 
@@ -10,17 +10,18 @@ import { FieldFrame } from '../forms/FieldFrame';
 export function CategoryField({ value, onChange, ...frameProps }) {
   const scrollerRef = useRef(null);
   const isMotionReduced = useReducedMotion();
-  const [chipOffsets, setChipOffsets] = useState({});
-  const selectedOffset = chipOffsets[value];
+  const { width: windowWidth } = useWindowDimensions();
+  const [chipCenters, setChipCenters] = useState({});
+  const selectedCenter = chipCenters[value];
 
   useEffect(() => {
-    if (selectedOffset === undefined) return;
-    const x = Math.max(0, selectedOffset - SIZES.touchTarget);
+    if (selectedCenter === undefined) return;
+    const x = Math.max(0, selectedCenter - windowWidth / 2);
     scrollerRef.current.scrollTo({ x, animated: !isMotionReduced });
-  }, [isMotionReduced, selectedOffset]);
+  }, [isMotionReduced, selectedCenter, windowWidth]);
 
-  function recordOffset(categoryId, { x }) {
-    setChipOffsets((offsets) => ({ ...offsets, [categoryId]: x }));
+  function recordChipCenter(categoryId, { x, width }) {
+    setChipCenters((centers) => ({ ...centers, [categoryId]: x + width / 2 }));
   }
 
   return (
@@ -32,7 +33,7 @@ export function CategoryField({ value, onChange, ...frameProps }) {
             role="radio"
             label={CATEGORIES[categoryId].label}
             isSelected={categoryId === value}
-            onLayout={(event) => recordOffset(categoryId, event.nativeEvent.layout)}
+            onLayout={(event) => recordChipCenter(categoryId, event.nativeEvent.layout)}
             onPress={() => onChange(categoryId)}
           />
         ))}

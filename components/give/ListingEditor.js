@@ -52,7 +52,12 @@ export function ListingEditor({ params, sourceListing, headerProps }) {
         }
       >
         <StatusBanner offlineMessage="You’re offline. Keep going: everything is saved on this phone." />
-        <Column gap="lg" style={submission.isPending && styles.submittingFields}>
+        <Column
+          gap="lg"
+          collapsable={false}
+          aria-hidden={submission.isPending}
+          style={submission.isPending && styles.submittingFields}
+        >
           <PhotoField params={params} draft={draft} uploads={uploads} />
           <ListingFields draft={draft} form={form} />
           {!draft.checklist && <SafetyReminder listing={draft.values} />}

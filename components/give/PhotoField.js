@@ -58,7 +58,7 @@ export function PhotoField({ params, draft, uploads }) {
   }
 
   return (
-    <Column gap="sm">
+    <Column>
       <Row wraps gap="sm">
         {photos.map((photo, index) => (
           <PhotoTile

@@ -1,5 +1,6 @@
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getErrorMessage } from '../../utils/errors';
 import { Button } from '../common/Button';
@@ -20,7 +21,7 @@ export function UploadFailureNotice({ failedUploads, onRemove }) {
 
   return (
     <Banner role="alert" icon="alert-circle" tone="danger" message={message}>
-      <Row>
+      <Row style={styles.actions}>
         {isRetryable ? (
           <Button
             isCompact
@@ -52,7 +53,7 @@ export function CameraDeniedNotice({ onOpenLibrary }) {
       title={title}
       message="Choose a photo from your library, or allow the camera in Settings."
     >
-      <Row wraps gap="sm">
+      <Row wraps gap="sm" style={styles.actions}>
         <Button isCompact variant="surface" label="Use library" onPress={onOpenLibrary} />
         <Button
           isCompact
@@ -82,3 +83,7 @@ export function PhotoAdvice({ photos, isPassOn }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { paddingTop: SPACING.xs },
+});

@@ -81,9 +81,13 @@ export async function capturePhotosAndErrors({ openApp, captureScreen }) {
 
   const heldRoutes = [];
   await page.route('**/media', (route) => heldRoutes.push(route));
-  await pickPhotos(page, [await sharp(photos[0]).linear(0.12).toBuffer()]);
+  await pickPhotos(page, [photos[0]]);
   await pressControl(page, 'Toys', 'radio');
   await captureScreen(page, 'uploading');
+
+  await pressControl(page, 'Stuffed animal');
+  await pressControl(page, 'Post for free');
+  await captureScreen(page, 'waiting-for-upload');
 
   await page.route('**/media', (route) => route.abort());
   await Promise.all(heldRoutes.map((route) => route.abort()));
@@ -92,12 +96,13 @@ export async function capturePhotosAndErrors({ openApp, captureScreen }) {
 
   await page.unroute('**/media');
   await pressControl(page, 'Try again');
-  await pickPhotos(page, photos.slice(1));
+  const darkPhoto = await sharp(photos[1]).linear(0.12).toBuffer();
+  await pickPhotos(page, [darkPhoto, ...photos.slice(2)]);
   await fillField(page, 'Title', LONGEST_TEXTS.title);
   await page.getByText(/looks dark/).waitFor();
   await captureScreen(page, 'six-photos');
 
-  await pressControl(page, 'Photo 2');
+  await pressControl(page, 'Photo 3');
   await captureScreen(page, 'photo-sheet');
   await pressControl(page, 'Make it the cover');
 
