@@ -3,7 +3,23 @@ import { screen } from '@testing-library/react-native';
 import { createMember, getTestPoint } from '../support/appScenarios';
 import { postNearbyItems } from '../support/browseActions';
 import { renderApp } from '../support/renderApp';
-import { expectText, pressControl, typeText } from '../support/userActions';
+import { expectText, openTab, pressControl, typeText } from '../support/userActions';
+
+async function createMemberWithAlert(alertOverrides) {
+  const member = await createMember();
+  await member.callFunction('createAlert', {
+    ...getTestPoint(),
+    locationName: 'Northfield',
+    radiusMi: member.radiusMi,
+    ...alertOverrides,
+  });
+  return member;
+}
+
+async function openAlerts() {
+  await openTab('Profile');
+  await pressControl('Alerts');
+}
 
 async function saveSearch(query) {
   await typeText('Search', query);
@@ -20,10 +36,17 @@ test('a guest’s search becomes an alert after sign-in', async () => {
   await expectText('“rain boots”');
 });
 
+test('saving another spelling of a saved search shows its alert as on', async () => {
+  await renderApp({ member: await createMemberWithAlert({ query: 'stroller' }) });
+
+  await saveSearch('Prams');
+
+  await expectText(/^Alert is on/);
+});
+
 test('a removed alert leaves the list', async () => {
-  await renderApp({ member: await createMember() });
-  await saveSearch('rain boots');
-  await pressControl(/^Alert is on/);
+  await renderApp({ member: await createMemberWithAlert({ query: 'rain boots' }) });
+  await openAlerts();
 
   await pressControl('Remove alert for “rain boots”');
   await pressControl('Remove');
@@ -33,17 +56,14 @@ test('a removed alert leaves the list', async () => {
 
 test('an alert opens Browse with its own area, radius and filters', async () => {
   await postNearbyItems([{ title: 'Toy drum' }], 30);
-  const member = await createMember();
-  await member.callFunction('createAlert', {
+  const member = await createMemberWithAlert({
     ...getTestPoint(20),
-    locationName: 'Northfield',
     radiusMi: 15,
     query: 'drum',
     category: 'toys',
   });
   await renderApp({ member });
-  await saveSearch('rain boots');
-  await pressControl(/^Alert is on/);
+  await openAlerts();
 
   await pressControl(/^“drum” · Toys/);
 

@@ -16,7 +16,14 @@ export function SaveAlertButton(buttonProps) {
   const requireMember = useRequireMember();
   const disabledReason = useDisabledReason();
   const { data: alerts } = useAlerts();
-  const { mutate: createAlert, isPending } = useCreateAlert();
+  const { mutate: createAlert, isPending, data: response, variables: sentAlert } = useCreateAlert();
+
+  // The server answers another spelling of a saved search with the id of the existing alert.
+  const isSaved =
+    search !== null &&
+    alerts?.some((alert) =>
+      isSameSearch(alert.id === response?.alertId ? sentAlert : alert, search),
+    );
 
   function saveAlert() {
     const newAlert = { ...search, locationName: origin.name };
@@ -24,7 +31,7 @@ export function SaveAlertButton(buttonProps) {
     if (requireMember({ routeName: 'Alerts', params: { newAlert }, prompt })) createAlert(newAlert);
   }
 
-  if (search && alerts?.some((alert) => isSameSearch(alert, search))) {
+  if (isSaved) {
     return (
       <Button
         {...buttonProps}

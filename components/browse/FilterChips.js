@@ -1,27 +1,14 @@
 import { ANY_AGE_LABEL } from '@porchling/functions/domain/ageRange';
-import { useEffect, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { CATEGORY_ICONS } from '../../constants/categoryIcons';
 import { CATEGORY_OPTIONS } from '../../constants/filterOptions';
+import { useCenteredChip } from '../../hooks/useCenteredChip';
 import { setBrowseFilters, useBrowseStore } from '../../stores/browseStore';
 import { Chip, ChipScroller } from '../common/Chip';
 
 export function FilterChips({ onOpenFilters }) {
   const { category, ageRange } = useBrowseStore();
-  const scrollerRef = useRef(null);
-  const [chipCenters, setChipCenters] = useState({});
-  const { width: windowWidth } = useWindowDimensions();
-  const selectedCenter = (category && chipCenters[category]) ?? 0;
-
-  // The sheet or an alert can select a category whose chip is outside the viewport.
-  useEffect(() => {
-    scrollerRef.current.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
-  }, [selectedCenter, windowWidth]);
-
-  function recordChipCenter(value, { x, width }) {
-    setChipCenters((centers) => ({ ...centers, [value]: x + width / 2 }));
-  }
+  const { scrollerRef, recordChipLayout } = useCenteredChip(category);
 
   return (
     <ChipScroller ref={scrollerRef}>
@@ -39,7 +26,7 @@ export function FilterChips({ onOpenFilters }) {
           label={label}
           icon={CATEGORY_ICONS[value]}
           isSelected={value === category}
-          onLayout={(event) => recordChipCenter(value, event.nativeEvent.layout)}
+          onLayout={(event) => recordChipLayout(value, event)}
           onPress={() => setBrowseFilters({ category: value })}
         />
       ))}

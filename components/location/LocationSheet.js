@@ -44,11 +44,7 @@ export function LocationSheet({ profilePlace, onSelect, onClose }) {
   }
 
   return (
-    <Sheet
-      title="Choose your area"
-      subtitle="Other families never see your address."
-      onClose={onClose}
-    >
+    <Sheet title="Choose your area" subtitle="We never need your address." onClose={onClose}>
       <LocationSearch onSelect={(place) => selectPlace(place, 'search')}>
         <DeviceLocationRow onSelect={(place) => selectPlace(place, 'device')} />
         {profilePlace && (
