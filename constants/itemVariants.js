@@ -53,6 +53,7 @@ export const ITEM_VARIANTS = {
       message: 'If the pickup falls through, it will be back in Browse.',
     },
     actions: ['browse'],
+    nextStepLabel: 'On its way to a new family',
   },
   unavailable: {
     notice: {

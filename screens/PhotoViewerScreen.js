@@ -17,7 +17,7 @@ export function PhotoViewerScreen({ route }) {
   const { title, photoUrls, initialIndex } = route.params;
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const top = useSafeAreaInsets().top + SPACING.sm;
+  const topInset = useSafeAreaInsets().top;
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
 
@@ -38,7 +38,8 @@ export function PhotoViewerScreen({ route }) {
 
   return (
     <View style={styles.screen}>
-      <Row style={[styles.controls, { top }]}>
+      <View style={[styles.statusBarScrim, { height: topInset }]} />
+      <Row style={[styles.controls, { top: topInset + SPACING.sm }]}>
         <ExitButton type="close" variant="surface" />
         {photoUrls.length > 1 && (
           <Tag
@@ -61,6 +62,12 @@ export function PhotoViewerScreen({ route }) {
 
 const useStyles = createStyleHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.photoViewer },
+  statusBarScrim: {
+    position: 'absolute',
+    zIndex: 1,
+    width: '100%',
+    backgroundColor: colors.backdrop,
+  },
   controls: {
     position: 'absolute',
     zIndex: 1,

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { launchAtItem } from '../support/appLinks';
-import { createMember, createReservation, postItem } from '../support/appScenarios';
+import {
+  createHandOver,
+  createItemWithRequests,
+  createMember,
+  createReservation,
+  postItem,
+} from '../support/appScenarios';
 import { interceptCallable } from '../support/callableInterception';
 import { renderApp } from '../support/renderApp';
 import { expectText, pressControl } from '../support/userActions';
@@ -73,4 +79,29 @@ test('the chosen family opens the chat from the item', async () => {
   await pressControl('Open chat');
 
   expect(await screen.findByRole('button', { name: 'Confirm received' })).toBeOnTheScreen();
+});
+
+test('blocking a requester from their card removes the request', async () => {
+  const { giver, item } = await createItemWithRequests();
+  await launchAtItem(item, { member: giver });
+  await pressControl(/^Requests/);
+
+  await pressControl('More options');
+  await pressControl('Block Jordan');
+  await pressControl('Block');
+
+  await expectText('No requests yet');
+});
+
+test('Journey opens with only a journey id and counts the family that received the item', async () => {
+  const { giver, item } = await createHandOver();
+  const { journey } = await giver.callFunction('getItem', { itemId: item.id });
+  const { pushService } = await launchAtItem(item, { member: giver });
+  await expectText('You gave this to a family');
+
+  const data = { type: 'journeyContinued', itemId: item.id, journeyId: journey.id };
+  pushService.emitMessage({ data, wasTapped: true });
+
+  await expectText('Loved by 2 families');
+  await expectText('Now loved in a new home');
 });

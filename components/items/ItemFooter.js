@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useDisabledReason, useIsOnline } from '../../hooks/useAvailability';
 import { useRelistItem } from '../../hooks/useItems';
@@ -11,8 +11,12 @@ import { BrowseNearbyButton } from './BrowseNearbyButton';
 import { OpenChatButton } from './OpenChatButton';
 import { ShareLinkButton } from './ShareLinkButton';
 
+/** In a narrower window, two buttons fit on one line only without the share icon. */
+const MIN_WIDTH_WITH_ICON = 375;
+
 function ShareAction({ item }) {
-  return <ShareLinkButton item={item} style={styles.secondary} />;
+  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON;
+  return <ShareLinkButton item={item} hasIcon={hasIcon} style={styles.secondary} />;
 }
 
 function RequestAction({ onRequest }) {
