@@ -16,7 +16,8 @@ export function useBlockUser() {
   return async function blockUser({ userId, firstName, onBlocked }) {
     const isConfirmed = await requestConfirmation({
       title: `Block ${firstName}?`,
-      message: `You won’t see each other’s items. Any requests, pickups and chats between you will end. We won’t tell ${firstName}.`,
+      message:
+        'You won’t see each other’s items. Any requests, pickups and chats between you will end. We won’t tell them about the block.',
       confirmLabel: 'Block',
       icon: 'ban',
       isDestructive: true,

@@ -26,8 +26,7 @@ export function BlockedUsersScreen() {
             <StatusBanner offlineMessage="You’re offline. Reconnect to unblock a family." />
             {query.data?.length > 0 && (
               <ThemedText color="secondaryText">
-                You and these families can’t see each other’s items, send requests or chat. They
-                haven’t been told.
+                These families can’t see your items or contact you. They haven’t been told.
               </ThemedText>
             )}
           </>

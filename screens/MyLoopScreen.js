@@ -1,5 +1,3 @@
-import { useWindowDimensions } from 'react-native';
-
 import { GuestPrompt } from '../components/feedback/GuestPrompt';
 import { GradientHeader } from '../components/layout/GradientHeader';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
@@ -7,11 +5,9 @@ import { ScrollBody } from '../components/layout/ScrollBody';
 import { LandfillTotals } from '../components/myLoop/LandfillTotals';
 import { LoopSegments } from '../components/myLoop/LoopSegments';
 import { UpdatesButton } from '../components/updates/UpdatesButton';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useProfile } from '../hooks/useProfile';
 import { useUserId } from '../hooks/useSession';
-
-/** In a shorter window, or with larger text, the totals scroll away to leave room for the list. */
-const MIN_HEIGHT_FOR_FIXED_TOTALS = 660;
 
 function GuestLoop() {
   return (
@@ -35,10 +31,10 @@ function formatGreeting({ firstName, givenItemCount }) {
 export function MyLoopScreen({ navigation, route }) {
   const userId = useUserId();
   const { data: profile } = useProfile();
-  const { height, fontScale } = useWindowDimensions();
+  // In a short window the totals scroll away, to leave room for the list.
+  const areTotalsFixed = !useIsShortWindow();
   if (!userId || profile === null) return <GuestLoop />;
 
-  const areTotalsFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_TOTALS;
   const totals = profile && <LandfillTotals profile={profile} isInHeader={areTotalsFixed} />;
   return (
     <ScreenFrame>

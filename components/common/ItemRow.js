@@ -54,7 +54,8 @@ const styles = StyleSheet.create({
   card: { padding: SPACING.md },
   row: { justifyContent: 'flex-end' },
   summary: {
-    flexGrow: 1,
+    // Outweighs an `action` with `flexGrow`, which then widens only on a line of its own.
+    flexGrow: 100,
     flexBasis: MIN_SUMMARY_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,7 +7,7 @@ import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 
 /** A radio group in one line. `options` is an array of `{ value, label }`. */
-export function SegmentedControl({ label, options, value, onChange }) {
+export function SegmentedControl({ label, options, value, onChange, textVariant = 'label' }) {
   const styles = useStyles();
 
   function selectOption(option) {
@@ -29,7 +29,11 @@ export function SegmentedControl({ label, options, value, onChange }) {
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <ThemedText variant="label" color={isSelected ? 'accent' : 'text'} align="center">
+              <ThemedText
+                variant={textVariant}
+                color={isSelected ? 'accent' : 'text'}
+                align="center"
+              >
                 {option.label}
               </ThemedText>
             </View>

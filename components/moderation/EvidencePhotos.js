@@ -7,8 +7,6 @@ import { Row } from '../common/Flex';
 import { Photo, PhotoThumbnail } from '../common/Photo';
 import { Touchable } from '../common/Touchable';
 
-const THUMBNAIL_SIZE = 68;
-
 /** A report's photos, which the server sends only to a moderator's token. A press enlarges one. */
 export function EvidencePhotos({ photoUrls }) {
   const headers = useAuthorizationHeaders();
@@ -30,7 +28,7 @@ export function EvidencePhotos({ photoUrls }) {
             {isEnlarged ? (
               <Photo {...source} isLarge contentFit="contain" style={styles.enlargedPhoto} />
             ) : (
-              <PhotoThumbnail {...source} size={THUMBNAIL_SIZE} />
+              <PhotoThumbnail {...source} />
             )}
           </Touchable>
         );

@@ -1,17 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { Button } from '../common/Button';
+import { OpenChatButton } from '../items/OpenChatButton';
 
 export function ChatButton({ threadId, title }) {
-  const navigation = useNavigation();
   return (
-    <Button
+    <OpenChatButton
       isCompact
       variant="tinted"
-      icon="chatbubble-outline"
       label="Chat"
       accessibilityLabel={`Chat: ${title}`}
-      onPress={() => navigation.navigate('Thread', { threadId })}
+      threadId={threadId}
     />
   );
 }

@@ -1,20 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { useDisabledReason } from '../../hooks/useAvailability';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOpenGive } from '../../hooks/useOpenGive';
 import { Button } from '../common/Button';
 import { EmptyState } from '../feedback/EmptyState';
+import { BrowseNearbyButton } from '../items/BrowseNearbyButton';
 
-function BrowseButton() {
-  const navigation = useNavigation();
-  return <Button label="See what’s nearby" onPress={() => navigation.navigate('Browse')} />;
+/** Omits `illustration` and `message` in a short window, so that the action clears the tab bar. */
+function SegmentEmptyState({ illustration, message, ...emptyStateProps }) {
+  const details = useIsShortWindow() ? null : { illustration, message };
+  return <EmptyState {...details} {...emptyStateProps} />;
 }
 
 export function NoListings() {
   const openGive = useOpenGive();
   const disabledReason = useDisabledReason();
   return (
-    <EmptyState
+    <SegmentEmptyState
       illustration="package"
       title="Something outgrown?"
       message="One photo is all it takes to find it a new family."
@@ -25,26 +26,26 @@ export function NoListings() {
         disabled={Boolean(disabledReason)}
         onPress={() => openGive()}
       />
-    </EmptyState>
+    </SegmentEmptyState>
   );
 }
 
 export function NoRequests() {
   return (
-    <EmptyState illustration="loveLetter" title="You haven’t asked for anything yet">
-      <BrowseButton />
-    </EmptyState>
+    <SegmentEmptyState illustration="loveLetter" title="Nothing requested yet">
+      <BrowseNearbyButton />
+    </SegmentEmptyState>
   );
 }
 
 export function NoReceivedItems() {
   return (
-    <EmptyState
+    <SegmentEmptyState
       illustration="wrappedGift"
       title="Nothing received yet"
-      message="What you pick up waits here until it’s time to pass it on."
+      message="What you pick up lands here, ready to pass on once it’s outgrown."
     >
-      <BrowseButton />
-    </EmptyState>
+      <BrowseNearbyButton />
+    </SegmentEmptyState>
   );
 }

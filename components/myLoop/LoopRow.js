@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row } from '../common/Flex';
 import { ItemRow } from '../common/ItemRow';
@@ -11,6 +12,7 @@ const UNREAD_TAG = { label: 'New', icon: 'notifications' };
 export function LoopRow({
   description: { tag, caption, route },
   isUnread = false,
+  action,
   ...itemRowProps
 }) {
   const navigation = useNavigation();
@@ -20,6 +22,7 @@ export function LoopRow({
     <ItemRow
       details={[caption, ...tags.map(({ label }) => label)].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate(route.name, route.params)}
+      action={action && <View style={styles.action}>{action}</View>}
       {...itemRowProps}
     >
       {Boolean(caption) && (
@@ -37,3 +40,7 @@ export function LoopRow({
     </ItemRow>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

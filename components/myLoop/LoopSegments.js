@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useMyLoop } from '../../hooks/useMyLoop';
@@ -15,6 +15,9 @@ import { ListingRow } from './ListingRow';
 import { NoListings, NoReceivedItems, NoRequests } from './LoopEmptyStates';
 import { OwnRequestRow } from './OwnRequestRow';
 import { ReceivedItemRow } from './ReceivedItemRow';
+
+/** In a narrower window, labels with counts fit on one line only in smaller text. */
+const MIN_WIDTH_FOR_REGULAR_LABELS = 375;
 
 const SEGMENTS = {
   giving: { label: 'Giving', RowComponent: ListingRow, emptyState: <NoListings /> },
@@ -46,6 +49,7 @@ function AlertsLink() {
 /** The segmented control and the list of the selected `segment`. `header` scrolls above them. */
 export function LoopSegments({ segment, onSegmentChange, header }) {
   const lists = useMyLoop();
+  const isNarrowWindow = useWindowDimensions().width < MIN_WIDTH_FOR_REGULAR_LABELS;
   const refreshProps = usePullToRefresh(lists.giving.query);
   const { RowComponent, emptyState } = SEGMENTS[segment];
 
@@ -75,6 +79,7 @@ export function LoopSegments({ segment, onSegmentChange, header }) {
           <StatusBanner />
           <SegmentedControl
             label="Show"
+            textVariant={isNarrowWindow ? 'captionStrong' : 'label'}
             options={buildOptions(lists)}
             value={segment}
             onChange={onSegmentChange}

@@ -17,7 +17,7 @@ export function RenewalPrompt({ item }) {
       <Banner
         icon="hourglass-outline"
         title="Still have it?"
-        message="Renew it to move it back to the top of Browse."
+        message="Renewing moves it to the top of Browse."
       />
       <Row wraps gap="sm">
         <Button

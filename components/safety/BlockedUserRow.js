@@ -3,16 +3,12 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useAvailability';
 import { useUnblockUser } from '../../hooks/useBlocks';
-import { formatTimeAgo } from '../../utils/dateFormatting';
-import { formatFirstName, joinDetails } from '../../utils/textFormatting';
+import { formatFirstName } from '../../utils/textFormatting';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Flex';
 import { InitialAvatar } from '../common/InitialAvatar';
 import { ThemedText } from '../common/ThemedText';
-
-/** Below this width, the button moves to its own line. */
-const MIN_SUMMARY_WIDTH = 150;
 
 export function BlockedUserRow({ block }) {
   const isOnline = useIsOnline();
@@ -23,10 +19,10 @@ export function BlockedUserRow({ block }) {
     <Card style={styles.card}>
       <Row style={styles.summary}>
         <InitialAvatar firstName={block.blockedFirstName} />
-        <Column fills gap="xxs">
+        <Column gap="xxs" style={styles.summary}>
           <ThemedText variant="cardTitle">{firstName}</ThemedText>
           <ThemedText variant="caption" color="secondaryText">
-            {joinDetails(block.blockedNeighborhoodName, formatTimeAgo(block.createdAt))}
+            {block.blockedNeighborhoodName}
           </ThemedText>
         </Column>
       </Row>
@@ -52,5 +48,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.md,
   },
-  summary: { flexGrow: 1, flexBasis: MIN_SUMMARY_WIDTH },
+  summary: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,0 +1,121 @@
+import { DAY_MS } from '@porchling/functions/domain/durations';
+
+import { setDocumentTimes, setUserFields } from '../../emulators/httpBackend.mjs';
+import { buildListing, postItem, requestItem } from '../../emulators/scenarios.mjs';
+import { pressControl } from '../../preview/previewBrowser.mjs';
+import { renderPhoto } from '../../seed/renderPhoto.mjs';
+import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
+
+async function postPicturedItem(owner, title, emoji, background) {
+  const photoUrl = await owner.uploadPhoto(await renderPhoto({ emoji, background }));
+  return postItem(owner, { title, photoUrls: [photoUrl] });
+}
+
+async function reserveItem(giver, recipient, item) {
+  const request = await requestItem(recipient, item);
+  return giver.callFunction('chooseRecipient', { requestId: request.id });
+}
+
+async function handOverItem(giver, recipient, item) {
+  await giver.callFunction('markItemHandedOver', await reserveItem(giver, recipient, item));
+}
+
+async function passOnItem(owner, { id: previousItemId }) {
+  const { listing } = await owner.callFunction('preparePassOn', { previousItemId });
+  const payload = await buildListing(owner, { ...listing, previousItemId });
+  return { id: (await owner.callFunction('passOnItem', payload)).itemId };
+}
+
+/** Returns a member with a listing, a request and a received item in each state. */
+async function createMemberWithHistory({ createMember }) {
+  const member = await createMember({ firstName: LONGEST_TEXTS.firstName });
+  const tom = await createMember({ firstName: 'Tom' });
+  const sakura = await createMember({ firstName: NON_LATIN_TEXTS.firstName });
+
+  const drum = await postPicturedItem(tom, 'Toy drum', 'drum', 'pink');
+  await handOverItem(tom, member, drum);
+  await handOverItem(member, sakura, await passOnItem(member, drum));
+  const blocks = await postPicturedItem(sakura, NON_LATIN_TEXTS.title, 'abacus', 'yellow');
+  await handOverItem(sakura, member, blocks);
+  await reserveItem(member, tom, await passOnItem(member, blocks));
+  await handOverItem(tom, member, await postPicturedItem(tom, LONGEST_TEXTS.title, 'kite', 'blue'));
+
+  const tent = await postPicturedItem(tom, 'Play tent', 'circus-tent', 'green');
+  await requestItem(member, tent);
+  await reserveItem(tom, sakura, tent);
+  await reserveItem(tom, member, await postPicturedItem(tom, 'Rocket', 'rocket', 'lavender'));
+  await requestItem(member, await postPicturedItem(sakura, 'Bath duck', 'duck', 'blue'));
+
+  const staleItem = await postItem(member, { title: LONGEST_TEXTS.title });
+  await setDocumentTimes(`items/${staleItem.id}`, { listedAt: new Date(Date.now() - 19 * DAY_MS) });
+  const paintSet = await postPicturedItem(member, 'Paint set', 'artist-palette', 'peach');
+  await member.callFunction('withdrawItem', { itemId: paintSet.id });
+  return member;
+}
+
+async function captureSegments(page, captureScreen, nameSuffix) {
+  for (const label of ['Giving', 'Requests', 'Received']) {
+    await pressControl(page, new RegExp(`^${label}`), 'radio');
+    await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+    await captureScreen(page, `${label.toLowerCase()}${nameSuffix}`);
+  }
+}
+
+export async function captureSeededLoop({ openApp, captureScreen }) {
+  const page = await openApp({ email: 'maya@example.com' });
+  await pressControl(page, /^My loop/, 'tab');
+  await captureSegments(page, captureScreen, '');
+}
+
+export async function captureRowStates({ openApp, captureScreen }) {
+  const area = createSceneArea();
+  const member = await createMemberWithHistory(area);
+  const page = await openApp({ email: member.email, ...area.appOptions });
+  await pressControl(page, /^My loop/, 'tab');
+  await captureSegments(page, captureScreen, '-long-texts');
+
+  await pressControl(page, /^Updates/);
+  await page.getByText('You were chosen!').first().waitFor();
+  await captureScreen(page, 'updates');
+  await pressControl(page, 'Back');
+
+  await setUserFields(member, { status: 'suspended' });
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'suspended');
+  await setUserFields(member, { status: 'active' });
+
+  await pressControl(page, /^Giving/, 'radio');
+  await page.getByText('Past listings').evaluate((heading) => heading.scrollIntoView());
+  await captureScreen(page, 'past-listings');
+}
+
+export async function captureEmptyStates({ openApp, captureScreen }) {
+  const area = createSceneArea();
+  const { email } = await area.createMember();
+  const page = await openApp({ overrides: { ...area.appOptions.overrides, account: { email } } });
+  await pressControl(page, 'My loop', 'tab');
+  await captureScreen(page, 'guest');
+
+  const pendingRoutes = [];
+  await page.route('**/listOwnItems', (route) => pendingRoutes.push(route));
+  await pressControl(page, 'Sign in');
+  await pressControl(page, 'Continue with Google');
+  await page.getByRole('radio', { name: 'Giving' }).waitFor();
+  await captureScreen(page, 'loading');
+
+  await page.route('**/listOwnItems', (route) => route.abort());
+  await Promise.all(pendingRoutes.map((route) => route.abort()));
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await captureScreen(page, 'error');
+
+  await page.unroute('**/listOwnItems');
+  await pressControl(page, 'Try again');
+  await captureSegments(page, captureScreen, '-empty');
+  await pressControl(page, 'Updates');
+  await captureScreen(page, 'updates-empty');
+  await pressControl(page, 'Back');
+
+  await pressControl(page, 'Giving', 'radio');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'offline');
+}
