@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { buildPickupReminders } from '../utils/pickupSchedule';
 import { useProfile } from './useProfile';
+import { usePushPermission } from './usePushNotifications';
 import { useUserId } from './useSession';
 import { useUpcomingPickups } from './useThreads';
 
@@ -12,8 +13,10 @@ export function usePickupReminders() {
   const userId = useUserId();
   const { data: profile } = useProfile();
   const { data: threads } = useUpcomingPickups();
-  const isLoading = Boolean(userId) && (profile === undefined || threads === undefined);
-  const isEnabled = Boolean(profile?.notificationSettings.pickups);
+  const permissionStatus = usePushPermission();
+  const isLoading = Boolean(userId) && [profile, threads, permissionStatus].includes(undefined);
+  const isEnabled =
+    permissionStatus === 'granted' && Boolean(profile?.notificationSettings.pickups);
 
   useEffect(() => {
     // An offline launch keeps the reminders that are already scheduled.

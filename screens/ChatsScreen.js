@@ -32,7 +32,7 @@ function ThreadList({ navigation }) {
       )}
       emptyState={
         <EmptyState
-          illustration="speechBalloon"
+          illustration="loveLetter"
           title="No chats yet"
           message="A chat opens when you choose a family, or a family chooses you."
         >

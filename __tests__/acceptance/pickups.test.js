@@ -168,6 +168,12 @@ describe('after the agreed time', () => {
 });
 
 describe('pickup reminders', () => {
+  async function renderWithReminder(member) {
+    const adapters = await renderApp({ member, push: { permissionStatus: 'granted' } });
+    await expectReminderCount(adapters, 1);
+    return adapters;
+  }
+
   test('accepting a time schedules a reminder an hour before it', async () => {
     const { giver, recipient, threadId } = await createReservation();
     const startsAt = Date.now() + DAY_MS;
@@ -185,8 +191,7 @@ describe('pickup reminders', () => {
 
   test('a cancellation by the other family removes the reminder', async () => {
     const { giver, recipient, threadId } = await createAgreedPickup();
-    const adapters = await renderApp({ member: giver });
-    await expectReminderCount(adapters, 1);
+    const adapters = await renderWithReminder(giver);
 
     await recipient.callFunction('cancelReservation', { threadId });
 
@@ -195,8 +200,7 @@ describe('pickup reminders', () => {
 
   test('a new proposal removes the reminder', async () => {
     const { giver, recipient, threadId, startsAt } = await createAgreedPickup();
-    const adapters = await renderApp({ member: giver });
-    await expectReminderCount(adapters, 1);
+    const adapters = await renderWithReminder(giver);
 
     await recipient.callFunction('proposePickupTime', { threadId, startsAt: startsAt + HOUR_MS });
 
@@ -205,8 +209,7 @@ describe('pickup reminders', () => {
 
   test('signing out removes the reminder', async () => {
     const { giver } = await createAgreedPickup();
-    const adapters = await renderApp({ member: giver });
-    await expectReminderCount(adapters, 1);
+    const adapters = await renderWithReminder(giver);
 
     await openTab('Profile');
     await pressControl('Sign out');

@@ -179,15 +179,18 @@ describe('received messages', () => {
   });
 
   test.each(['longPress', 'accessibilityAction'])(
-    '%s opens the Report sheet',
+    'a message is reported through %s',
     async (eventName) => {
       const { giver, recipient, threadId } = await createReservation();
       await giver.sendMessage(threadId, 'Hurry up');
       await renderChat(recipient, giver);
 
       fireEvent(await screen.findByLabelText(/^Maya: Hurry up/), eventName);
-
       await expectText('Report this message');
+      await pressControl('Unkind or threatening', 'radio');
+      await pressControl('Send report');
+
+      await expectText(/^Report sent/);
     },
   );
 });

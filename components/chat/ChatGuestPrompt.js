@@ -3,7 +3,7 @@ import { GuestPrompt } from '../feedback/GuestPrompt';
 export function ChatGuestPrompt() {
   return (
     <GuestPrompt
-      illustration="speechBalloon"
+      illustration="loveLetter"
       title="Arrange pickups in private"
       message="Once a family is chosen, the two of you agree on a porch and a time here."
     />

@@ -1,3 +1,5 @@
+import { OFFLINE_MESSAGE } from '../../constants/errorMessages';
+import { useIsOnline } from '../../hooks/useAvailability';
 import { useSafetyActions } from '../../hooks/useSafetyActions';
 import { joinDetails } from '../../utils/textFormatting';
 import { GradientHeader } from '../layout/GradientHeader';
@@ -5,6 +7,7 @@ import { ActionMenu } from '../overlays/ActionMenu';
 
 export function ThreadHeader({ thread, onCancelPickup }) {
   const { id: userId, firstName, neighborhoodName, isDeleted } = thread.otherFamily;
+  const isOnline = useIsOnline();
   const safetyActions = useSafetyActions({ userId, firstName, threadId: thread.id });
   if (isDeleted) return <GradientHeader exitType="back" title={firstName} />;
 
@@ -12,6 +15,7 @@ export function ThreadHeader({ thread, onCancelPickup }) {
     icon: 'close-circle-outline',
     label: 'Cancel pickup',
     onPress: onCancelPickup,
+    ...(!isOnline && { disabled: true, description: OFFLINE_MESSAGE }),
   };
   const canCancel = !thread.closed && !thread.handedOverAt;
   const actions = canCancel ? [cancelAction, ...safetyActions] : safetyActions;
