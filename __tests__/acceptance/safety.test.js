@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchAtItem } from '../support/appLinks';
 import {
@@ -211,7 +211,8 @@ describe('Admin reports', () => {
     await pressControl(`Dismiss, report about ${item.title}`);
     await pressControl('Dismiss report');
 
-    await expectTextRemoved(item.title);
+    await expectText('Report dismissed');
+    await waitFor(() => expect(screen.queryByText(item.title)).not.toBeOnTheScreen());
   });
 
   test('revoking the role removes the queue from the open screen', async () => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useMyLoop } from '../../hooks/useMyLoop';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { joinDetails } from '../../utils/textFormatting';
@@ -32,8 +33,10 @@ function buildOptions(lists) {
   });
 }
 
+/** Omitted in a short window. The Updates screen also links to the alerts. */
 function AlertsLink() {
   const navigation = useNavigation();
+  if (useIsShortWindow()) return null;
   return (
     <Card style={styles.alertsCard}>
       <MenuRow
