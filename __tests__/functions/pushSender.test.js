@@ -2,7 +2,7 @@ import { generateKeyPairSync } from 'node:crypto';
 
 import { Provider } from '@parse/node-apn';
 
-import { createPushSender } from '../../functions/src/notifications/pushSender.js';
+import { createPushSender, PUSH_TIMEOUT_MS } from '../../functions/src/notifications/pushSender.js';
 
 const PUSH = {
   token: 'device-token',
@@ -11,7 +11,7 @@ const PUSH = {
   data: { type: 'message', itemId: 'item-1', threadId: 'thread-1' },
 };
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => jest.restoreAllMocks().useRealTimers());
 
 /** Returns the real sender with both libraries' `send` methods mocked. */
 function createMockedSender() {
@@ -32,6 +32,17 @@ function createMockedSender() {
 
 test.each(['android', 'ios'])('an accepted %s push reports a valid token', async (platform) => {
   expect(await createMockedSender().sendPush(platform)).toEqual({ isTokenValid: true });
+});
+
+test('a push rejects when its transport does not respond', async () => {
+  jest.useFakeTimers();
+  const { sendPush, sendToFcm } = createMockedSender();
+  sendToFcm.mockReturnValue(new Promise(() => {}));
+
+  const delivery = sendPush('android');
+  jest.advanceTimersByTime(PUSH_TIMEOUT_MS);
+
+  await expect(delivery).rejects.toThrow('android push has no response');
 });
 
 describe('FCM', () => {
