@@ -72,7 +72,7 @@ describe('suggestListingDetails', () => {
 
     await expectErrorCode(
       giver.callFunction('suggestListingDetails', { photoUrl: 'photo.jpg' }),
-      'photo-not-found',
+      'invalid-payload',
     );
   });
 

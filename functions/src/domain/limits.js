@@ -6,6 +6,7 @@ export const TEXT_LIMITS = {
   requestNote: { min: 10, max: 300 },
   firstName: { min: 1, max: 30 },
   neighborhoodName: { min: 2, max: 50 },
+  locationName: { min: 1, max: 120 },
   message: { min: 1, max: 2000 },
   pickupAddress: { min: 3, max: 200 },
   pickupNote: { min: 0, max: 300 },

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { CATEGORY_IDS, CONDITION_IDS } from './categories.js';
-import { documentIdSchema } from './commonSchemas.js';
+import { documentIdSchema, photoUrlSchema } from './commonSchemas.js';
 import { MAX_PHOTO_COUNT } from './limits.js';
 import { findPriceMention } from './priceCheck.js';
 import { findBannedProduct } from './productSafety.js';
@@ -29,9 +29,7 @@ const photoUrlsSchema = z
   .max(MAX_PHOTO_COUNT, `You can add up to ${MAX_PHOTO_COUNT} photos.`)
   .pipe(
     z
-      .array(
-        z.string().regex(/^\/media\/[0-9a-f]{32}$/, 'A photo didn’t upload. Please add it again.'),
-      )
+      .array(photoUrlSchema)
       .refine((urls) => new Set(urls).size === urls.length, 'Please add each photo only once.'),
   );
 

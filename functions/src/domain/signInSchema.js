@@ -5,6 +5,8 @@ export const SIGN_IN_CODE_TTL_MINUTES = 10;
 export const SIGN_IN_RESEND_SECONDS = 60;
 
 const MAX_EMAIL_LENGTH = 254;
+/** Checked before `String.normalize`, which takes quadratic time on a run of combining marks. */
+const MAX_PASTED_CODE_LENGTH = 100;
 const EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH}-digit code from your email.`;
 
@@ -23,5 +25,6 @@ export const emailSchema = z
 
 export const signInCodeSchema = z
   .string(CODE_MESSAGE)
+  .max(MAX_PASTED_CODE_LENGTH, CODE_MESSAGE)
   .transform((text) => normalizePastedText(text).replace(/[\s-]/g, ''))
   .pipe(z.string().regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), CODE_MESSAGE));

@@ -11,11 +11,21 @@ import { activateItem } from './itemActivation.js';
 import { runItemTransaction } from './itemTransaction.js';
 import { readListingFields } from './listingFields.js';
 
-const CONTENT_FIELDS = ['title', 'description', 'category', 'ageRange', 'condition', 'photoUrls'];
+const CONTENT_FIELDS = [
+  'title',
+  'description',
+  'category',
+  'ageRange',
+  'condition',
+  'photoUrls',
+  'previousItemId',
+];
 
 /** Throws unless `listing` repeats `item`, so that a retry never drops a change and succeeds. */
 function assertSameContent(item, listing) {
-  const changedField = CONTENT_FIELDS.find((name) => !isDeepStrictEqual(item[name], listing[name]));
+  const changedField = CONTENT_FIELDS.find(
+    (name) => !isDeepStrictEqual(item[name], listing[name] ?? null),
+  );
   if (changedField) {
     throw new HttpsError('already-exists', `item ${item.id} exists with another ${changedField}`, {
       errorCode: 'item-already-posted',

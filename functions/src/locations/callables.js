@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { latitudeSchema, longitudeSchema } from '../domain/commonSchemas.js';
-import { TEXT_LIMITS } from '../domain/limits.js';
+import { createTextSchema } from '../domain/textSchemas.js';
 import { findNearestLocation } from './findNearestLocation.js';
 import { searchLocations } from './searchLocations.js';
 
 export const locationCallables = {
   searchLocations: {
-    schema: z.object({ query: z.string().trim().max(TEXT_LIMITS.searchQuery.max) }),
+    schema: z.object({ query: createTextSchema('searchQuery') }),
     handler: searchLocations,
     allowsGuests: true,
   },

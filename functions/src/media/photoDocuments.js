@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { HttpsError } from 'firebase-functions/https';
 
 import { getActiveCaller } from '../accounts/users.js';
+import { PHOTO_URL_PATTERN } from '../domain/commonSchemas.js';
 import { DAY_MS } from '../domain/durations.js';
 import { consumeDailyQuota } from '../runtime/quotas.js';
 
@@ -16,7 +17,6 @@ export const VARIANT_NAMES = ['large', 'thumbnail'];
 export const UNUSED_PHOTO_TTL_MS = 7 * DAY_MS;
 
 const PHOTO_ID_BYTE_COUNT = 16;
-const PHOTO_URL_PATTERN = /^\/media\/([0-9a-f]{32})$/;
 const METADATA_FIELDS = ['ownerId', 'itemId', 'blurhash', 'isHidden', 'expiresAt'];
 
 /** The one error for every unusable photo, so that a response does not reveal the reason. */
