@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 
 import { chromium } from 'playwright-core';
 
@@ -14,7 +14,11 @@ export const PHONES = {
 /** Starts `CHROMIUM_PATH`, or the `chromium` on `PATH`, headless. */
 export function launchBrowser() {
   const executablePath =
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+    process.env.CHROMIUM_PATH ??
+    spawnSync('which', ['chromium'], { encoding: 'utf8' }).stdout.trim();
+  if (!executablePath) {
+    throw new Error('Chromium is missing: put "chromium" on PATH, or set CHROMIUM_PATH.');
+  }
   return chromium.launch({
     executablePath,
     args: ['--disable-background-networking', '--disable-quic'],
@@ -75,6 +79,21 @@ export async function openPreview(
 /** Presses the visible control with `role` whose accessible name is `name` (a string or RegExp). */
 export function pressControl(page, name, role = 'button') {
   return page.getByRole(role, { name, exact: true }).last().click();
+}
+
+export function fillField(page, label, text) {
+  return page.getByRole('textbox', { name: label, exact: true }).fill(text);
+}
+
+/** Presses "Library" and picks the JPEG `buffers` in the file chooser. */
+export async function pickPhotos(page, buffers) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressControl(page, 'Library'),
+  ]);
+  await fileChooser.setFiles(
+    buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
+  );
 }
 
 /** Like `openPreview`, then signs in as `email` from the Profile tab and stays there. */

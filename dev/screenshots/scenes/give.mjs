@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 import { setUserFields } from '../../emulators/httpBackend.mjs';
-import { pressControl } from '../../preview/previewBrowser.mjs';
+import { fillField, pickPhotos, pressControl } from '../../preview/previewBrowser.mjs';
 import { renderPhoto } from '../../seed/renderPhoto.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
 
@@ -20,20 +20,6 @@ async function openGive(openApp) {
   const page = await openApp({ email: member.email, ...appOptions });
   await pressControl(page, 'Give');
   return { page, member };
-}
-
-async function pickPhotos(page, buffers) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressControl(page, 'Library'),
-  ]);
-  await fileChooser.setFiles(
-    buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
-  );
-}
-
-function fillField(page, label, text) {
-  return page.getByRole('textbox', { name: label, exact: true }).fill(text);
 }
 
 function scrollToText(page, text) {
