@@ -5,12 +5,9 @@ import { useEffect } from 'react';
 
 import { useSessionStore } from '../stores/sessionStore';
 import { clearSignInProgress, useSignInStore } from '../stores/signInStore';
-import { findSignInStartIndex, replaceSignInRoutes } from '../utils/signInRoutes';
+import { isSignInRoute, replaceSignInRoutes } from '../utils/signInRoutes';
 import { useProfile } from './useProfile';
 import { useUserId } from './useSession';
-
-/** The header button and Android Back dispatch "GO_BACK". The iOS swipe dispatches "POP". */
-const DISMISSAL_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 function replaceSignInScreens(navigation, target) {
   const routes = replaceSignInRoutes(navigation.getState().routes, target);
@@ -19,8 +16,7 @@ function replaceSignInScreens(navigation, target) {
 
 /**
  * Keeps the sign-in flow on the screen that the session needs: Sign in for a guest, Profile setup
- * for a user without a profile, and the `signInTarget` for a member. Dismissing the flow's first
- * screen drops the target.
+ * for a user without a profile, and the `signInTarget` for a member.
  */
 export function useSignInFlow({ isPaused = false } = {}) {
   const navigation = useNavigation();
@@ -35,23 +31,30 @@ export function useSignInFlow({ isPaused = false } = {}) {
     if (!canAdvance || !navigation.isFocused()) return;
     if (profile) {
       replaceSignInScreens(navigation, useSessionStore.getState().signInTarget);
-      clearSignInProgress();
     } else if (profile === null && !isInProfileSetup) {
       replaceSignInScreens(navigation, { routeName: 'ProfileSetup' });
     } else if (isGuest && isInProfileSetup) {
       replaceSignInScreens(navigation, { routeName: 'SignIn' });
     }
   }, [canAdvance, isGuest, isInProfileSetup, navigation, profile]);
+}
 
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', ({ data: { action } }) => {
-        const { routes } = navigation.getState();
-        const isFirstScreen = routes[findSignInStartIndex(routes)].key === route.key;
-        if (isFirstScreen && DISMISSAL_ACTION_TYPES.includes(action.type)) clearSignInProgress();
-      }),
-    [navigation, route.key],
-  );
+/** Drops the `signInTarget` and the progress once the flow is complete or has been closed. */
+export function useSignInCleanup() {
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    let wasFlowOpen = false;
+
+    function handleStateChange() {
+      const isFlowOpen = navigation.getRootState().routes.some(isSignInRoute);
+      if (wasFlowOpen && !isFlowOpen) clearSignInProgress();
+      wasFlowOpen = isFlowOpen;
+    }
+
+    handleStateChange();
+    return navigation.addListener('state', handleStateChange);
+  }, [navigation]);
 }
 
 /** At launch, reopens the sign-in that a restart interrupted, unless a link opened another screen. */

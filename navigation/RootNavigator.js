@@ -12,7 +12,7 @@ import { useInterruptedPickerRecovery } from '../hooks/usePhotoPicker';
 import { usePickupReminders } from '../hooks/usePickupReminders';
 import { usePushNotifications } from '../hooks/usePushNotifications';
 import { useUpdateInvalidation } from '../hooks/useUpdates';
-import { useSignInResumption } from '../hooks/useSignInFlow';
+import { useSignInCleanup, useSignInResumption } from '../hooks/useSignInFlow';
 import { AdminReportsScreen } from '../screens/AdminReportsScreen';
 import { AlertsScreen } from '../screens/AlertsScreen';
 import { BlockedUsersScreen } from '../screens/BlockedUsersScreen';
@@ -57,6 +57,7 @@ function BackgroundEffects() {
   usePickupReminders();
   useOutboxRecovery();
   useSignInResumption();
+  useSignInCleanup();
   useInterruptedPickerRecovery();
   return null;
 }

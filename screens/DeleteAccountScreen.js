@@ -1,6 +1,7 @@
 import { Button } from '../components/common/Button';
 import { MenuRow } from '../components/common/MenuRow';
-import { Banner, ErrorBanner } from '../components/feedback/Banner';
+import { Banner } from '../components/feedback/Banner';
+import { FieldError } from '../components/forms/FieldFrame';
 import { FooterBar } from '../components/layout/FooterBar';
 import { GradientHeader } from '../components/layout/GradientHeader';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
@@ -57,7 +58,7 @@ export function DeleteAccountScreen({ navigation }) {
 
   const footer = (
     <FooterBar hint={!isOnline && OFFLINE_MESSAGE}>
-      <ErrorBanner message={deletion.error && getErrorMessage(deletion.error)} />
+      <FieldError message={deletion.error && getErrorMessage(deletion.error)} />
       <Button
         label="Delete my account"
         variant="danger"

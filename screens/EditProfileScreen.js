@@ -1,5 +1,5 @@
 import { getUserPoint } from '@porchling/functions/domain/distance';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { GradientHeader } from '../components/layout/GradientHeader';
@@ -7,27 +7,13 @@ import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { ProfileForm } from '../components/profile/ProfileForm';
 import { useProfile } from '../hooks/useProfile';
 import { useProfileForm } from '../hooks/useProfileForm';
-import { requestConfirmation } from '../stores/dialogStore';
 import { showToast } from '../utils/toasts';
-
-const DISCARD_DIALOG = {
-  icon: 'create-outline',
-  title: 'Discard your changes?',
-  message: 'Your profile will stay as it was.',
-  confirmLabel: 'Discard changes',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
 
 function ProfileEditor({ profile }) {
   const navigation = useNavigation();
   const { firstName, neighborhoodName, radiusMi } = profile;
   const form = useProfileForm({ firstName, neighborhoodName, radiusMi, ...getUserPoint(profile) });
-  const { isDirty, isSubmitSuccessful } = form.formState;
-
-  usePreventRemove(isDirty && !isSubmitSuccessful, async ({ data: { action } }) => {
-    if (await requestConfirmation(DISCARD_DIALOG)) navigation.dispatch(action);
-  });
+  const { isSubmitSuccessful } = form.formState;
 
   useEffect(() => {
     if (!isSubmitSuccessful) return;

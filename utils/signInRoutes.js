@@ -1,8 +1,7 @@
 const SIGN_IN_ROUTE_NAMES = ['SignIn', 'SignInCode', 'ProfileSetup'];
 
-/** Returns the index of the route that began the sign-in flow in the stack `routes`. */
-export function findSignInStartIndex(routes) {
-  return routes.findIndex((route) => SIGN_IN_ROUTE_NAMES.includes(route.name));
+export function isSignInRoute(route) {
+  return SIGN_IN_ROUTE_NAMES.includes(route.name);
 }
 
 /**
@@ -10,7 +9,7 @@ export function findSignInStartIndex(routes) {
  * or null, on top. If the flow began on the target's screen, that screen is reused.
  */
 export function replaceSignInRoutes(routes, target) {
-  const earlierRoutes = routes.slice(0, findSignInStartIndex(routes));
+  const earlierRoutes = routes.slice(0, routes.findIndex(isSignInRoute));
   const baseRoutes = earlierRoutes[0]?.name === 'Tabs' ? earlierRoutes : [{ name: 'Tabs' }];
   if (!target) return baseRoutes;
 

@@ -90,8 +90,8 @@ describe('Edit profile', () => {
 });
 
 describe('the Profile tab', () => {
-  test('saves a notification toggle', async () => {
-    const { readStoredProfile } = await renderProfileTab();
+  test.each(['active', 'suspended'])('saves a notification toggle while %s', async (status) => {
+    const { readStoredProfile } = await renderProfileTab({ userFields: { status } });
 
     await pressControl('Messages', 'switch');
 

@@ -58,7 +58,7 @@ describe('acceptance check 2: a guest who taps Request signs in and gets the Req
     await expectText(REQUEST_SHEET_TITLE);
   });
 
-  test('after a network failure, an emailed code and Profile setup', async () => {
+  test('after a network failure, an emailed code and a Profile setup that was nearly closed', async () => {
     const email = buildEmail();
     await requestAsGuest();
     const endInterception = interceptCallable('sendSignInCode', () =>
@@ -72,6 +72,9 @@ describe('acceptance check 2: a guest who taps Request signs in and gets the Req
     await pressControl('Email me a sign-in link');
     await expectText('Check your email');
     await typeText('Sign-in code', readSignInEmail(email).code);
+    await typeText('First name', 'N');
+    await pressControl('Close');
+    await pressControl('Keep editing');
     await completeProfileSetup();
 
     await expectText(REQUEST_SHEET_TITLE);

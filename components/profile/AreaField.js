@@ -8,15 +8,19 @@ import { Touchable } from '../common/Touchable';
 import { FieldFrame } from '../forms/FieldFrame';
 import { LocationSheet } from '../location/LocationSheet';
 
-/** Opens the location sheet and calls `onSelect({ name, lat, lng })`. */
+/**
+ * Opens the location sheet and calls `onSelect({ name, lat, lng })`. `initialAreaName` is null
+ * without a point, and empty for a point that is far from any known place.
+ */
 export function AreaField({ initialAreaName, isMissing, onSelect }) {
   const styles = useStyles();
   const [areaName, setAreaName] = useState(initialAreaName);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const text = areaName ? `Near ${areaName}` : 'ZIP code or neighborhood';
+  const hasArea = areaName !== null;
+  const text = hasArea ? `Near ${areaName || 'your current location'}` : 'ZIP or neighborhood';
 
   function selectLocation(location) {
-    setAreaName(location.name || 'your current location');
+    setAreaName(location.name);
     onSelect(location);
   }
 
@@ -28,7 +32,7 @@ export function AreaField({ initialAreaName, isMissing, onSelect }) {
         style={[styles.field, isMissing && styles.invalidField]}
       >
         <Icon name="location-outline" color="accent" />
-        <ThemedText color={areaName ? 'text' : 'secondaryText'} style={styles.text}>
+        <ThemedText color={hasArea ? 'text' : 'secondaryText'} style={styles.text}>
           {text}
         </ThemedText>
         <Icon name="chevron-down" size="sm" color="secondaryText" />

@@ -14,7 +14,7 @@ export function MemberSettings({ profile }) {
   const navigation = useNavigation();
   return (
     <>
-      <StatusBanner offlineMessage="You’re offline. Reconnect to change your settings." />
+      <StatusBanner />
       <Card>
         <Row>
           <InitialAvatar firstName={profile.firstName} size={SIZES.thumbnail} />

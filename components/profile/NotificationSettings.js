@@ -1,9 +1,10 @@
 import { Linking } from 'react-native';
 
-import { useDisabledReason } from '../../hooks/useAvailability';
+import { useIsOnline } from '../../hooks/useAvailability';
 import { useUpdatePreferences } from '../../hooks/useProfile';
 import { useEnablePush, usePushPermission } from '../../hooks/usePushNotifications';
 import { Button } from '../common/Button';
+import { ThemedText } from '../common/ThemedText';
 import { Banner } from '../feedback/Banner';
 import { SwitchRow } from './SwitchRow';
 import { TitledCard } from './TitledCard';
@@ -59,17 +60,22 @@ function PermissionNotice() {
 
 export function NotificationSettings({ notificationSettings }) {
   const { mutate: updatePreferences } = useUpdatePreferences();
-  const disabledReason = useDisabledReason();
+  const isOnline = useIsOnline();
 
   return (
     <TitledCard title="Notifications">
       <PermissionNotice />
+      {!isOnline && (
+        <ThemedText variant="caption" color="secondaryText">
+          Reconnect to change these.
+        </ThemedText>
+      )}
       {Object.entries(SETTING_ROWS).map(([settingName, rowProps]) => (
         <SwitchRow
           key={settingName}
           {...rowProps}
           isOn={notificationSettings[settingName]}
-          disabled={Boolean(disabledReason)}
+          disabled={!isOnline}
           onChange={(isOn) => updatePreferences({ [`notificationSettings.${settingName}`]: isOn })}
         />
       ))}

@@ -17,7 +17,7 @@ import { AreaField } from './AreaField';
 /** The fields and submit button of a `useProfileForm` form. `children` go below the fields. */
 export function ProfileForm({ form, submitLabel, children }) {
   const { control } = form;
-  const { defaultValues, errors, isSubmitting } = useFormState({ control });
+  const { defaultValues, errors, isSubmitting, isSubmitSuccessful } = useFormState({ control });
   const isOnline = useIsOnline();
   const saveProfile = useSaveProfile();
 
@@ -42,7 +42,8 @@ export function ProfileForm({ form, submitLabel, children }) {
       <Button
         label={submitLabel}
         disabled={!isOnline}
-        isBusy={isSubmitting}
+        // After a save, Profile setup stays open until the profile listener emits.
+        isBusy={isSubmitting || isSubmitSuccessful}
         onPress={submitProfile}
       />
     </FooterBar>
@@ -53,7 +54,7 @@ export function ProfileForm({ form, submitLabel, children }) {
       <Banner
         icon="lock-closed"
         tone="accent"
-        message="Other families see only your first name, neighborhood and rough distance. Never your address."
+        message="Other families see only your first name, neighborhood and rough distance."
       />
       <FormTextField
         control={control}
@@ -65,7 +66,7 @@ export function ProfileForm({ form, submitLabel, children }) {
         returnKeyType="done"
       />
       <AreaField
-        initialAreaName={defaultValues.neighborhoodName}
+        initialAreaName={defaultValues.lat === undefined ? null : defaultValues.neighborhoodName}
         isMissing={Boolean(errors.lat)}
         onSelect={setLocation}
       />

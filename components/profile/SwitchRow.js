@@ -18,7 +18,7 @@ export function SwitchRow({ icon, label, description, isOn, disabled, onChange }
     <View aria-hidden style={styles.indicator}>
       <Switch
         value={isOn}
-        trackColor={{ true: colors.primary, false: colors.secondaryText }}
+        trackColor={{ true: colors.primary, false: colors.border }}
         thumbColor={colors.onPrimary}
         activeThumbColor={colors.onPrimary}
       />

@@ -16,6 +16,7 @@ import { setSubmissionError } from '../../utils/formErrors';
 import { showToast } from '../../utils/toasts';
 import { Button } from '../common/Button';
 import { Column } from '../common/Flex';
+import { ThemedText } from '../common/ThemedText';
 import { ErrorBanner } from '../feedback/Banner';
 import { FormTextField } from '../forms/FormTextField';
 
@@ -24,11 +25,18 @@ const resolver = zodResolver(z.object({ code: signInCodeSchema }));
 function ResendButton({ email, onSuccess, onError }) {
   const sendCode = useSendSignInCode();
   const delaySeconds = useResendDelay(email);
+
+  if (delaySeconds > 0) {
+    return (
+      <ThemedText color="secondaryText" align="center" style={styles.countdown}>
+        You can ask for a new code in {delaySeconds} s
+      </ThemedText>
+    );
+  }
   return (
     <Button
-      label={delaySeconds > 0 ? `Send a new code in ${delaySeconds} s` : 'Send a new code'}
+      label="Send a new code"
       variant="tinted"
-      disabled={delaySeconds > 0}
       isBusy={sendCode.isPending}
       onPress={() => sendCode.mutate({ email }, { onSuccess, onError })}
     />
@@ -97,6 +105,7 @@ export function CodeForm({ email, initialCode = '' }) {
 }
 
 const styles = StyleSheet.create({
+  countdown: { paddingTop: SPACING.lg, fontVariant: ['tabular-nums'] },
   input: {
     fontSize: TYPOGRAPHY.title.fontSize,
     fontWeight: TYPOGRAPHY.title.fontWeight,

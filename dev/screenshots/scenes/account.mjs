@@ -50,6 +50,7 @@ export async function captureProfileSetup({ openApp, captureScreen }) {
   await pressControl(page, 'Join Porchling');
   await captureScreen(page, 'profile-setup-errors');
   await pressControl(page, 'Close');
+  await pressControl(page, 'Discard changes');
   await pressControl(page, 'Back');
   await pressControl(page, 'Profile', 'tab');
   await captureScreen(page, 'profile-unfinished');
