@@ -25,6 +25,12 @@ test('a pickup spot that is not a street address is redacted', () => {
   );
 });
 
+test('a pickup note with the words of the placeholder does not redact the placeholder', () => {
+  const thread = { pickupSpot: '12 Elm St', pickupNote: 'Pickup spot. By the gate.' };
+
+  expect(redactPrivateDetails('Come to 12 Elm St', thread)).toBe('Come to [pickup spot removed]');
+});
+
 test('a street address is redacted without a thread', () => {
   expect(redactPrivateDetails('I live at 77 Alder Avenue.', null)).toBe(
     'I live at [address removed].',

@@ -2,6 +2,8 @@ import { findContactInfo } from './contactCheck.js';
 import { foldText } from './textNormalization.js';
 
 const PICKUP_SPOT_PLACEHOLDER = '[pickup spot removed]';
+/** A noncharacter that stands for the placeholder, whose words a later phrase could match. */
+const PICKUP_SPOT_MARKER = '\ufdd0';
 const CONTACT_PLACEHOLDERS = {
   address: '[address removed]',
   email: '[email removed]',
@@ -25,7 +27,7 @@ function redactPhrase(text, phrase) {
   const source = words.join(`[^${WORD_CHARACTERS}]{0,3}`);
   return text.replace(
     new RegExp(`(^|[^a-z0-9])${source}(?![a-z0-9])`, 'giu'),
-    `$1${PICKUP_SPOT_PLACEHOLDER}`,
+    `$1${PICKUP_SPOT_MARKER}`,
   );
 }
 
@@ -53,5 +55,6 @@ export function redactPrivateDetails(text, thread) {
   // Fragments come last: without its house number, the rest of an address would not be detected.
   const partlyRedactedText = redactContactInfo(pickupTexts.reduce(redactPhrase, foldedText));
   const redactedText = pickupTexts.flatMap(splitFragments).reduce(redactPhrase, partlyRedactedText);
-  return redactedText === foldedText ? text : redactedText;
+  if (redactedText === foldedText) return text;
+  return redactedText.replaceAll(PICKUP_SPOT_MARKER, PICKUP_SPOT_PLACEHOLDER);
 }
