@@ -232,12 +232,9 @@ describe('resolution', () => {
 
     const { moderator, reportId } = await moderateTarget('item', item, ...repeatedActions);
 
-    const { docs } = await db
-      .collection('moderationLog')
-      .where('reportId', '==', reportId)
-      .orderBy('action')
-      .get();
-    expect(docs.map((entry) => entry.data())).toMatchObject(
+    const { docs } = await db.collection('moderationLog').where('reportId', '==', reportId).get();
+    const entries = docs.map((entry) => entry.data());
+    expect(entries.sort((left, right) => left.action.localeCompare(right.action))).toMatchObject(
       actions.map((action) => ({ action, moderatorId: moderator.id, targetId: item.id })),
     );
   });

@@ -1,5 +1,6 @@
 import { createInProcessBackend } from '../../dev/emulators/inProcessBackend.mjs';
 import { createScenarios } from '../../dev/emulators/scenarios.mjs';
+import { enforceIndexes } from './indexCoverage.js';
 
 export {
   buildListing,
@@ -20,5 +21,7 @@ export const { createItemWithRequests, createReservation, createHandOver } =
 export async function expectErrorCode(promise, errorCode) {
   await expect(promise).rejects.toMatchObject({ details: { errorCode } });
 }
+
+enforceIndexes();
 
 afterAll(() => backend.close());

@@ -1,63 +1,53 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { parseSearchCriteria } from '@porchling/functions/domain/search';
-import { Timestamp } from 'firebase-admin/firestore';
+import { FieldPath } from 'firebase-admin/firestore';
 
-import { fieldOverrides, indexes } from '../../firestore.indexes.json';
-import { buildAlertQuery } from '../../functions/src/alerts/alertQuery.js';
-import { buildBrowseFields } from '../../functions/src/browse/browseFields.js';
+import { connectAdminServices } from '../../dev/emulators/adminServices.mjs';
+import { fieldOverrides } from '../../firestore.indexes.json';
 import { buildBrowseQuery } from '../../functions/src/browse/browseQuery.js';
-import { db } from '../support/serverBackend.js';
+import { isQueryIndexed } from '../support/indexCoverage.js';
 
-const ORIGIN = { lat: 45.46, lng: -122.65 };
+// With this mock, the app's builders return firebase-admin queries, which `isQueryIndexed` reads.
+jest.mock('firebase/firestore', () => ({
+  collection: (adminDb, ...segments) => adminDb.collection(segments.join('/')),
+  query: (baseQuery, ...constraints) =>
+    constraints.reduce((query, [method, parameters]) => query[method](...parameters), baseQuery),
+  where: (...parameters) => ['where', parameters],
+  orderBy: (...parameters) => ['orderBy', parameters],
+  limit: (...parameters) => ['limit', parameters],
+  documentId: jest.requireActual('firebase-admin/firestore').FieldPath.documentId,
+}));
 
-/** Returns the index that `query` needs, given that it orders by each of its inequality fields. */
-function getRequiredIndex(query) {
-  const { from, where, orderBy } = query.toProto().structuredQuery;
-  const filters = where.compositeFilter.filters.map(({ fieldFilter }) => fieldFilter);
-  const getFieldPaths = (operators) =>
-    filters.filter(({ op }) => operators.includes(op)).map(({ field }) => field.fieldPath);
+const SERVICES_DIRECTORY = path.join(__dirname, '../../services');
 
-  return {
-    collectionGroup: from[0].collectionId,
-    queryScope: 'COLLECTION',
-    fields: [
-      ...getFieldPaths(['ARRAY_CONTAINS']).map((fieldPath) => ({
-        fieldPath,
-        arrayConfig: 'CONTAINS',
-      })),
-      ...getFieldPaths(['EQUAL', 'IN']).map((fieldPath) => ({ fieldPath, order: 'ASCENDING' })),
-      ...orderBy.map(({ field, direction }) => ({ fieldPath: field.fieldPath, order: direction })),
-    ],
-  };
-}
+const { db } = connectAdminServices();
 
-test.each([{}, { category: 'toys' }, { query: 'bear' }, { category: 'toys', query: 'bear' }])(
-  'the browse query with filters %j has a composite index',
-  (filters) => {
-    const criteria = parseSearchCriteria(filters);
-
-    const query = buildBrowseQuery(db, { origin: ORIGIN, radiusMi: 5, criteria });
-
-    expect(indexes).toContainEqual(getRequiredIndex(query));
-  },
+const queryServiceNames = readdirSync(SERVICES_DIRECTORY).filter((fileName) =>
+  /\b(where|orderBy)\(/.test(readFileSync(path.join(SERVICES_DIRECTORY, fileName), 'utf8')),
 );
 
-test('the alert query has a composite index', () => {
-  const item = {
-    ...ORIGIN,
-    id: 'bear',
-    title: 'Bear',
-    description: '',
-    category: 'toys',
-    ageRange: '2T',
-    status: 'available',
-    isOwnerActive: true,
-    listedAt: Timestamp.now(),
-  };
+test.each(queryServiceNames)('every query of services/%s has an index', (fileName) => {
+  const service = jest.requireActual(path.join(SERVICES_DIRECTORY, fileName));
+  const builderNames = Object.keys(service).filter((name) => /^build\w+Query$/.test(name));
+  const source = { db, userId: 'user', id: 'document' };
 
-  const query = buildAlertQuery(db, { ...item, ...buildBrowseFields(item) });
-
-  expect(indexes).toContainEqual(getRequiredIndex(query));
+  expect(builderNames).not.toEqual([]);
+  expect(builderNames.filter((name) => !isQueryIndexed(service[name](source)))).toEqual([]);
 });
+
+// `enforceIndexes` checks the server's other queries as the tests in functions/ send them.
+test.each([{}, { category: 'toys' }, { query: 'bear' }, { category: 'toys', query: 'bear' }])(
+  'the browse query with filters %j has an index',
+  (filters) => {
+    const search = { origin: { lat: 45.46, lng: -122.65 }, radiusMi: 5 };
+
+    const query = buildBrowseQuery(db, { ...search, criteria: parseSearchCriteria(filters) });
+
+    expect(isQueryIndexed(query)).toBe(true);
+  },
+);
 
 test.each(['media', 'notifications', 'rateLimits', 'signInCodes'])(
   '%s has a TTL policy',
@@ -70,3 +60,39 @@ test.each(['media', 'notifications', 'rateLimits', 'signInCodes'])(
     });
   },
 );
+
+describe('isQueryIndexed', () => {
+  const fields = [
+    { fieldPath: 'color', order: 'ASCENDING' },
+    { fieldPath: 'size', order: 'DESCENDING' },
+  ];
+  const configuration = {
+    indexes: [{ collectionGroup: 'toys', queryScope: 'COLLECTION', fields }],
+    fieldOverrides: [{ collectionGroup: 'toys', fieldPath: 'label', indexes: [] }],
+  };
+  const toys = db.collection('toys');
+  const redToys = toys.where('color', '==', 'red');
+
+  test.each([
+    ['one sort', toys.orderBy('age', 'desc')],
+    ['two equality filters', redToys.where('age', 'in', [1, 2])],
+    ['the filter and sort of a composite index', redToys.orderBy('size', 'desc')],
+  ])('accepts %s', (_label, query) => {
+    expect(isQueryIndexed(query, configuration)).toBe(true);
+  });
+
+  test.each([
+    ['the opposite sort direction', redToys.orderBy('size')],
+    ['an additional filter', redToys.where('age', '==', 1).orderBy('size', 'desc')],
+    ['an equality and a range filter', redToys.where('age', '>', 1)],
+    [
+      'an id sort in the opposite direction',
+      toys.orderBy('age', 'desc').orderBy(FieldPath.documentId()),
+    ],
+    ['an exempt field', toys.where('label', '==', null)],
+    ['a field of an exempt map', toys.orderBy('label.text')],
+    ['a filtered collection group', db.collectionGroup('toys').where('color', '==', 'red')],
+  ])('rejects %s', (_label, query) => {
+    expect(isQueryIndexed(query, configuration)).toBe(false);
+  });
+});
