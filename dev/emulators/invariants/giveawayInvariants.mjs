@@ -50,9 +50,10 @@ export const GIVEAWAY_INVARIANTS = {
       const { id: itemId, status, recipientId, threadId } = item;
       if (status !== 'reserved' && status !== 'given') return !recipientId && !threadId;
       const request = state.requests.getById(`${itemId}_${recipientId}`);
+      const isRecipientDeleted = !state.users.getById(recipientId);
       const threadFields = status === 'given' ? { handedOverAt: item.givenAt } : OPEN_RESERVATION;
       return (
-        hasFields(request, { status: 'chosen', threadId }) &&
+        (isRecipientDeleted || hasFields(request, { status: 'chosen', threadId })) &&
         hasFields(state.threads.getById(threadId), { itemId, recipientId, ...threadFields })
       );
     },
