@@ -42,7 +42,8 @@ describe('Sign in', () => {
   test('shows a retry message when Firebase Auth is unreachable', async () => {
     await renderApp({ account: { email: buildEmail() } });
     await openSignIn();
-    jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+    // After a rejected fetch, the Auth SDK's request timer would keep the process alive.
+    jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response('Bad Gateway', { status: 502 }));
 
     await pressControl('Continue with Google');
     await expectText(/We couldn’t reach Porchling/).finally(() => fetch.mockRestore());
