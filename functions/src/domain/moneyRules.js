@@ -6,7 +6,7 @@ const NUMBER_WORD = matchAny(`one, two, three, four, five, six, seven, eight, ni
   hundred`);
 const CURRENCY_SYMBOL = '(?:[$€£¥₹¢]|💲|💵)';
 const CURRENCY_WORD = matchAny(
-  'dollars?, dolares, dlls?, bucks?, cents?, usd, euros?, quid, pesos',
+  'dollars?, dolares, dlls?, bucks?, bux, cents?, usd, euros?, quid, pesos',
 );
 const DISCOUNT_STORE = matchAny('tree, general, stores?, spot, bins?, section');
 const MERCHANDISE = matchAny(`jerseys?, (?:t-?|sweat)?shirts?, tees?, hats?, caps?, hoodies?,

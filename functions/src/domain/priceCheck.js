@@ -60,10 +60,12 @@ const PRICE_RULES = [
     notPrecededBy: /\b(?:at|by|before|after) $|:$/i,
   },
   { pattern: /\b(?:want|take|like|need|get) \d{1,4} for (?:it|them|this|these)\b/ },
+  { pattern: /\b\d{1,4} (?:each|ea|apiece),? or \d{1,2} for \d{1,4}\b/ },
 
   // Selling, haggling and payment.
   { pattern: /\bsell(?:s|ing)?\b/, notPrecededBy: /\b(?:best|top)[ -]$/i },
   { pattern: buildPattern`\b${SALE_PHRASE}\b`, notPrecededBy: NEGATION },
+  { pattern: /\bfs(?: ?:| -)/, precededBy: /(?:^|\n)$/ },
   { pattern: buildPattern`\b${HAGGLING_PHRASE}\b`, notPrecededBy: /\bfisc?her ?-? ?$/i },
   { pattern: /\bnegotiable\b/, notNear: /\b(?:pick[ -]?up|times?|timing|days?|non)\b/i },
   { pattern: buildPattern`\b${PAYMENT_PHRASE}\b`, notPrecededBy: /\b(?:no|no need to|n't) $/i },
