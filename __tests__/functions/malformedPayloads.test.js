@@ -55,10 +55,6 @@ function substituteEachField(payload, values) {
   );
 }
 
-function expectNoInternalError(call) {
-  return expect(ignoreRefusal(call)).resolves.toBeUndefined();
-}
-
 test('every callable has a valid call, as a mutation or as a query', () => {
   expect(Object.keys(CALL_BUILDERS).sort()).toEqual(Object.keys(CALLABLES).sort());
 });
@@ -93,12 +89,12 @@ describe.each(Object.keys(CALL_BUILDERS))('%s', (name) => {
     const { payload: validPayload } = validCall;
     const examples = substituteEachField(validPayload, MALFORMED_VALUES).map((value) => [value]);
     const property = fc.asyncProperty(createPayloadArbitrary(validPayload), (payload) =>
-      expectNoInternalError(sendPayload(payload)),
+      ignoreRefusal(sendPayload(payload)),
     );
 
     await fc.assert(property, { seed: SEED, examples, numRuns: examples.length + 30 });
     for (const caller of [guest, await createAccount(), await createMember()]) {
-      await expectNoInternalError(sendPayload(validPayload, caller));
+      await expect(ignoreRefusal(sendPayload(validPayload, caller))).resolves.toBeUndefined();
     }
   });
 });
