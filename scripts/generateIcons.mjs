@@ -1,4 +1,4 @@
-/** Renders the brand mark into the icons that config/baseConfig.js names. */
+/** Renders the brand mark for `BrandMark` and for the icons that config/baseConfig.js names. */
 import { fileURLToPath } from 'node:url';
 
 import { BRAND_MARK, LIGHT_COLORS } from '@porchling/functions/domain/brand';
@@ -20,6 +20,7 @@ const ICONS = [
     markScale: ADAPTIVE_MARK_SCALE,
     isMonochrome: true,
   },
+  { fileName: 'brand-mark.png', sizePx: 384, markScale: 1 },
   { fileName: 'notification-icon.png', sizePx: 96, markScale: 0.96, isMonochrome: true },
   { fileName: 'splash-icon.png', sizePx: 1024, markScale: 0.7 },
 ];
