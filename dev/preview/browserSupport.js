@@ -1,5 +1,7 @@
 import { browserLocalPersistence } from 'firebase/auth';
-import { BackHandler, TextInput } from 'react-native';
+import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
+
+import { enableFontScaling } from './fontScaling';
 
 /**
  * Supplies what react-native-web lacks, and returns the preview's `{ host, persistence, overrides }`.
@@ -17,12 +19,20 @@ export function prepareBrowserPreview() {
   // The browser has no Back button event, and react-native-web logs an error for each listener.
   BackHandler.addEventListener = () => ({ remove() {} });
 
+  AccessibilityInfo.announceForAccessibilityWithOptions =
+    AccessibilityInfo.announceForAccessibility;
+
   // Some desktop browsers have no share sheet.
   navigator.share ??= async ({ text }) => window.prompt('Copy the link', text);
 
+  if (window.previewOverrides?.isFontScalable) enableFontScaling();
+
   const styleElement = document.createElement('style');
-  styleElement.textContent =
-    'input:focus, textarea:focus { outline: none; } textarea { field-sizing: content; }';
+  styleElement.textContent = `
+    input:focus, textarea:focus { outline: none; }
+    textarea { field-sizing: content; }
+    /* react-native-web ignores thumbColor while a Switch is on. */
+    div:has(+ input[role=switch]) { background-color: white !important; }`;
   document.head.append(styleElement);
 
   return {

@@ -32,6 +32,14 @@ export async function emulatePhone(page, { viewport, insets }) {
   await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
+/** Sets the text size of a `page` that was opened with `overrides.isFontScalable`. */
+export function setFontScale(page, fontScale) {
+  return page.evaluate((scale) => {
+    globalThis.previewFontScale = scale;
+    globalThis.visualViewport.dispatchEvent(new Event('resize'));
+  }, fontScale);
+}
+
 function initializePage({ overrides, hasSeenWelcome }) {
   globalThis.previewOverrides = overrides;
   globalThis.localStorage['porchling.session'] ??= JSON.stringify({
@@ -43,7 +51,7 @@ function initializePage({ overrides, hasSeenWelcome }) {
 /**
  * Opens the browser preview as a new installation. Returns `{ page, loggedProblems }`, the second
  * collecting console warnings, console errors and uncaught exceptions.
- * `overrides` is `{ account?, location?, push? }`, for the fakes in dev/index.js.
+ * `overrides` is `{ account?, location?, push? }`, for the fakes in dev/index.js, and `isFontScalable`.
  */
 export async function openPreview(
   browser,

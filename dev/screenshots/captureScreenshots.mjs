@@ -1,10 +1,15 @@
 // Drives the app that `npm run dev` serves. Each exported function of scenes/{area}.mjs is a scene.
 // Arguments select the scenes whose "{area}/{functionName}" contains one of them.
-import { readdir } from 'node:fs/promises';
+// --large-text adds a picture of each screen at 200% text size.
+import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 
+import { PORTS } from '../emulators/emulatorSettings.mjs';
 import { launchBrowser, openPreview, openSignedInPreview } from '../preview/previewBrowser.mjs';
-import { captureVariants } from './captureVariants.mjs';
+import { isPortInUse } from '../scripts/preconditions.mjs';
+import { CommandError, runCommand } from '../scripts/runCommand.mjs';
+import { captureVariants, DEFAULT_VARIANTS, LARGE_TEXT_VARIANT } from './captureVariants.mjs';
 
 const SCENE_DIRECTORY = path.join(import.meta.dirname, 'scenes');
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
@@ -23,7 +28,7 @@ async function loadScenes(filters) {
 }
 
 /** Runs `scene` and prints what the app logged. A failure or an inaccessible control sets exit code 1. */
-async function runScene(browser, scene) {
+async function runScene(browser, scene, variants) {
   const previews = [];
 
   function reportFailure(message) {
@@ -32,7 +37,8 @@ async function runScene(browser, scene) {
   }
 
   /** Takes the options of `openPreview`, and `email` to sign in. Returns the page. */
-  async function openApp({ email, ...options } = {}) {
+  async function openApp({ email, overrides, ...otherOptions } = {}) {
+    const options = { ...otherOptions, overrides: { ...overrides, isFontScalable: true } };
     const preview = await (email
       ? openSignedInPreview(browser, email, options)
       : openPreview(browser, options));
@@ -41,7 +47,8 @@ async function runScene(browser, scene) {
   }
 
   async function captureScreen(page, name) {
-    const problems = await captureVariants(page, path.join(OUTPUT_DIRECTORY, scene.area, name));
+    const basePath = path.join(OUTPUT_DIRECTORY, scene.area, name);
+    const problems = await captureVariants(page, basePath, variants);
     console.log(`  screenshots/${scene.area}/${name}.png`);
     problems.forEach((problem) => reportFailure(problem));
   }
@@ -61,6 +68,25 @@ async function runScene(browser, scene) {
   await Promise.all(browser.contexts().map((context) => context.close()));
 }
 
-const browser = await launchBrowser();
-for (const scene of await loadScenes(process.argv.slice(2))) await runScene(browser, scene);
-await browser.close();
+async function captureScreenshots(abortSignal) {
+  const { values: flags, positionals: filters } = parseArgs({
+    allowPositionals: true,
+    options: { 'large-text': { type: 'boolean' } },
+  });
+  if (!(await isPortInUse(PORTS.metro))) {
+    throw new CommandError('The app is not running: start it with "npm run dev".');
+  }
+  const scenes = await loadScenes(filters);
+  if (scenes.length === 0) throw new CommandError(`No scene matches "${filters.join('", "')}".`);
+  if (filters.length === 0) await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
+
+  const variants = DEFAULT_VARIANTS.concat(flags['large-text'] ? [LARGE_TEXT_VARIANT] : []);
+  const browser = await launchBrowser();
+  for (const scene of scenes) {
+    abortSignal.throwIfAborted();
+    await runScene(browser, scene, variants);
+  }
+  await browser.close();
+}
+
+await runCommand(captureScreenshots);

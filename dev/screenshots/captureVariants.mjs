@@ -3,21 +3,24 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { emulatePhone, PHONES } from '../preview/previewBrowser.mjs';
+import { emulatePhone, PHONES, setFontScale } from '../preview/previewBrowser.mjs';
 
-const VARIANTS = [
+export const DEFAULT_VARIANTS = [
   { name: 'light', colorScheme: 'light', phone: PHONES.regular },
   { name: 'dark', colorScheme: 'dark', phone: PHONES.regular },
   { name: 'small', colorScheme: 'light', phone: PHONES.small },
 ];
 
+export const LARGE_TEXT_VARIANT = { ...DEFAULT_VARIANTS[0], name: 'large-text', fontScale: 2 };
+
 /** Long enough for a sheet or a photo to finish its animation. */
 const ANIMATION_WAIT_MS = 900;
-const OVERVIEW_WIDTH_PX = 1200;
+const OVERVIEW_COLUMN_WIDTH_PX = 400;
 
-async function applyVariant(page, { colorScheme, phone }) {
+async function applyVariant(page, { colorScheme, phone, fontScale = 1 }) {
   await page.emulateMedia({ colorScheme });
   await emulatePhone(page, phone);
+  await setFontScale(page, fontScale);
 }
 
 /** Runs in the page. */
@@ -43,23 +46,25 @@ function findInaccessibleControls() {
 }
 
 /**
- * Writes the current state of `page` to `{basePath}.{variant}.png` for each variant, and all of
- * them side by side to `{basePath}.png`. Returns the accessibility problems of that state.
+ * Writes the current state of `page` to `{basePath}.{variant}.png` for each of `variants`, and all
+ * of them side by side to `{basePath}.png`. Returns the accessibility problems of that state.
  */
-export async function captureVariants(page, basePath) {
+export async function captureVariants(page, basePath, variants) {
   await mkdir(path.dirname(basePath), { recursive: true });
   const images = [];
-  for (const variant of VARIANTS) {
+  for (const variant of variants) {
     await applyVariant(page, variant);
     await page.waitForFunction(areVisibleImagesLoaded);
     await page.waitForTimeout(ANIMATION_WAIT_MS);
     images.push(await page.screenshot({ path: `${basePath}.${variant.name}.png` }));
   }
   const problems = await page.evaluate(findInaccessibleControls);
-  await applyVariant(page, VARIANTS[0]);
+  await applyVariant(page, variants[0]);
 
   const join = { across: images.length, shim: 24, background: 'gray' };
   const overview = await sharp(images, { join }).png({ compressionLevel: 0 }).toBuffer();
-  await sharp(overview).resize(OVERVIEW_WIDTH_PX).toFile(`${basePath}.png`);
+  await sharp(overview)
+    .resize(OVERVIEW_COLUMN_WIDTH_PX * images.length)
+    .toFile(`${basePath}.png`);
   return problems;
 }

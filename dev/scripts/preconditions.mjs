@@ -20,7 +20,7 @@ export function assertPrerequisitesInstalled() {
   }
 }
 
-async function isPortInUse(port) {
+export async function isPortInUse(port) {
   const socket = connect(port, LOOPBACK_HOST);
   try {
     await once(socket, 'connect');
