@@ -10,7 +10,7 @@ import App from '../App';
 import { createDeviceFakes } from './adapters/createDeviceFakes';
 import { connectToEmulators } from './adapters/emulatorFirebase';
 import { prepareBrowserPreview } from './preview/browserSupport';
-import { SEED_CENTER } from './seed/families.mjs';
+import { DEVICE_POINT } from './seed/families.mjs';
 import { selectTestAccount, TestAccountPicker } from './TestAccountPicker';
 
 /** The emulators run on the computer that serves the bundle. */
@@ -29,7 +29,7 @@ const adapters = {
   crashReporter: { captureException: (error) => console.error(error) },
   ...createDeviceFakes({
     selectAccount: () => overrides?.account ?? selectTestAccount(),
-    location: { point: SEED_CENTER, ...overrides?.location },
+    location: { point: DEVICE_POINT, ...overrides?.location },
     push: overrides?.push,
   }),
 };
