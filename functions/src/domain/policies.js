@@ -51,7 +51,7 @@ const DELETED_DATA_PARAGRAPH =
   'Deleting your account cancels your open pickups and removes your profile, sign-in, listings, photos, requests, messages, pickup spots, alerts, blocks and device tokens. On an item’s journey you become “a neighbor”, with only the month left. If you signed in with Apple, deleting on your iPhone ends that link too.';
 
 const RETAINED_DATA_PARAGRAPHS = [
-  'What other families wrote or posted stays, including the listing of an item that they received from you and passed on. An open report keeps its comment and its copy of the reported content until a moderator resolves it.',
+  'What other families wrote or posted stays, including the listing of an item that they received from you and passed on. A family that received your item keeps its title and description. An open report keeps its comment and its copy of the reported content until a moderator resolves it.',
   'If your account is suspended when you delete it, we keep a keyed hash (a scrambled fingerprint) of your email address, so that signing up again doesn’t lift the suspension.',
 ];
 
@@ -67,11 +67,11 @@ function buildPrivacySections({ supportEmail }) {
       heading: 'What we collect',
       paragraphs: [
         'Location: your neighborhood, the places you set alerts for and the area you browse. Your phone rounds each one to about half a mile before sending it, so we never get your exact position.',
-        'Contact info: your first name, your email address and any pickup address you share.',
+        'Contact info: your first name, your email address and any pickup address you share. If you sign in with Google, it also gives us your full name and a link to your picture, which we never show.',
         'Your content: listings, photos, request notes, messages, alerts, blocks and reports. We remove location details from photos.',
         'Identifiers: your account ID and, if you allow notifications, a token for your device.',
         'All of these are linked to your account, and we use them only to run Porchling and keep it safe. You can browse without an account.',
-        'Crash data: if the app fails, we get a technical report with your phone model and app version, with personal details removed. Our servers also log requests and their IP addresses, to fix faults and limit abuse.',
+        'Crash data: if the app fails, we get a technical report with your phone model and app version. We filter personal details out of the app’s own error reports, but can’t filter a system-level crash. Our servers also log requests and their IP addresses, to fix faults and limit abuse.',
       ],
     },
     {
@@ -79,7 +79,7 @@ function buildPrivacySections({ supportEmail }) {
       paragraphs: [
         'Anyone, even without an account, can see your listings with your first name, neighborhood and rough distance, and can share a link to one. An item’s journey shows the first name, neighborhood and month of each family that listed it.',
         'Your request note goes only to the giver. A chat and its pickup spot are visible only to the two families in it.',
-        'When something is reported, moderators see a copy of it, without the pickup spot. If a giver reports you, that includes your latest request note to them. We don’t tell anyone who reported or blocked them.',
+        'When something is reported, moderators see a copy of it, without the pickup spot, and the reporter’s first name. If a giver reports you, that includes your latest request note to them. We don’t tell a family who reported or blocked them.',
       ],
     },
     {
