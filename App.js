@@ -27,6 +27,10 @@ function AppContent() {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
+  useEffect(() => {
+    if (fontError) crashReporter.captureException(fontError);
+  }, [crashReporter, fontError]);
+
   if (!isReady) return null;
   return (
     <CrashBoundary onError={crashReporter.captureException}>

@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@porchling/functions/domain/durations';
+import { PAGE_SIZE } from '@porchling/functions/domain/limits';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
@@ -13,7 +14,7 @@ import { useEffect, useState } from 'react';
 
 import { subscribeToConnectivity, subscribeToForeground } from '../services/connectivity';
 import { subscribeToSignOut } from '../stores/sessionStore';
-import { isNetworkError, isPermissionError, isUnexpectedError } from '../utils/errors';
+import { isNetworkError, isPermissionError, reportUnexpectedError } from '../utils/errors';
 import { playErrorHaptic } from '../utils/haptics';
 import { showErrorToast } from '../utils/toasts';
 import { useAdapters } from './AdaptersContext';
@@ -21,10 +22,13 @@ import { useAdapters } from './AdaptersContext';
 /** Increase this when a persisted query's data changes shape. The old cache is then discarded. */
 const CACHE_FORMAT_VERSION = '1';
 
+/** Bounds the saved size of a paged callable query (`pages`) and of a live list (`documents`). */
 function keepFirstPage(data) {
-  return data?.pages
-    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-    : data;
+  if (data.pages) return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+  if (data.documents?.length > PAGE_SIZE) {
+    return { documents: data.documents.slice(0, PAGE_SIZE), hasNextPage: true };
+  }
+  return data;
 }
 
 function createPersistOptions() {
@@ -41,19 +45,15 @@ function createPersistOptions() {
 }
 
 function createQueryClient(crashReporter) {
-  function reportUnexpectedError(error) {
-    if (isUnexpectedError(error)) crashReporter.captureException(error);
-  }
-
   function handleMutationError(error, variables, onMutateResult, mutation) {
-    reportUnexpectedError(error);
+    reportUnexpectedError(crashReporter, error);
     playErrorHaptic();
     if (!mutation.meta?.hasInlineError) showErrorToast(error);
     if (isPermissionError(error)) queryClient.invalidateQueries();
   }
 
   const queryClient = new QueryClient({
-    queryCache: new QueryCache({ onError: reportUnexpectedError }),
+    queryCache: new QueryCache({ onError: (error) => reportUnexpectedError(crashReporter, error) }),
     mutationCache: new MutationCache({ onError: handleMutationError }),
     defaultOptions: {
       queries: {

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { announceMessage } from '../utils/accessibility';
 
 /** Announces `message` to screen readers each time it changes to a non-empty string. */
 export function useAnnouncement(message) {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announceMessage(message);
   }, [message]);
 }

@@ -9,9 +9,12 @@ export function useBottomMargin() {
   return Math.max(useSafeAreaInsets().bottom, SPACING.md);
 }
 
+export function useIsInTab() {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
 /** Returns the bottom padding that lets scrolling content clear the home bar and the tab bar. */
 export function useScrollBottomPadding() {
-  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
-  const tabBarHeight = isInTab ? SIZES.tabBar + SIZES.centerButton / 2 : 0;
+  const tabBarHeight = useIsInTab() ? SIZES.tabBar + SIZES.centerButton / 2 : 0;
   return useBottomMargin() + tabBarHeight + SPACING.md;
 }

@@ -58,6 +58,17 @@ export function useReservationActions({ id: threadId, itemId, isGiver, otherFami
     if (isConfirmed) handOver.mutate({ threadId });
   }
 
+  async function confirmReceived() {
+    const isConfirmed = await requestConfirmation({
+      icon: 'checkmark',
+      title: 'Have you picked it up?',
+      message: `We’ll tell ${otherFamily.firstName}. The pickup spot is erased once you’ve both confirmed.`,
+      confirmLabel: 'Yes, I have it',
+      cancelLabel: 'Not yet',
+    });
+    if (isConfirmed) receipt.mutate({ threadId });
+  }
+
   async function cancelPickup(onSuccess) {
     const isConfirmed = await requestConfirmation({
       icon: 'close',
@@ -74,7 +85,7 @@ export function useReservationActions({ id: threadId, itemId, isGiver, otherFami
 
   return {
     markHandedOver,
-    confirmReceived: () => receipt.mutate({ threadId }),
+    confirmReceived,
     cancelPickup: () => cancelPickup(),
     chooseAnotherFamily: () => cancelPickup(() => navigation.replace('Requests', { itemId })),
     isPending: handOver.isPending || receipt.isPending || cancellation.isPending,

@@ -3,7 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
 import { useAdapters } from '../contexts/AdaptersContext';
-import { isUnexpectedError } from '../utils/errors';
+import { reportUnexpectedError } from '../utils/errors';
 import { useCallFunction } from './useCallable';
 import { useProfile } from './useProfile';
 import { useUserId } from './useSession';
@@ -85,16 +85,13 @@ export function useDisablePush() {
   const call = useCallFunction();
   const queryClient = useQueryClient();
   const userId = useUserId();
-
-  function reportUnexpectedError(error) {
-    if (isUnexpectedError(error)) crashReporter.captureException(error);
-  }
+  const reportFailure = (error) => reportUnexpectedError(crashReporter, error);
 
   return async function disablePush() {
     const token = queryClient.getQueryData(getTokenQueryKey(userId));
     const removals = Promise.all([
-      token && call('unregisterDeviceToken', { token }).catch(reportUnexpectedError),
-      pushService.unregister().catch(reportUnexpectedError),
+      token && call('unregisterDeviceToken', { token }).catch(reportFailure),
+      pushService.unregister().catch(reportFailure),
     ]);
     let timeoutId;
     const timeout = new Promise((resolve) => {

@@ -1,3 +1,4 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import { onAuthStateChanged } from 'firebase/auth';
 import { useEffect, useState } from 'react';
 
@@ -10,13 +11,17 @@ export function useUserId() {
   return useSessionStore((session) => session.userId);
 }
 
-/** Loads the persisted stores, then mirrors Firebase Auth in the session. Returns true once loaded. */
+/**
+ * Returns true once the persisted stores and queries are loaded, and then mirrors Firebase Auth in
+ * the session. An earlier sign-out would miss the queries that are still being restored.
+ */
 export function useSessionRestoration() {
   const { auth } = useAdapters().firebase;
-  const [isRestored, setIsRestored] = useState(false);
+  const [areStoresHydrated, setAreStoresHydrated] = useState(false);
+  const isRestored = !useIsRestoring() && areStoresHydrated;
 
   useEffect(() => {
-    hydrateStores().then(() => setIsRestored(true));
+    hydrateStores().then(() => setAreStoresHydrated(true));
   }, []);
 
   useEffect(() => {

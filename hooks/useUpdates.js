@@ -35,14 +35,17 @@ export function useUnreadUpdateCount() {
  * `initialReadAt` is the read marker from before the screen opened.
  */
 export function useUpdateFeed() {
-  const query = useUpdateList('updates', { isPersisted: true });
+  const pagedQuery = useUpdateList('updates');
+  const latestUpdates = useLatestUpdates();
+  const query = { ...pagedQuery, data: pagedQuery.data ?? latestUpdates };
   const isFocused = useIsFocused();
   const { readAt, markRead } = useReadMarker(READ_MARKER_ID);
   const [initialReadAt, setInitialReadAt] = useState(readAt);
   if (initialReadAt === undefined && readAt !== undefined) setInitialReadAt(readAt);
 
   const newestCreatedAt = query.data?.[0]?.createdAt;
-  const hasUnreadUpdate = newestCreatedAt > readAt;
+  // A refused write reverts `readAt`, so a comparison with it would repeat the write forever.
+  const hasUnreadUpdate = newestCreatedAt > initialReadAt;
   useEffect(() => {
     if (isFocused && hasUnreadUpdate) markRead();
   }, [hasUnreadUpdate, isFocused, markRead, newestCreatedAt]);

@@ -102,7 +102,7 @@ export function FloatingTabBar({ state, navigation }) {
   ));
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View role="tablist" style={[styles.container, { bottom }]}>
       <View style={styles.background} />
       {tabButtons.slice(0, 2)}
       <GiveButton />

@@ -11,15 +11,17 @@ import { AboutCard } from '../components/profile/AboutCard';
 import { AccountCard } from '../components/profile/AccountCard';
 import { MemberSettings } from '../components/profile/MemberSettings';
 import { useProfile } from '../hooks/useProfile';
+import { useIsMember } from '../hooks/useRequireMember';
 import { useUserId } from '../hooks/useSession';
 
 export function AccountScreen({ navigation }) {
   const userId = useUserId();
+  const isMember = useIsMember();
   const profileQuery = useProfile();
   const profile = profileQuery.data;
 
   function renderProfile() {
-    if (!userId || profile === null) {
+    if (!isMember) {
       return (
         <GuestPrompt
           illustration="houseWithGarden"
@@ -45,7 +47,11 @@ export function AccountScreen({ navigation }) {
     <ScreenFrame>
       <GradientHeader
         title="Profile"
-        overline={profile && `A neighbor since ${format(profile.createdAt, 'MMMM yyyy')}`}
+        overline={
+          profile
+            ? `A neighbor since ${format(profile.createdAt, 'MMMM yyyy')}`
+            : 'You and your settings'
+        }
       />
       {/* The key resets the scroll position when the account changes. */}
       <ScrollBody key={userId}>

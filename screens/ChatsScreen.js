@@ -1,7 +1,10 @@
-import { ChatGuestPrompt } from '../components/chat/ChatGuestPrompt';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+
 import { ThreadRow } from '../components/chat/ThreadRow';
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/feedback/EmptyState';
+import { GuestPrompt } from '../components/feedback/GuestPrompt';
 import { StatusBanner } from '../components/feedback/StatusBanner';
 import { GradientHeader } from '../components/layout/GradientHeader';
 import { PagedList } from '../components/layout/PagedList';
@@ -9,17 +12,19 @@ import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { ScrollBody } from '../components/layout/ScrollBody';
 import { useDisabledReason } from '../hooks/useAvailability';
 import { useCurrentTime } from '../hooks/useCurrentTime';
-import { useProfile } from '../hooks/useProfile';
-import { useUserId } from '../hooks/useSession';
+import { useIsMember } from '../hooks/useRequireMember';
 import { useThreads } from '../hooks/useThreads';
 
 function ThreadList({ navigation }) {
   const threadsQuery = useThreads();
   const now = useCurrentTime();
   const disabledReason = useDisabledReason();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   return (
     <PagedList
+      ref={listRef}
       query={threadsQuery}
       rows={threadsQuery.data}
       header={disabledReason && <StatusBanner />}
@@ -44,17 +49,20 @@ function ThreadList({ navigation }) {
 }
 
 export function ChatsScreen({ navigation }) {
-  const userId = useUserId();
-  const { data: profile } = useProfile();
+  const isMember = useIsMember();
 
   return (
     <ScreenFrame>
       <GradientHeader overline="Just between two families" title="Chats" />
-      {userId && profile !== null ? (
+      {isMember ? (
         <ThreadList navigation={navigation} />
       ) : (
         <ScrollBody>
-          <ChatGuestPrompt />
+          <GuestPrompt
+            illustration="loveLetter"
+            title="Arrange pickups in private"
+            message="Once a family is chosen, the two of you agree on a porch and a time here."
+          />
         </ScrollBody>
       )}
     </ScreenFrame>

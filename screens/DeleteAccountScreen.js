@@ -46,9 +46,7 @@ export function DeleteAccountScreen({ navigation }) {
   const email = useAccountEmail();
   const deletion = useDeleteAccount({
     onSuccess(isDeleted) {
-      if (!isDeleted) return;
-      showToast('Your account has been deleted.');
-      navigation.popTo('Tabs');
+      if (isDeleted) showToast('Your account has been deleted.');
     },
   });
 

@@ -7,7 +7,7 @@ import { LoopSegments } from '../components/myLoop/LoopSegments';
 import { UpdatesButton } from '../components/updates/UpdatesButton';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useProfile } from '../hooks/useProfile';
-import { useUserId } from '../hooks/useSession';
+import { useIsMember } from '../hooks/useRequireMember';
 
 function GuestLoop() {
   return (
@@ -29,11 +29,11 @@ function formatGreeting({ firstName, givenItemCount }) {
 }
 
 export function MyLoopScreen({ navigation, route }) {
-  const userId = useUserId();
+  const isMember = useIsMember();
   const { data: profile } = useProfile();
   // In a short window the totals scroll away, to leave room for the list.
   const areTotalsFixed = !useIsShortWindow();
-  if (!userId || profile === null) return <GuestLoop />;
+  if (!isMember) return <GuestLoop />;
 
   const totals = profile && <LandfillTotals profile={profile} isInHeader={areTotalsFixed} />;
   return (

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@porchling/functions/domain/durations';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isSameYear } from 'date-fns/isSameYear';
 
 const RELATIVE_DAY_LABELS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
@@ -10,9 +11,10 @@ export function formatClockTime(time) {
   return format(time, 'h:mm a');
 }
 
-/** Returns "Yesterday", "Today", "Tomorrow" or "Sat, Jan 16". */
+/** Returns "Yesterday", "Today", "Tomorrow", "Sat, Jan 16", or "Sep 3, 2025" in an earlier year. */
 export function formatDay(time, now = Date.now()) {
-  return RELATIVE_DAY_LABELS[differenceInCalendarDays(time, now)] ?? format(time, 'EEE, MMM d');
+  const pattern = time < now && !isSameYear(time, now) ? 'MMM d, yyyy' : 'EEE, MMM d';
+  return RELATIVE_DAY_LABELS[differenceInCalendarDays(time, now)] ?? format(time, pattern);
 }
 
 /** Returns "Tomorrow, 5:30 PM". */

@@ -33,9 +33,9 @@ export function isPermissionError(error) {
   return error.code === 'permission-denied' || error.code === 'functions/permission-denied';
 }
 
-/** Returns true if `error` is neither a refusal nor a network failure, which indicates a defect. */
-export function isUnexpectedError(error) {
-  return getErrorMessage(error) === UNEXPECTED_MESSAGE;
+/** Reports `error` unless it is a refusal or a network failure, neither of which is a defect. */
+export function reportUnexpectedError(crashReporter, error) {
+  if (getErrorMessage(error) === UNEXPECTED_MESSAGE) crashReporter.captureException(error);
 }
 
 /** Returns the user-facing text for `error`. */

@@ -5,8 +5,9 @@ import { formatTimeAgo } from './dateFormatting';
 import { formatCount, formatFirstName, formatOrdinal, joinDetails } from './textFormatting';
 
 /*
- * Each `describe` function returns `{ tag?, caption?, route }`: the props of a row's `Tag`, the
- * line under its title, and the `{ name, params }` that a press opens.
+ * Each `describe` function returns `{ tag?, caption?, route, threadId? }`: the props of a row's
+ * `Tag`, the line under its title, the `{ name, params }` that a press opens, and the chat of a
+ * pending pickup.
  */
 
 const CLOSED_REQUEST_DESCRIPTIONS = {
@@ -38,7 +39,12 @@ export function describeListing(item) {
   if (item.status === 'given') {
     return { tag, caption: 'See its journey', route: buildJourneyRoute(item) };
   }
-  return { tag, caption: `Listed ${formatTimeAgo(item.listedAt)}`, route: buildItemRoute(item.id) };
+  return {
+    tag,
+    caption: `Listed ${formatTimeAgo(item.listedAt)}`,
+    route: buildItemRoute(item.id),
+    threadId: item.status === 'reserved' ? item.threadId : null,
+  };
 }
 
 export function describeRequest(request) {
@@ -51,6 +57,7 @@ export function describeRequest(request) {
         : { label: 'It’s yours', icon: 'gift-outline', tone: 'success' },
       caption: `${giverName} chose you`,
       route: { name: 'Thread', params: { threadId } },
+      threadId: isReceived ? null : threadId,
     };
   }
   if (status === 'pending') {

@@ -5,7 +5,7 @@ import { Linking, Platform } from 'react-native';
 import * as currentTime from '../../hooks/useCurrentTime';
 import { createHandOver, createReservation } from '../support/appScenarios';
 import { renderChat } from '../support/chatActions';
-import { renderApp } from '../support/renderApp';
+import { renderApp, setOnline } from '../support/renderApp';
 import { expectText, openTab, pressControl, typeText } from '../support/userActions';
 
 const ADDRESS = '12 Elm St #4 & Oak';
@@ -57,6 +57,18 @@ describe('acceptance check 5: pickup spot privacy', () => {
 
     const baseUrl = { ios: 'https://maps.apple.com/', android: 'geo:0,0' }[Platform.OS];
     expect(Linking.openURL).toHaveBeenCalledWith(`${baseUrl}?q=12%20Elm%20St%20%234%20%26%20Oak`);
+  });
+
+  test('the recipient sees the spot in a chat that is first opened offline', async () => {
+    const { recipient } = await createSharedSpot();
+    await renderApp({ member: recipient });
+    await openTab('Chats');
+    await expectText('Pickup spot shared');
+    await setOnline(false);
+
+    await pressControl(/^Maya,/);
+
+    await expectText(ADDRESS);
   });
 
   test('a third user sees only the neighborhood and distance', async () => {
@@ -130,6 +142,7 @@ describe('pickup arrangements', () => {
     await renderChat(recipient, giver);
 
     await pressControl('Confirm received');
+    await pressControl('Yes, I have it');
     await pressControl('See it in My loop');
 
     expect(await screen.findByRole('button', { name: /^Pass it on/ })).toBeOnTheScreen();

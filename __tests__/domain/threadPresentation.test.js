@@ -1,4 +1,5 @@
 import { buildChatEntries } from '../../utils/chatEntries';
+import { formatDay } from '../../utils/dateFormatting';
 import { describeLatestActivity, getPickupTimeStatus, isPickupOverdue } from '../../utils/threads';
 import { buildThread } from '../support/threadFixtures';
 
@@ -7,6 +8,13 @@ const FUTURE_TIME = new Date(2027, 0, 9, 17, 30).getTime();
 const PAST_TIME = NOW.getTime() - 1;
 const PROPOSAL = { startsAt: FUTURE_TIME, proposedBy: 'giver', isAccepted: false };
 const AGREEMENT = { ...PROPOSAL, isAccepted: true };
+
+test.each([
+  ['Sat, Jan 2', new Date(2027, 0, 2)],
+  ['Sep 3, 2026', new Date(2026, 8, 3)],
+])('formatDay includes the year only for an earlier year: "%s"', (expectedText, time) => {
+  expect(formatDay(time, NOW)).toBe(expectedText);
+});
 
 describe('describeLatestActivity', () => {
   test.each([

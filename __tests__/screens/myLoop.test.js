@@ -1,7 +1,10 @@
 import { DAY_MS } from '@porchling/functions/domain/durations';
 import { RENEWAL_AGE_DAYS } from '@porchling/functions/domain/renewal';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
+import { OFFLINE_MESSAGE } from '../../constants/errorMessages';
 import {
   buildListing,
   createHandOver,
@@ -11,7 +14,8 @@ import {
   requestItem,
   setDocumentTimes,
 } from '../support/appScenarios';
-import { renderApp, setOnline } from '../support/renderApp';
+import { spyOnCallable } from '../support/callableInterception';
+import { renderApp, restartApp, setOnline } from '../support/renderApp';
 import { expectText, openTab, pressControl } from '../support/userActions';
 
 async function openSegment(member, segmentLabel) {
@@ -42,7 +46,63 @@ test('a guest is told what My loop is for and offered Sign in', async () => {
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
+describe('offline', () => {
+  test('a cold start shows the saved profile, lists and updates', async () => {
+    const handOver = await createHandOver();
+    await passOnItem(handOver);
+    await openSegment(handOver.recipient, 'Giving · 1');
+    await waitFor(async () => {
+      const { clientState } = JSON.parse(await AsyncStorage.getItem('porchling.queries'));
+      expect(clientState.queries.map(({ queryKey }) => queryKey[0]).sort()).toEqual([
+        'latestUpdates',
+        'listOwnItems',
+        'listOwnItems',
+        'ownRequests',
+        'profile',
+        'receivedItems',
+      ]);
+    });
+
+    await restartApp({ isOnline: false });
+    await openTab('My loop');
+
+    for (const text of ['Welcome, Jordan', 'Giving · 1', 'Requests · 1', 'Received · 1']) {
+      await expectText(text);
+    }
+    await pressControl('Updates');
+    await expectText('You were chosen!');
+  });
+
+  test('losing the connection is announced once', async () => {
+    await openSegment(await createMember(), 'Giving');
+    const announceMock = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+
+    await setOnline(false);
+
+    expect(announceMock.mock.calls).toEqual([[OFFLINE_MESSAGE, { queue: true }]]);
+  });
+});
+
 describe('Giving', () => {
+  test('every page of active listings precedes the pages of past listings', async () => {
+    const { giver } = await createItemWithRequests({ requestCount: 0 });
+    const { items } = await giver.callFunction('listOwnItems', { group: 'active' });
+    spyOnCallable('listOwnItems', ({ group, cursor }) => {
+      const title = `${group} page ${cursor ?? 1}`;
+      return { items: [{ ...items[0], id: title, title }], nextCursor: cursor ? null : '2' };
+    });
+
+    await openSegment(giver, 'Giving');
+
+    await expectText('past page 2');
+    expect(screen.getAllByText(/ page /).map(({ props }) => props.children)).toEqual([
+      'active page 1',
+      'active page 2',
+      'past page 1',
+      'past page 2',
+    ]);
+  });
+
   test('a new request appears on its listing without a manual refresh', async () => {
     const { giver, item } = await createItemWithRequests();
     await openSegment(giver, 'Giving · 1');

@@ -118,6 +118,19 @@ describe('the code screen', () => {
     await pressControl('Switch accounts');
     await expectText('Jordan');
   });
+
+  test('closes the previous account’s screens when switching accounts', async () => {
+    const url = await createSignInLink((await createMember({ firstName: 'Jordan' })).email);
+    await renderApp({ member: await createMember() });
+    await openTab('Profile');
+    await pressControl('Delete account');
+
+    openLink(url);
+    await pressControl('Switch accounts');
+
+    await expectText('Jordan');
+    expect(screen.queryByText('Delete my account')).not.toBeOnTheScreen();
+  });
 });
 
 describe('Profile setup', () => {

@@ -52,6 +52,7 @@ function ChatMessage({ message, thread }) {
       targetType: 'message',
       targetId: message._id,
       threadId: thread.id,
+      messageText: message.text,
       userId,
       firstName,
     });

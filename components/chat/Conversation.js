@@ -2,14 +2,17 @@ import { StyleSheet } from 'react-native';
 import { disableMaintenanceNotice, GiftedChat } from 'react-native-gifted-chat';
 
 import { SPACING } from '../../constants/theme';
+import { useIsOnline } from '../../hooks/useAvailability';
 import { useBottomMargin } from '../../hooks/useBottomInset';
 import { useMessages, useSendMessage } from '../../hooks/useMessages';
 import { buildChatEntries } from '../../utils/chatEntries';
 import { Button } from '../common/Button';
+import { Card } from '../common/Card';
 import { ChatComposer } from './ChatComposer';
 import { ChatEntry, DayLabel } from './ChatEntry';
 import { ClosedThreadFooter } from './ClosedThreadFooter';
 import { NextStepCard } from './NextStepCard';
+import { PickupDetails } from './PickupDetails';
 import { ThreadFallback } from './ThreadFallback';
 
 disableMaintenanceNotice();
@@ -18,9 +21,23 @@ disableMaintenanceNotice();
 export function Conversation({ thread, isNew, reservationActions, onOpenSheet }) {
   const messagesQuery = useMessages(thread.id);
   const sendMessage = useSendMessage(thread.id);
+  const isOnline = useIsOnline();
   const bottomMargin = useBottomMargin();
   const { data: messages, hasNextPage, fetchNextPage } = messagesQuery;
-  if (!messages) return <ThreadFallback query={messagesQuery} />;
+
+  if (!messages) {
+    // The chat list has loaded the thread, so its pickup details need no connection.
+    const hasFailed = !isOnline || Boolean(messagesQuery.error);
+    return (
+      <ThreadFallback query={messagesQuery}>
+        {hasFailed && thread.hasPickupDetails && (
+          <Card>
+            <PickupDetails thread={thread} onOpenSheet={onOpenSheet} />
+          </Card>
+        )}
+      </ThreadFallback>
+    );
+  }
 
   function renderInputToolbar({ onSend }) {
     if (thread.closed) return <ClosedThreadFooter thread={thread} />;

@@ -4,6 +4,7 @@ import { SPACING } from '../../constants/theme';
 import { useDisabledReason } from '../../hooks/useAvailability';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useAcceptPickupTime } from '../../hooks/usePickups';
+import { joinLabelParts } from '../../utils/accessibility';
 import { formatDayAndTime } from '../../utils/dateFormatting';
 import { openInMaps } from '../../utils/maps';
 import { getPickupTimeStatus } from '../../utils/threads';
@@ -42,7 +43,7 @@ function SpotRow({ thread: { pickupSpot, pickupNote, isGiver }, onEdit }) {
   return (
     <DetailRow icon="location" editLabel="Change pickup spot" onEdit={isGiver && onEdit}>
       <Touchable
-        label={['Open in Maps', pickupSpot, pickupNote].filter(Boolean).join(', ')}
+        label={joinLabelParts('Open in Maps', pickupSpot, pickupNote)}
         onPress={() => openInMaps(pickupSpot)}
         style={styles.spot}
       >

@@ -10,14 +10,25 @@ function getQuickReplies({ isGiver, isPickupPending }) {
     : ['Thank you so much!', 'On my way', 'Running late'];
 }
 
-/** The pickup actions and quick replies above the composer. */
-export function ShortcutChips({ thread, isSendDisabled, onOpenSheet, onSend }) {
-  const { isGiver, isPickupPending, hasPickupDetails, pickupSpot, pickupTime } = thread;
-  // A double tap sends one message.
-  const sendQuickReply = useDebouncedCallback(onSend, SECOND_MS, {
+/** A double tap sends `reply` once. */
+function QuickReplyChip({ reply, disabled, onSend }) {
+  const sendReply = useDebouncedCallback(() => onSend(reply), SECOND_MS, {
     leading: true,
     trailing: false,
   });
+  return (
+    <Chip
+      label={reply}
+      accessibilityHint="Sends this reply"
+      disabled={disabled}
+      onPress={sendReply}
+    />
+  );
+}
+
+/** The pickup actions and quick replies above the composer. */
+export function ShortcutChips({ thread, isSendDisabled, onOpenSheet, onSend }) {
+  const { isGiver, isPickupPending, hasPickupDetails, pickupSpot, pickupTime } = thread;
 
   return (
     <ChipScroller>
@@ -35,13 +46,7 @@ export function ShortcutChips({ thread, isSendDisabled, onOpenSheet, onSend }) {
         <Chip icon="home-outline" label="Pickup details" onPress={() => onOpenSheet('details')} />
       )}
       {getQuickReplies(thread).map((reply) => (
-        <Chip
-          key={reply}
-          label={reply}
-          accessibilityHint="Sends this reply"
-          disabled={isSendDisabled}
-          onPress={() => sendQuickReply(reply)}
-        />
+        <QuickReplyChip key={reply} reply={reply} disabled={isSendDisabled} onSend={onSend} />
       ))}
     </ChipScroller>
   );

@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useUserId } from '../../hooks/useSession';
 import { isPermissionError } from '../../utils/errors';
 import { Button } from '../common/Button';
 import { EmptyState } from '../feedback/EmptyState';
 import { QueryFallback } from '../feedback/QueryFallback';
 import { ScrollBody } from '../layout/ScrollBody';
-import { ChatGuestPrompt } from './ChatGuestPrompt';
 import { ChatSkeleton } from './ChatSkeleton';
 
-function FallbackContent({ query }) {
+function FallbackContent({ query, isCompact }) {
   const navigation = useNavigation();
-  if (!useUserId()) return <ChatGuestPrompt />;
 
   // The rules deny a missing thread in the same way as another family's thread.
   if (query.data === null || (query.error && isPermissionError(query.error))) {
@@ -24,14 +21,15 @@ function FallbackContent({ query }) {
       </EmptyState>
     );
   }
-  return <QueryFallback query={query} skeleton={<ChatSkeleton />} />;
+  return <QueryFallback query={query} skeleton={<ChatSkeleton />} isCompact={isCompact} />;
 }
 
-/** What the chat shows while `query`, of the thread or of its messages, has no usable data. */
-export function ThreadFallback({ query }) {
+/** Shown, under `children`, while `query`, of the thread or of its messages, has no usable data. */
+export function ThreadFallback({ query, children }) {
   return (
     <ScrollBody>
-      <FallbackContent query={query} />
+      {children}
+      <FallbackContent query={query} isCompact={Boolean(children)} />
     </ScrollBody>
   );
 }

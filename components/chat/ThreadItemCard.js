@@ -14,11 +14,12 @@ import { Touchable } from '../common/Touchable';
 import { STAGE_TAGS, StageTag } from './StageTag';
 
 const MIN_WINDOW_WIDTH_FOR_PHOTO = 360;
+const MAX_INLINE_FONT_SCALE = 1.2;
 
-/** The item and the viewer's main action. Unlike `ItemRow` it never wraps, since it does not scroll. */
+/** The item and the viewer's main action. It is lower than `ItemRow`, since it does not scroll. */
 export function ThreadItemCard({ thread, reservationActions }) {
   const navigation = useNavigation();
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const isOnline = useIsOnline();
   const disabledReason = useDisabledReason();
   // On a small phone, the card would leave no room for messages above the keyboard.
@@ -30,13 +31,14 @@ export function ThreadItemCard({ thread, reservationActions }) {
   const buttonProps = thread.isGiver
     ? { label: 'Mark handed over', onPress: markHandedOver, disabled: Boolean(disabledReason) }
     : { label: 'Confirm received', onPress: confirmReceived, disabled: !isOnline };
+  const isStacked = hasAction && fontScale > MAX_INLINE_FONT_SCALE;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !isStacked && styles.inlineCard]}>
       <Touchable
         label={`${thread.itemTitle}, ${STAGE_TAGS[thread.stage].label}`}
         onPress={() => navigation.navigate('ItemDetail', { itemId: thread.itemId })}
-        style={styles.summary}
+        style={[styles.summary, !isStacked && styles.inlineSummary]}
       >
         {(!hasAction || windowWidth >= MIN_WINDOW_WIDTH_FOR_PHOTO) && (
           <PhotoThumbnail photoUrl={thread.itemPhotoUrl} size={SIZES.touchTarget} />
@@ -49,21 +51,28 @@ export function ThreadItemCard({ thread, reservationActions }) {
         </Column>
         {!hasAction && <Icon name="chevron-forward" color="secondaryText" />}
       </Touchable>
-      {hasAction && <Button isCompact isBusy={isPending} style={styles.action} {...buttonProps} />}
+      {hasAction && (
+        <Button
+          isCompact
+          isBusy={isPending}
+          style={!isStacked && styles.inlineAction}
+          {...buttonProps}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
+    gap: SPACING.sm,
     marginHorizontal: SPACING.lg,
     marginTop: SPACING.md,
     marginBottom: SPACING.sm,
     padding: SPACING.md,
   },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  action: { maxWidth: '60%', paddingHorizontal: SPACING.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  inlineCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  inlineSummary: { flex: 1 },
+  inlineAction: { maxWidth: '60%', paddingHorizontal: SPACING.md },
 });

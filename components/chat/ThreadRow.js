@@ -1,48 +1,60 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { RADII, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../contexts/ThemeContext';
+import { SPACING } from '../../constants/theme';
 import { useReadMarker } from '../../hooks/useReadMarkers';
+import { joinLabelParts } from '../../utils/accessibility';
 import { formatClockTime, formatDay } from '../../utils/dateFormatting';
 import { describeLatestActivity, isThreadUnread } from '../../utils/threads';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Flex';
 import { PhotoThumbnail } from '../common/Photo';
 import { ThemedText } from '../common/ThemedText';
+import { UnreadDot } from '../common/UnreadDot';
 import { STAGE_TAGS, StageTag } from './StageTag';
 
+/** Below this width times the font scale, the time or tag beside a text moves to its own line. */
+const MIN_TEXT_WIDTH = 70;
+
 export function ThreadRow({ thread, now, onPress }) {
-  const styles = useStyles();
   const { otherFamily, itemTitle, stage, updatedAt } = thread;
+  const wrappingTextStyle = {
+    flexGrow: 1,
+    width: MIN_TEXT_WIDTH * useWindowDimensions().fontScale,
+  };
   const isUnread = isThreadUnread(thread, useReadMarker(thread.id).readAt);
   const activity = describeLatestActivity(thread, now);
   const timeLabel = isSameDay(updatedAt, now)
     ? formatClockTime(updatedAt)
     : formatDay(updatedAt, now);
-  const labelParts = [
+  const label = joinLabelParts(
     otherFamily.firstName,
     isUnread && 'unread',
     itemTitle,
     STAGE_TAGS[stage].label,
     activity,
     timeLabel,
-  ];
+  );
 
   return (
-    <Card label={labelParts.filter(Boolean).join(', ')} onPress={onPress} style={styles.card}>
+    <Card label={label} onPress={onPress} style={styles.card}>
       <PhotoThumbnail photoUrl={thread.itemPhotoUrl} />
       <Column fills gap="xxs">
-        <Row gap="sm">
-          <ThemedText variant="cardTitle" numberOfLines={1} style={styles.text}>
+        <Row wraps gap="xs">
+          <ThemedText variant="cardTitle" numberOfLines={1} style={wrappingTextStyle}>
             {otherFamily.firstName}
           </ThemedText>
           <ThemedText variant="caption" color={isUnread ? 'accent' : 'secondaryText'}>
             {timeLabel}
           </ThemedText>
         </Row>
-        <Row gap="sm">
-          <ThemedText variant="captionStrong" color="accent" numberOfLines={1} style={styles.text}>
+        <Row wraps gap="xs">
+          <ThemedText
+            variant="captionStrong"
+            color="accent"
+            numberOfLines={1}
+            style={wrappingTextStyle}
+          >
             {itemTitle}
           </ThemedText>
           <StageTag stage={stage} />
@@ -56,20 +68,14 @@ export function ThreadRow({ thread, now, onPress }) {
           >
             {activity}
           </ThemedText>
-          {isUnread && <View style={styles.unreadMark} />}
+          {isUnread && <UnreadDot />}
         </Row>
       </Column>
     </Card>
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
   text: { flex: 1 },
-  unreadMark: {
-    width: SPACING.md,
-    height: SPACING.md,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.accent,
-  },
-}));
+});

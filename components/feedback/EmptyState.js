@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
-
 import { SPACING } from '../../constants/theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { Column } from '../common/Flex';
 import { ThemedText } from '../common/ThemedText';
 import { Illustration } from './Illustration';
@@ -22,15 +21,12 @@ export function CenteredMessage({ title, message }) {
 
 /** `children` are the actions that help. */
 export function EmptyState({ illustration, title, message, children }) {
+  const paddingVertical = useIsShortWindow() ? SPACING.sm : SPACING.xl;
   return (
-    <Column gap="gutter" style={styles.container}>
+    <Column gap="gutter" style={{ paddingVertical }}>
       {illustration && <Illustration name={illustration} />}
       <CenteredMessage title={title} message={message} />
       {children && <Column>{children}</Column>}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { paddingVertical: SPACING.xl },
-});

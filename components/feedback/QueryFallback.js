@@ -1,31 +1,41 @@
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useAvailability';
+import { useIsInTab } from '../../hooks/useBottomInset';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { getErrorMessage } from '../../utils/errors';
 import { Button } from '../common/Button';
 import { EmptyState } from './EmptyState';
 import { SkeletonRows } from './SkeletonBlock';
 
-export function ErrorState({ error, onRetry }) {
+/** Omits the illustration if `isCompact`, or if it would push the action behind the tab bar. */
+function FailureState({ isCompact, ...emptyStateProps }) {
+  const isShortWindow = useIsShortWindow();
+  const hasIllustration = !(useIsInTab() && isShortWindow) && !isCompact;
+  return <EmptyState illustration={hasIllustration && 'cloudWithRain'} {...emptyStateProps} />;
+}
+
+export function ErrorState({ error, onRetry, isCompact }) {
   const message = getErrorMessage(error);
   useAnnouncement(message);
   return (
-    <EmptyState illustration="cloudWithRain" title="That didn’t load" message={message}>
+    <FailureState title="That didn’t load" message={message} isCompact={isCompact}>
       <Button label="Try again" onPress={() => onRetry()} />
-    </EmptyState>
+    </FailureState>
   );
 }
 
 /** What a screen shows while `query` has no data: the offline state, the error or `skeleton`. */
-export function QueryFallback({ query, skeleton = <SkeletonRows /> }) {
+export function QueryFallback({ query, skeleton = <SkeletonRows />, isCompact }) {
   const isOnline = useIsOnline();
   if (!isOnline) {
     return (
-      <EmptyState
-        illustration="cloudWithRain"
+      <FailureState
         title="No connection"
         message="This will load as soon as you’re back online."
+        isCompact={isCompact}
       />
     );
   }
-  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
+  if (!query.error) return skeleton;
+  return <ErrorState error={query.error} onRetry={query.refetch} isCompact={isCompact} />;
 }

@@ -8,7 +8,8 @@ export function OpenChatButton({ threadId, ...buttonProps }) {
     <Button
       label="Open chat"
       icon="chatbubbles-outline"
-      onPress={() => navigation.navigate('Thread', { threadId })}
+      // `pop` returns to a chat that is already in the stack.
+      onPress={() => navigation.navigate('Thread', { threadId }, { pop: true })}
       {...buttonProps}
     />
   );

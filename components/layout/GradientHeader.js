@@ -9,6 +9,9 @@ import { Column, Row } from '../common/Flex';
 import { IconButton } from '../common/IconButton';
 import { ThemedText } from '../common/ThemedText';
 
+/** The header does not scroll, so its text scales less than the content, like a system title bar. */
+const MAX_FONT_SCALE = 1.4;
+
 const EXIT_BUTTONS = {
   back: { icon: 'chevron-back', label: 'Back' },
   close: { icon: 'close', label: 'Close' },
@@ -51,12 +54,23 @@ export function GradientHeader({ title, overline, exitType, onExit, trailing, ch
           {exitType && <ExitButton type={exitType} onPress={onExit} />}
           <Column fills gap="none">
             {Boolean(overline) && (
-              <ThemedText variant="caption" color="onPrimary" numberOfLines={1}>
+              <ThemedText
+                variant="caption"
+                color="onPrimary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
                 {overline}
               </ThemedText>
             )}
             {Boolean(title) && (
-              <ThemedText role="heading" variant="header" color="onPrimary" numberOfLines={2}>
+              <ThemedText
+                role="heading"
+                variant="header"
+                color="onPrimary"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
                 {title}
               </ThemedText>
             )}

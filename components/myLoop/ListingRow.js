@@ -4,7 +4,6 @@ import { useDisabledReason } from '../../hooks/useAvailability';
 import { useRelistItem } from '../../hooks/useItems';
 import { describeListing } from '../../utils/myLoopRows';
 import { Button } from '../common/Button';
-import { ChatButton } from './ChatButton';
 import { LoopRow } from './LoopRow';
 import { RenewalPrompt } from './RenewalPrompt';
 
@@ -40,7 +39,6 @@ function RelistButton({ item }) {
 function renderAction(item) {
   if (item.isHidden) return null;
   if (item.status === 'withdrawn') return <RelistButton item={item} />;
-  if (item.status === 'reserved') return <ChatButton threadId={item.threadId} title={item.title} />;
   return item.pendingRequestCount > 0 ? <ChooseButton item={item} /> : null;
 }
 

@@ -1,28 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { joinLabelParts } from '../../utils/accessibility';
 import { Row } from '../common/Flex';
 import { ItemRow } from '../common/ItemRow';
 import { Tag } from '../common/Tag';
 import { ThemedText } from '../common/ThemedText';
+import { OpenChatButton } from '../items/OpenChatButton';
 
 const UNREAD_TAG = { label: 'New', icon: 'notifications' };
 
 /** An `ItemRow` that shows a `description` from utils/myLoopRows.js and opens its route. */
 export function LoopRow({
-  description: { tag, caption, route },
+  title,
+  description: { tag, caption, route, threadId },
   isUnread = false,
   action,
   ...itemRowProps
 }) {
   const navigation = useNavigation();
   const tags = [tag, isUnread && UNREAD_TAG].filter(Boolean);
+  const button = threadId ? (
+    <OpenChatButton
+      isCompact
+      variant="tinted"
+      label="Chat"
+      accessibilityLabel={`Chat: ${title}`}
+      threadId={threadId}
+    />
+  ) : (
+    action
+  );
 
   return (
     <ItemRow
-      details={[caption, ...tags.map(({ label }) => label)].filter(Boolean).join(', ')}
+      title={title}
+      details={joinLabelParts(caption, ...tags.map(({ label }) => label))}
       onPress={() => navigation.navigate(route.name, route.params)}
-      action={action && <View style={styles.action}>{action}</View>}
+      action={button && <View style={styles.action}>{button}</View>}
       {...itemRowProps}
     >
       {Boolean(caption) && (

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -55,6 +56,8 @@ export function LoopSegments({ segment, onSegmentChange, header }) {
   const isNarrowWindow = useWindowDimensions().width < MIN_WIDTH_FOR_REGULAR_LABELS;
   const refreshProps = usePullToRefresh(lists.giving.query);
   const { RowComponent, emptyState } = SEGMENTS[segment];
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   function renderRow({ item }) {
     return (
@@ -72,6 +75,7 @@ export function LoopSegments({ segment, onSegmentChange, header }) {
 
   return (
     <PagedList
+      ref={listRef}
       query={lists[segment].query}
       rows={lists[segment].rows}
       renderItem={renderRow}

@@ -2,7 +2,6 @@ import { useIsOnline } from '../../hooks/useAvailability';
 import { useCancelRequest } from '../../hooks/useRequests';
 import { describeRequest } from '../../utils/myLoopRows';
 import { Button } from '../common/Button';
-import { ChatButton } from './ChatButton';
 import { LoopRow } from './LoopRow';
 
 function CancelButton({ request }) {
@@ -21,12 +20,6 @@ function CancelButton({ request }) {
   );
 }
 
-function renderAction(request) {
-  if (request.status === 'pending') return <CancelButton request={request} />;
-  if (request.status !== 'chosen' || request.isReceived) return null;
-  return <ChatButton threadId={request.threadId} title={request.itemTitle} />;
-}
-
 export function OwnRequestRow({ item: request }) {
   return (
     <LoopRow
@@ -34,7 +27,7 @@ export function OwnRequestRow({ item: request }) {
       photoUrl={request.itemPhotoUrl}
       description={describeRequest(request)}
       isUnread={request.hasUnreadUpdate}
-      action={renderAction(request)}
+      action={request.status === 'pending' && <CancelButton request={request} />}
     />
   );
 }

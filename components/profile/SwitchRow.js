@@ -16,12 +16,7 @@ export function SwitchRow({ icon, label, description, isOn, disabled, onChange }
 
   const indicator = (
     <View aria-hidden style={styles.indicator}>
-      <Switch
-        value={isOn}
-        trackColor={{ true: colors.primary, false: colors.border }}
-        thumbColor={colors.onPrimary}
-        activeThumbColor={colors.onPrimary}
-      />
+      <Switch value={isOn} trackColor={{ true: colors.primary }} thumbColor={colors.onPrimary} />
     </View>
   );
 

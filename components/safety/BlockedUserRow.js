@@ -19,7 +19,7 @@ export function BlockedUserRow({ block }) {
     <Card style={styles.card}>
       <Row style={styles.summary}>
         <InitialAvatar firstName={block.blockedFirstName} />
-        <Column gap="xxs" style={styles.summary}>
+        <Column fills gap="xxs">
           <ThemedText variant="cardTitle">{firstName}</ThemedText>
           <ThemedText variant="caption" color="secondaryText">
             {block.blockedNeighborhoodName}
@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.md,
   },
-  summary: { flexGrow: 1, flexShrink: 1 },
+  summary: { flexGrow: 1, flexBasis: '55%' },
 });

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { SIZES } from '../../constants/theme';
 import { closeReportSheet, useReportStore } from '../../stores/reportStore';
 import { IconCircle } from '../common/IconCircle';
+import { ThemedText } from '../common/ThemedText';
 import { Sheet } from '../overlays/Sheet';
 import { ReportForm } from './ReportForm';
 
@@ -22,6 +23,11 @@ export function ReportSheetHost() {
       leading={<IconCircle icon="flag" tone="danger" size={SIZES.touchTarget} />}
       onClose={closeReportSheet}
     >
+      {Boolean(target.messageText) && (
+        <ThemedText color="secondaryText" numberOfLines={2}>
+          {target.firstName}: “{target.messageText}”
+        </ThemedText>
+      )}
       <ReportForm key={target.reportId} target={target} onSent={closeReportSheet} />
     </Sheet>
   );

@@ -1,9 +1,8 @@
 import { describeNotification } from '@porchling/functions/domain/notificationTypes';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { RADII, SIZES, SPACING } from '../../constants/theme';
+import { SIZES, SPACING } from '../../constants/theme';
 import { UPDATE_TYPES } from '../../constants/updateTypes';
-import { createStyleHook } from '../../contexts/ThemeContext';
 import { useOpenUpdate } from '../../hooks/useUpdates';
 import { formatTimeAgo } from '../../utils/dateFormatting';
 import { Card } from '../common/Card';
@@ -11,9 +10,9 @@ import { Column } from '../common/Flex';
 import { Icon } from '../common/Icon';
 import { IconCircle } from '../common/IconCircle';
 import { ThemedText } from '../common/ThemedText';
+import { UnreadDot } from '../common/UnreadDot';
 
 export function UpdateRow({ update, isUnread }) {
-  const styles = useStyles();
   const openUpdate = useOpenUpdate();
   const { title, body } = describeNotification(update);
   const { icon, tone } = UPDATE_TYPES[update.type];
@@ -35,21 +34,11 @@ export function UpdateRow({ update, isUnread }) {
           {timeAgo}
         </ThemedText>
       </Column>
-      {isUnread ? (
-        <View style={styles.unreadDot} />
-      ) : (
-        <Icon name="chevron-forward" size="sm" color="secondaryText" />
-      )}
+      {isUnread ? <UnreadDot /> : <Icon name="chevron-forward" size="sm" color="secondaryText" />}
     </Card>
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.md },
-  unreadDot: {
-    width: SPACING.md,
-    height: SPACING.md,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.accent,
-  },
-}));
+});

@@ -1,14 +1,10 @@
 import { setUserFields } from '../../emulators/httpBackend.mjs';
 import { postItem } from '../../emulators/scenarios.mjs';
-import { pressControl, PREVIEW_URL } from '../../preview/previewBrowser.mjs';
+import { fillField, pressControl, PREVIEW_URL } from '../../preview/previewBrowser.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
 
 function buildEmail() {
   return `maximiliana.wilhelmina.${Date.now()}@example.com`;
-}
-
-function fillField(page, label, text) {
-  return page.getByRole('textbox', { name: label, exact: true }).fill(text);
 }
 
 export async function captureSignIn({ openApp, captureScreen }) {

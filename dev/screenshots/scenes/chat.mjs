@@ -6,6 +6,7 @@ import { setUserFields } from '../../emulators/httpBackend.mjs';
 import { pressControl } from '../../preview/previewBrowser.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
 
+const LONG_PRESS_MS = 1000;
 const PICKUP_SPOT = { address: '123 Example Street', note: 'In the blue bin by the steps' };
 const PICKUP_TIME = addDays(Date.now(), 1).setHours(17, 30, 0, 0);
 
@@ -41,6 +42,10 @@ export async function captureList({ openApp, captureScreen }) {
   await captureScreen(page, 'loading');
   await waitForText(page, 'Try again');
   await captureScreen(page, 'error');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'offline-without-messages');
+  await pressControl(page, 'Back');
+  await captureScreen(page, 'list-offline');
 }
 
 export async function captureGiver({ openApp, captureScreen }) {
@@ -131,6 +136,10 @@ export async function captureRecipient({ openApp, captureScreen }) {
   await giver.sendMessage(threadId, 'Could you Venmo me $15 for delivery?');
   await waitForText(page, 'never send money');
   await captureScreen(page, 'scam-notice');
+  await page.getByRole('article').click({ delay: LONG_PRESS_MS });
+  await waitForText(page, 'Report this message');
+  await captureScreen(page, 'report-message');
+  await pressControl(page, 'Close');
 
   await giver.callFunction('sharePickupSpot', { threadId, ...PICKUP_SPOT, note: requestNote });
   await giver.callFunction('proposePickupTime', { threadId, startsAt: PICKUP_TIME });
@@ -139,6 +148,8 @@ export async function captureRecipient({ openApp, captureScreen }) {
 
   await giver.callFunction('markItemHandedOver', { threadId });
   await pressControl(page, 'Confirm received');
+  await captureScreen(page, 'receipt-dialog');
+  await pressControl(page, 'Yes, I have it');
   await waitForText(page, 'See it in My loop');
   await captureScreen(page, 'received');
 

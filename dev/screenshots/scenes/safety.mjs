@@ -88,13 +88,8 @@ export async function captureModeration({ openApp, captureScreen }) {
   await setUserFields(moderator, { role: 'moderator' });
   const reportIds = await createReports(area);
   const page = await openApp({ email: moderator.email, ...area.appOptions });
-  await page.route('**/listReports', (route) => route.abort());
-  await pressControl(page, 'Reports');
-  await page.getByRole('button', { name: 'Try again' }).waitFor();
-  await captureScreen(page, 'reports-error');
-
   await filterQueue(page, reportIds);
-  await pressControl(page, 'Try again');
+  await pressControl(page, 'Reports');
   await page.getByText('It was recalled.').waitFor();
   await captureScreen(page, 'reports-open');
   await pressControl(page, 'Photo 1 of 6');
