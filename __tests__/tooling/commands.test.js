@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -82,12 +82,15 @@ describe('runCommand', () => {
 });
 
 describe('checkBundles', () => {
-  function checkBundles(sourcesByPlatform) {
+  function checkBundles(sourcesByPlatform, byteCount = 1) {
+    const fileMetadata = {};
     for (const [platform, sources] of Object.entries(sourcesByPlatform)) {
-      const bundleDirectory = path.join(temporaryDirectory, '_expo/static/js', platform);
-      mkdirSync(bundleDirectory, { recursive: true });
-      writeFileSync(path.join(bundleDirectory, 'index.hbc.map'), JSON.stringify({ sources }));
+      const bundle = `${platform}.hbc`;
+      fileMetadata[platform] = { bundle };
+      writeFileSync(path.join(temporaryDirectory, bundle), Buffer.alloc(byteCount));
+      writeFileSync(path.join(temporaryDirectory, `${bundle}.map`), JSON.stringify({ sources }));
     }
+    writeFileSync(path.join(temporaryDirectory, 'metadata.json'), JSON.stringify({ fileMetadata }));
     return runNode(['scripts/checkBundles.mjs', temporaryDirectory]);
   }
 
@@ -101,6 +104,15 @@ describe('checkBundles', () => {
     const result = checkBundles({ ios: ['/index.js'], android: ['/index.js', '/dev/fake.js'] });
 
     expect(result).toMatchObject({ status: 1, stderr: 'android: bundle contains /dev/fake.js\n' });
+  });
+
+  test.each([
+    [7_000_000, 0],
+    [7_000_001, 1],
+  ])('for a bundle of %i bytes, exits with status %i', (byteCount, expectedStatus) => {
+    const result = checkBundles({ ios: ['/index.js'], android: ['/index.js'] }, byteCount);
+
+    expect(result.status).toBe(expectedStatus);
   });
 
   test('fails when the source paths have an unexpected format', () => {
