@@ -36,6 +36,6 @@ export function CheckRow({ label, role = 'checkbox', isChecked, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xs },
   label: { flex: 1 },
 });

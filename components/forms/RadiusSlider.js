@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { clampRadius, MAX_RADIUS_MI, MIN_RADIUS_MI } from '@porchling/functions/domain/distance';
 import Slider from '@react-native-community/slider';
-import { useContext, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { RADII, SIZES, TYPOGRAPHY } from '../../constants/theme';
@@ -16,13 +16,14 @@ function parseRadius(text) {
   return Number.isNaN(radiusMi) ? null : clampRadius(radiusMi);
 }
 
-/** A slider with a typed value. `onChange(radiusMi)` is called when a drag ends or a number is typed. */
+/** A slider with a typed value. `onChange(radiusMi)` is called at each change, except during a drag. */
 export function RadiusSlider({ label = 'Distance', radiusMi, onChange }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
   // The text shown during a drag or while typing; null shows `radiusMi`.
   const [pendingText, setPendingText] = useState(null);
+  const isDraggingRef = useRef(false);
 
   function handleTyping(text) {
     setPendingText(text);
@@ -30,9 +31,20 @@ export function RadiusSlider({ label = 'Distance', radiusMi, onChange }) {
     if (typedRadiusMi !== null) onChange(typedRadiusMi);
   }
 
-  function completeDrag(value) {
+  function startDrag() {
+    isDraggingRef.current = true;
+  }
+
+  function commitSliderValue(value) {
+    isDraggingRef.current = false;
     setPendingText(null);
     onChange(clampRadius(value));
+  }
+
+  /** A screen reader changes the value without starting or completing a drag. */
+  function handleSliderChange(value) {
+    if (isDraggingRef.current) setPendingText(String(value));
+    else commitSliderValue(value);
   }
 
   return (
@@ -65,8 +77,9 @@ export function RadiusSlider({ label = 'Distance', radiusMi, onChange }) {
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.border}
         thumbTintColor={colors.primary}
-        onValueChange={(value) => setPendingText(String(value))}
-        onSlidingComplete={completeDrag}
+        onSlidingStart={startDrag}
+        onValueChange={handleSliderChange}
+        onSlidingComplete={commitSliderValue}
         style={styles.slider}
       />
       <Row aria-hidden style={styles.scale}>

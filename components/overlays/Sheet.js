@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { createContext, useEffect } from 'react';
+import { createContext, useEffect, useState } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,6 +40,8 @@ function SheetBackdrop({ style, ...backdropProps }) {
 export function Sheet({ title, subtitle, leading, onClose, children }) {
   const styles = useStyles();
   const { top: topInset } = useSafeAreaInsets();
+  // After a window resize BottomSheet ignores a move to `topInset`, so it must stop below that.
+  const [maxHeight, setMaxHeight] = useState();
   const paddingBottom = useBottomMargin() + SPACING.sm;
 
   useEffect(() => {
@@ -60,10 +62,15 @@ export function Sheet({ title, subtitle, leading, onClose, children }) {
   return (
     <Portal>
       <Animated.View exiting={EXIT_ANIMATION} style={StyleSheet.absoluteFill}>
+        <View
+          onLayout={(event) => setMaxHeight(event.nativeEvent.layout.height)}
+          style={[StyleSheet.absoluteFill, { top: topInset + SPACING.sm }]}
+        />
         <BottomSheet
           accessible={false}
           enablePanDownToClose
-          topInset={topInset + SPACING.sm}
+          topInset={topInset}
+          maxDynamicContentSize={maxHeight}
           // Content gestures would take drags away from the native slider and pickers.
           enableContentPanningGesture={false}
           keyboardBlurBehavior="restore"

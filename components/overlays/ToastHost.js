@@ -2,7 +2,7 @@ import { SECOND_MS } from '@porchling/functions/domain/durations';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { RADII, SPACING } from '../../constants/theme';
+import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../contexts/ThemeContext';
 import { Row } from '../common/Flex';
 import { IconCircle } from '../common/IconCircle';
@@ -27,7 +27,8 @@ const TOAST_RENDERERS = {
 };
 
 export function ToastHost() {
-  const topOffset = useSafeAreaInsets().top + SPACING.sm;
+  // Below the header's buttons, so that a toast never blocks Back.
+  const topOffset = useSafeAreaInsets().top + SIZES.touchTarget + SPACING.lg;
   return <Toast config={TOAST_RENDERERS} topOffset={topOffset} visibilityTime={4 * SECOND_MS} />;
 }
 
