@@ -8,6 +8,9 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
+// With location services off, Android would show its settings dialog at each return to the app.
+const POSITION_OPTIONS = { accuracy: Accuracy.Low, mayShowUserSettingsDialog: false };
+
 function convertToRoundedPoint({ coords }) {
   return roundPoint({ lat: coords.latitude, lng: coords.longitude });
 }
@@ -27,7 +30,7 @@ export function createDeviceLocationProvider() {
 
     /** May never settle without a signal, so the caller applies a timeout. */
     async getCurrentPoint() {
-      return convertToRoundedPoint(await getCurrentPositionAsync({ accuracy: Accuracy.Low }));
+      return convertToRoundedPoint(await getCurrentPositionAsync(POSITION_OPTIONS));
     },
 
     async getLastKnownPoint() {

@@ -163,6 +163,15 @@ describe('search and filters', () => {
     expect(browseItems.mock.calls.map(([{ radiusMi }]) => radiusMi)).toEqual([5, 12]);
   });
 
+  test('a screen reader’s slider adjustment, which has no drag, changes the radius', async () => {
+    spyOnCallable('browseItems', () => buildPage(0));
+    await renderApp();
+
+    fireEvent(await screen.findByLabelText('Distance'), 'valueChange', 8);
+
+    expect(await screen.findByLabelText('Change distance: 8 mi')).toBeOnTheScreen();
+  });
+
   test('the pickers filter by category and age', async () => {
     await postNearbyItems([{ title: 'Toy drum', ageRange: '1–3 yrs' }]);
     await renderApp();

@@ -14,6 +14,7 @@ export async function postNearbyItems(listings, milesNorth = 0) {
 export async function dragRadius(...radiiMi) {
   await pressControl(/^Change distance/);
   const slider = await screen.findByLabelText('Distance');
+  fireEvent(slider, 'slidingStart');
   for (const radiusMi of radiiMi) fireEvent(slider, 'valueChange', radiusMi);
   fireEvent(slider, 'slidingComplete', radiiMi.at(-1));
   await pressControl('Show items');

@@ -3,9 +3,8 @@ import { Linking } from 'react-native';
 
 import { useProfile } from '../../hooks/useProfile';
 import { usePushPermission } from '../../hooks/usePushNotifications';
-import { Button } from '../common/Button';
-import { Row } from '../common/Flex';
 import { Banner } from '../feedback/Banner';
+import { BannerActions } from '../feedback/BannerActions';
 
 /** Says that matches send no push, because of the system permission or the member's setting. */
 export function PushDisabledBanner() {
@@ -14,7 +13,7 @@ export function PushDisabledBanner() {
   const isSettingOff = useProfile().data?.notificationSettings.alerts === false;
   if (!isPermissionDenied && !isSettingOff) return null;
 
-  const buttonProps = isPermissionDenied
+  const action = isPermissionDenied
     ? { label: 'Open Settings', onPress: () => Linking.openSettings() }
     : { label: 'Open Profile', onPress: () => navigation.popTo('Tabs', { screen: 'Profile' }) };
   return (
@@ -22,9 +21,7 @@ export function PushDisabledBanner() {
       icon="notifications-off-outline"
       message="Notifications are off, so matches will appear only in My loop’s updates."
     >
-      <Row>
-        <Button variant="surface" isCompact {...buttonProps} />
-      </Row>
+      <BannerActions actions={[action]} />
     </Banner>
   );
 }

@@ -1,12 +1,11 @@
 import { isToday } from 'date-fns/isToday';
-import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useAvailability';
 import { isSameSearch } from '../../utils/browseSearch';
 import { formatClockTime, formatDayAndTime } from '../../utils/dateFormatting';
 import { isNetworkError } from '../../utils/errors';
-import { Button } from '../common/Button';
 import { Banner } from '../feedback/Banner';
+import { BannerActions } from '../feedback/BannerActions';
 import { StatusBanner } from '../feedback/StatusBanner';
 
 function describeResultTime({ fetchedAt }) {
@@ -37,18 +36,9 @@ export function BrowseBanner({ query, search, result }) {
       icon="cloud-offline-outline"
       message={`${cause} ${describeResultTime(result)}`}
     >
-      <Button
-        label="Try again"
-        variant="surface"
-        isCompact
-        isBusy={query.isFetching}
-        onPress={() => query.refetch()}
-        style={styles.retryButton}
+      <BannerActions
+        actions={[{ label: 'Try again', isBusy: query.isFetching, onPress: () => query.refetch() }]}
       />
     </Banner>
   );
 }
-
-const styles = StyleSheet.create({
-  retryButton: { alignSelf: 'flex-start' },
-});

@@ -3,52 +3,62 @@ import { MAX_RADIUS_MI } from '@porchling/functions/domain/distance';
 import { useDisabledReason } from '../../hooks/useAvailability';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOpenGive } from '../../hooks/useOpenGive';
-import { clearBrowseFilters } from '../../stores/browseStore';
+import { clearBrowseFilters, setBrowseFilters } from '../../stores/browseStore';
 import { describeFilters, hasFilters } from '../../utils/browseSearch';
+import { suggestSpelling } from '../../utils/searchSpelling';
 import { SaveAlertButton } from '../alerts/SaveAlertButton';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { EmptyState } from '../feedback/EmptyState';
 import { BrowseRadiusSlider } from './BrowseRadiusSlider';
 
-function NoMatchState({ search, showsIllustration }) {
+function NoMatchState({ search, isCompact }) {
+  const suggestedQuery = search.query && suggestSpelling(search.query);
   return (
     <EmptyState
-      illustration={showsIllustration && 'magnifyingGlass'}
+      illustration={!isCompact && 'magnifyingGlass'}
       title="No matches yet"
       message={`Nothing for ${describeFilters(search)} within ${search.radiusMi} mi right now.`}
     >
-      <SaveAlertButton />
+      {suggestedQuery && (
+        <Button
+          label={`Did you mean “${suggestedQuery}”?`}
+          onPress={() => setBrowseFilters({ queryText: suggestedQuery })}
+        />
+      )}
+      <SaveAlertButton variant={suggestedQuery ? 'tinted' : 'filled'} />
       <Button label="Clear filters" variant="outlined" onPress={clearBrowseFilters} />
     </EmptyState>
   );
 }
 
-function EmptyAreaState({ search, showsIllustration }) {
+function EmptyAreaState({ search, isCompact }) {
   const openGive = useOpenGive();
   const disabledReason = useDisabledReason();
   const advice = search.radiusMi < MAX_RADIUS_MI ? 'Widen your radius.' : 'You could be the first.';
 
   return (
-    <EmptyState illustration={showsIllustration && 'kite'} title={`Nothing nearby yet.\n${advice}`}>
+    <EmptyState illustration={!isCompact && 'kite'} title={`Nothing nearby yet.\n${advice}`}>
       <Card>
         <BrowseRadiusSlider />
       </Card>
-      <Button
-        label="Give the first item"
-        variant="outlined"
-        accessibilityHint={disabledReason}
-        disabled={Boolean(disabledReason)}
-        onPress={() => openGive()}
-      />
+      {!isCompact && (
+        <Button
+          label="Give the first item"
+          variant="outlined"
+          accessibilityHint={disabledReason}
+          disabled={Boolean(disabledReason)}
+          onPress={() => openGive()}
+        />
+      )}
     </EmptyState>
   );
 }
 
 /** What Browse shows when `search` found no items. */
 export function BrowseEmptyState({ search }) {
-  // In a short window, an illustration would push the actions behind the tab bar.
-  const showsIllustration = !useIsShortWindow();
+  // In a short window, the full content would extend behind the tab bar.
+  const isCompact = useIsShortWindow();
   const State = hasFilters(search) ? NoMatchState : EmptyAreaState;
-  return <State search={search} showsIllustration={showsIllustration} />;
+  return <State search={search} isCompact={isCompact} />;
 }

@@ -6,7 +6,7 @@ import { Row } from '../common/Flex';
 import { Icon } from '../common/Icon';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
-import { GradientHeader } from '../layout/GradientHeader';
+import { GradientHeader, MAX_HEADER_FONT_SCALE } from '../layout/GradientHeader';
 import { SearchField } from './SearchField';
 
 export function BrowseHeader({ isBusy, onOpenLocation, onOpenFilters }) {
@@ -22,7 +22,11 @@ export function BrowseHeader({ isBusy, onOpenLocation, onOpenFilters }) {
           onPress={onOpenLocation}
           style={styles.placeButton}
         >
-          <ThemedText variant="caption" color="onPrimary" numberOfLines={1}>
+          <ThemedText
+            variant="caption"
+            color="onPrimary"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             Free from families near
           </ThemedText>
           <Row gap="xs">
@@ -30,6 +34,7 @@ export function BrowseHeader({ isBusy, onOpenLocation, onOpenFilters }) {
               variant="header"
               color="onPrimary"
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               style={styles.placeName}
             >
               {placeName}
@@ -43,7 +48,11 @@ export function BrowseHeader({ isBusy, onOpenLocation, onOpenFilters }) {
           style={styles.radiusButton}
         >
           <Icon name="navigate" size="sm" color="onPrimary" />
-          <ThemedText variant="label" color="onPrimary">
+          <ThemedText
+            variant="label"
+            color="onPrimary"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {radiusMi} mi
           </ThemedText>
         </Touchable>

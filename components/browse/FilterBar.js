@@ -19,7 +19,7 @@ export function FilterBar({ result, onOpenFilters }) {
     <>
       {isOnline && <FilterChips onOpenFilters={onOpenFilters} />}
       {hasFilteredItems && (
-        <Row style={styles.summary}>
+        <Row wraps style={styles.summary}>
           <ThemedText role="heading" variant="cardTitle" style={styles.summaryText}>
             {describeFilters(result.search)}
           </ThemedText>
@@ -38,7 +38,7 @@ export function FilterBar({ result, onOpenFilters }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { marginVertical: -SPACING.sm },
-  summaryText: { flex: 1 },
+  summary: { rowGap: 0, marginVertical: -SPACING.xs },
+  summaryText: { flexGrow: 1, flexShrink: 1 },
   clearButton: { paddingHorizontal: 0 },
 });

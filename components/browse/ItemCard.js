@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../contexts/ThemeContext';
+import { joinLabelParts } from '../../utils/accessibility';
 import { formatOrdinal, joinDetails } from '../../utils/textFormatting';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Flex';
@@ -22,9 +23,7 @@ export const ItemCard = memo(function ItemCard({ item, onOpen }) {
 
   return (
     <Card
-      label={[item.title, categoryText, ownerText, distanceText, homeText]
-        .filter(Boolean)
-        .join(', ')}
+      label={joinLabelParts(item.title, categoryText, ownerText, distanceText, homeText)}
       onPress={() => onOpen(item)}
       style={styles.card}
     >

@@ -36,7 +36,7 @@ function renderScrollView(scrollProps) {
 export function ItemGrid({ query, search, items, header, emptyState }) {
   const navigation = useNavigation();
   const listRef = useRef(null);
-  const refreshProps = usePullToRefresh(query);
+  const { refreshing, onRefresh } = usePullToRefresh(query);
   const columnCount = useWindowDimensions().fontScale < SINGLE_COLUMN_FONT_SCALE ? 2 : 1;
 
   useScrollToTop(listRef);
@@ -68,7 +68,7 @@ export function ItemGrid({ query, search, items, header, emptyState }) {
       ItemSeparatorComponent={null}
       header={<Column style={styles.fullRow}>{header}</Column>}
       ListEmptyComponent={
-        <View style={[styles.fullRow, items && styles.emptyState]}>
+        <View style={styles.fullRow}>
           {items ? (
             emptyState
           ) : (
@@ -77,7 +77,9 @@ export function ItemGrid({ query, search, items, header, emptyState }) {
         </View>
       }
       contentContainerStyle={styles.content}
-      {...(search && refreshProps)}
+      refreshing={refreshing}
+      // Android remounts a scroll view that gains a refresh control, so the handler is always set.
+      onRefresh={() => search && onRefresh()}
     />
   );
 }
@@ -87,5 +89,4 @@ const styles = StyleSheet.create({
   fullRow: { paddingHorizontal: CELL_PADDING },
   cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingBottom: SPACING.md },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING },
-  emptyState: { marginTop: -SPACING.md },
 });

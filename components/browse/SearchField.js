@@ -1,5 +1,5 @@
 import { TEXT_LIMITS } from '@porchling/functions/domain/limits';
-import { ActivityIndicator, TextInput, View } from 'react-native';
+import { ActivityIndicator, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { RADII, SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { createStyleHook, useTheme } from '../../contexts/ThemeContext';
@@ -9,9 +9,14 @@ import { Row } from '../common/Flex';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 
+/** At the default text size, a narrower window clips the placeholder's examples. */
+const MIN_WIDTH_WITH_EXAMPLES = 300;
+
 export function SearchField({ isBusy }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const showsExamples = width / fontScale >= MIN_WIDTH_WITH_EXAMPLES;
   const queryText = useBrowseStore((state) => state.queryText);
   const input = useDebouncedInput(queryText, (text) => setBrowseFilters({ queryText: text }));
 
@@ -31,7 +36,7 @@ export function SearchField({ isBusy }) {
       </View>
       <TextInput
         aria-label="Search"
-        placeholder="Search strollers, coats, 2T…"
+        placeholder={showsExamples ? 'Search strollers, coats, 2T…' : 'Search'}
         placeholderTextColor={colors.secondaryText}
         selectionColor={colors.accent}
         value={input.value}

@@ -10,7 +10,7 @@ import { IconButton } from '../common/IconButton';
 import { ThemedText } from '../common/ThemedText';
 
 /** The header does not scroll, so its text scales less than the content, like a system title bar. */
-const MAX_FONT_SCALE = 1.4;
+export const MAX_HEADER_FONT_SCALE = 1.4;
 
 const EXIT_BUTTONS = {
   back: { icon: 'chevron-back', label: 'Back' },
@@ -58,7 +58,7 @@ export function GradientHeader({ title, overline, exitType, onExit, trailing, ch
                 variant="caption"
                 color="onPrimary"
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               >
                 {overline}
               </ThemedText>
@@ -69,7 +69,7 @@ export function GradientHeader({ title, overline, exitType, onExit, trailing, ch
                 variant="header"
                 color="onPrimary"
                 numberOfLines={2}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               >
                 {title}
               </ThemedText>

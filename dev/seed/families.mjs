@@ -4,7 +4,7 @@
 export const SEED_CENTER = { lat: 45.46, lng: -122.65 };
 
 /** The fake device location. It resolves to Portland, whereas `SEED_CENTER` resolves to Milwaukie. */
-export const DEVICE_POINT = { lat: 45.47, lng: -122.65 };
+export const DEVICE_POINT = { lat: 45.47, lng: -122.66 };
 
 export const MODERATOR_EMAIL = 'moderator@example.com';
 

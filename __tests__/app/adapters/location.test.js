@@ -30,13 +30,14 @@ test('getCurrentPoint rounds the position to 0.01 degrees', async () => {
   expect(await locationProvider.getCurrentPoint()).toEqual(ROUNDED_POINT);
 });
 
-test('getCurrentPoint requests only low accuracy', async () => {
+test('getCurrentPoint requests low accuracy without Android’s settings dialog', async () => {
   Location.getCurrentPositionAsync.mockResolvedValue(EXACT_POSITION);
 
   await locationProvider.getCurrentPoint();
 
   expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({
     accuracy: Location.Accuracy.Low,
+    mayShowUserSettingsDialog: false,
   });
 });
 
