@@ -8,7 +8,8 @@ import { useBrowseOrigin } from './useBrowseOrigin';
 import { useCallableMutation, useCallableQuery } from './useCallable';
 import { useUserId } from './useSession';
 
-const CARD_LIST_QUERIES = ['browseItems', 'listOwnItems'];
+/** In order of preference: a card of `listOwnItems` also has the fields that only its owner sees. */
+const CARD_LIST_QUERIES = ['listOwnItems', 'browseItems'];
 
 /** The queries whose results depend on an item's status. */
 export const ITEM_QUERIES = [...CARD_LIST_QUERIES, 'getItem', 'getJourney', 'listItemRequests'];
@@ -32,19 +33,21 @@ function useCachedItemCard(itemId) {
     .filter(([queryKey]) => queryKey.includes(userId))
     .flatMap(([, data]) => data?.pages ?? [])
     .flatMap((page) => page.items);
-  return [...getSavedItems(), ...cachedCards].find((card) => card.id === itemId);
+  return [...cachedCards, ...getSavedItems()].find((card) => card.id === itemId);
 }
 
 /**
  * Like `useItem`, but `item` is the card from a cached list until `getItem` responds.
  * `isLoaded` is true once the data is the server's response to the current user.
+ * A card has no request state, so `isOwnRequestLoading` is true for a member until then.
  */
 export function useItemDetail({ itemId, slug }) {
   const query = useItem({ itemId, slug }, { placeholderData: keepPreviousData });
   const cachedCard = useCachedItemCard(itemId);
   const isNotFound = getErrorCode(query.error) === 'item-not-found';
   const isLoaded = query.isSuccess && !query.isPlaceholderData;
-  return { query, isLoaded, isNotFound, item: cachedCard, ...query.data };
+  const isOwnRequestLoading = useUserId() !== null && !isLoaded && query.isFetching;
+  return { query, isLoaded, isNotFound, isOwnRequestLoading, item: cachedCard, ...query.data };
 }
 
 /** Returns `updateCachedItem(matchesData, getChanges)`, which patches cached `getItem` results. */

@@ -38,10 +38,8 @@ function SafetyMenu({ item }) {
 }
 
 function ItemDetail({ itemId, slug }) {
-  const { query, item, journey, ownRequest, isLoaded, isNotFound } = useItemDetail({
-    itemId,
-    slug,
-  });
+  const { query, item, journey, ownRequest, isLoaded, isNotFound, isOwnRequestLoading } =
+    useItemDetail({ itemId, slug });
   const variantName = item && !isNotFound ? getItemVariantName({ item, ownRequest }) : null;
   const requestSheet = useRequestSheet({
     item,
@@ -64,6 +62,7 @@ function ItemDetail({ itemId, slug }) {
           actions={actions}
           item={item}
           ownRequest={ownRequest}
+          isOwnRequestLoading={isOwnRequestLoading}
           onRequest={requestSheet.openSheet}
         />
       }

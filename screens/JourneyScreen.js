@@ -25,7 +25,7 @@ function JourneySummary({ homeCount, photoUrl }) {
       )}
       <CenteredMessage
         title={`Loved by ${formatCount(homeCount, 'family', 'families')}`}
-        message="Each new home keeps it out of landfill a little longer."
+        message="Each new home keeps it out of landfill."
       />
     </Column>
   );

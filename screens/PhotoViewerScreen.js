@@ -66,7 +66,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     position: 'absolute',
     zIndex: 1,
     width: '100%',
-    backgroundColor: colors.backdrop,
+    backgroundColor: colors.photoViewer,
+    opacity: 0.6,
   },
   controls: {
     position: 'absolute',

@@ -5,6 +5,11 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Returns `text`, which may be null, with no-break spaces. */
+export function preventLineBreaks(text) {
+  return text?.replaceAll(' ', '\u00a0');
+}
+
 /** Returns "1 item" or "2 items". */
 export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`) {
   return `${count} ${count === 1 ? singularNoun : pluralNoun}`;

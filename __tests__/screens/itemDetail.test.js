@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { launchAtItem } from '../support/appLinks';
@@ -9,17 +10,23 @@ import {
   createReservation,
   postItem,
 } from '../support/appScenarios';
-import { interceptCallable } from '../support/callableInterception';
+import { interceptCallable, spyOnCallable } from '../support/callableInterception';
 import { renderApp } from '../support/renderApp';
 import { expectText, pressControl } from '../support/userActions';
 
-test('an item opened from Browse shows its card’s content before getItem responds', async () => {
-  const item = await postItem(await createMember());
+/** Holds each request to the callable `name` until the returned function is called. */
+function delayCallable(name) {
   let releaseResponse;
   const responseDelay = new Promise((resolve) => {
     releaseResponse = resolve;
   });
-  interceptCallable('getItem', (sendRequest) => responseDelay.then(sendRequest));
+  interceptCallable(name, (sendRequest) => responseDelay.then(sendRequest));
+  return releaseResponse;
+}
+
+test('an item opened from Browse shows its card’s content before getItem responds', async () => {
+  const item = await postItem(await createMember());
+  const releaseResponse = delayCallable('getItem');
   await renderApp();
 
   await pressControl(/^Big cuddly bear/);
@@ -28,6 +35,19 @@ test('an item opened from Browse shows its card’s content before getItem respo
   expect(screen.queryByText('Its journey')).not.toBeOnTheScreen();
   releaseResponse();
   await expectText('Maya in Sellwood');
+});
+
+test('a member who already asked is not offered Request before getItem responds', async () => {
+  const { item, requests } = await createItemWithRequests();
+  const releaseResponse = delayCallable('getItem');
+  await renderApp({ member: requests[0].requester });
+
+  await pressControl(/^Big cuddly bear/);
+
+  await expectText(item.description);
+  expect(screen.queryByText('Request')).not.toBeOnTheScreen();
+  releaseResponse();
+  await expectText('You asked for this');
 });
 
 test('the reminder of a car seat links to NHTSA recalls', async () => {
@@ -70,6 +90,24 @@ test('Requests offers Share link when nobody has asked', async () => {
 
   await expectText('No requests yet');
   expect(screen.getByRole('button', { name: 'Share link' })).toBeEnabled();
+});
+
+test('Requests appends its second page at the end of the list', async () => {
+  const { giver, item } = await createItemWithRequests({ requestCount: 2 });
+  const page = await giver.callFunction('listItemRequests', { itemId: item.id });
+  spyOnCallable('listItemRequests', ({ cursor }) =>
+    cursor === 'second'
+      ? { ...page, requests: [page.requests[1]] }
+      : { ...page, requests: [page.requests[0]], nextCursor: 'second' },
+  );
+  await launchAtItem(item, { member: giver });
+  await pressControl(/^Requests/);
+  await expectText('Choose Jordan');
+
+  fireEvent(screen.UNSAFE_getAllByType(FlashList).at(-1), 'endReached');
+
+  await expectText('Choose Ana');
+  expect(screen.getByText('Choose Jordan')).toBeOnTheScreen();
 });
 
 test('the chosen family opens the chat from the item', async () => {

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { RADII, SIZES } from '../../constants/theme';
 import { useDisabledReason, useIsOnline } from '../../hooks/useAvailability';
 import { useRelistItem } from '../../hooks/useItems';
 import { useCancelRequest } from '../../hooks/useRequests';
 import { Button } from '../common/Button';
 import { Row } from '../common/Flex';
+import { SkeletonBlock, SkeletonGroup } from '../feedback/SkeletonBlock';
 import { FooterBar } from '../layout/FooterBar';
 import { BrowseNearbyButton } from './BrowseNearbyButton';
 import { OpenChatButton } from './OpenChatButton';
@@ -19,8 +21,15 @@ function ShareAction({ item }) {
   return <ShareLinkButton item={item} hasIcon={hasIcon} style={styles.secondary} />;
 }
 
-function RequestAction({ onRequest }) {
+function RequestAction({ isOwnRequestLoading, onRequest }) {
   const disabled = Boolean(useDisabledReason());
+  if (isOwnRequestLoading) {
+    return (
+      <SkeletonGroup style={styles.primary}>
+        <SkeletonBlock width="auto" height={SIZES.button} borderRadius={RADII.pill} />
+      </SkeletonGroup>
+    );
+  }
   return <Button label="Request" disabled={disabled} onPress={onRequest} style={styles.primary} />;
 }
 
@@ -96,7 +105,7 @@ const ACTION_COMPONENTS = {
   contactSupport: ContactSupportAction,
 };
 
-/** `actions` are keys of `ACTION_COMPONENTS`. Each receives `item`, `ownRequest` and `onRequest`. */
+/** `actions` are keys of `ACTION_COMPONENTS`. Each receives the other props. */
 export function ItemFooter({ actions, ...actionProps }) {
   return (
     <FooterBar hint={useDisabledReason()}>

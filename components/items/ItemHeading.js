@@ -1,7 +1,7 @@
 import { CATEGORIES, CONDITION_LABELS } from '@porchling/functions/domain/categories';
 
 import { formatTimeAgo } from '../../utils/dateFormatting';
-import { joinDetails } from '../../utils/textFormatting';
+import { joinDetails, preventLineBreaks } from '../../utils/textFormatting';
 import { Column, Row } from '../common/Flex';
 import { Tag } from '../common/Tag';
 import { ThemedText } from '../common/ThemedText';
@@ -10,8 +10,8 @@ export function ItemHeading({ item }) {
   const details = joinDetails(
     item.isOwn ? 'Your listing' : item.ownerFirstName,
     item.neighborhoodName,
-    !item.isOwn && item.distanceLabel,
-    formatTimeAgo(item.listedAt),
+    !item.isOwn && preventLineBreaks(item.distanceLabel),
+    preventLineBreaks(formatTimeAgo(item.listedAt)),
   );
   return (
     <Column>

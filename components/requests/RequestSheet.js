@@ -1,8 +1,10 @@
 import { TEXT_LIMITS } from '@porchling/functions/domain/limits';
 import { AVAILABILITY_LABELS } from '@porchling/functions/domain/requestSchema';
 import { useController } from 'react-hook-form';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useDisabledReason } from '../../hooks/useAvailability';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { Button } from '../common/Button';
 import { Chip, ChipGroup } from '../common/Chip';
@@ -42,9 +44,25 @@ function AvailabilityField({ control }) {
   );
 }
 
+function PrivacyCaption({ ownerFirstName }) {
+  return (
+    <Row gap="sm">
+      <Icon name="lock-closed" size="sm" color="secondaryText" />
+      <Column fills>
+        <ThemedText variant="caption" color="secondaryText">
+          {ownerFirstName} sees only your first name, neighborhood and rough distance.
+        </ThemedText>
+      </Column>
+    </Row>
+  );
+}
+
 function RequestForm({ item, onSent }) {
   const { form, sendRequest, isPending } = useRequestForm({ item, onSent });
   const disabledReason = useDisabledReason();
+  // Secondary content is hidden while typing, so that Send stays above the keyboard.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isShortWindow = useIsShortWindow();
   return (
     <>
       <FormTextField
@@ -57,15 +75,8 @@ function RequestForm({ item, onSent }) {
         autoComplete="off"
         characterLimit={TEXT_LIMITS.requestNote.max}
       />
-      <AvailabilityField control={form.control} />
-      <Row gap="sm">
-        <Icon name="lock-closed" size="sm" color="secondaryText" />
-        <Column fills>
-          <ThemedText variant="caption" color="secondaryText">
-            {item.ownerFirstName} sees only your first name, neighborhood and rough distance.
-          </ThemedText>
-        </Column>
-      </Row>
+      {!(isKeyboardVisible && isShortWindow) && <AvailabilityField control={form.control} />}
+      {!isKeyboardVisible && <PrivacyCaption ownerFirstName={item.ownerFirstName} />}
       <ErrorBanner message={form.formState.errors.root?.message} />
       <StatusBanner offlineMessage="You’re offline. Your note is saved, so you can send it later." />
       <Button

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useSafetyActions } from '../../hooks/useSafetyActions';
 import { getAvailabilityLabels } from '../../utils/requestAvailability';
-import { joinDetails } from '../../utils/textFormatting';
+import { joinDetails, preventLineBreaks } from '../../utils/textFormatting';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Flex';
 import { InitialAvatar } from '../common/InitialAvatar';
@@ -26,11 +26,17 @@ export function RequesterCard({ request, children }) {
             {firstName}
           </ThemedText>
           <ThemedText variant="caption" color="secondaryText">
-            {joinDetails(neighborhoodName, distanceLabel)}
+            {joinDetails(neighborhoodName, preventLineBreaks(distanceLabel))}
           </ThemedText>
         </Column>
         <Column style={styles.menu}>
-          <ActionMenu title={firstName} subtitle={neighborhoodName} actions={safetyActions} />
+          {/* The key closes an open menu when the list recycles this card for another family. */}
+          <ActionMenu
+            key={requesterId}
+            title={firstName}
+            subtitle={neighborhoodName}
+            actions={safetyActions}
+          />
         </Column>
       </Row>
       <ThemedText>{note}</ThemedText>
