@@ -13,6 +13,7 @@ import { GradientHeader } from '../components/layout/GradientHeader';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { ScrollBody } from '../components/layout/ScrollBody';
 import { useDisabledReason } from '../hooks/useAvailability';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useEnablePush } from '../hooks/usePushNotifications';
 import { joinDetails } from '../utils/textFormatting';
 
@@ -21,6 +22,7 @@ export function PostedScreen({ navigation, route }) {
     route.params.listing;
   const details = joinDetails(ageRange, `${CONDITION_LABELS[condition]} condition`);
   const disabledReason = useDisabledReason();
+  const isShortWindow = useIsShortWindow();
   const enablePush = useEffectEvent(useEnablePush());
 
   useEffect(() => {
@@ -47,7 +49,9 @@ export function PostedScreen({ navigation, route }) {
                 style={styles.action}
               />
             </Row>
-            <Button label="Done" variant="plain" onPress={() => navigation.goBack()} />
+            {!isShortWindow && (
+              <Button label="Done" variant="plain" onPress={() => navigation.goBack()} />
+            )}
           </FooterBar>
         }
       >

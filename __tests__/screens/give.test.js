@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { createCodedError } from '../../utils/errors';
 import { interceptCallable } from '../support/callableInterception';
@@ -87,6 +88,31 @@ describe('photos', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Winter coat');
     expect(screen.getAllByText('Suggested')).toHaveLength(3);
   });
+
+  test('the next photo is analyzed after an analysis fails', async () => {
+    const error = { status: 'NOT_FOUND', details: { errorCode: 'photo-not-found' } };
+    const responseBodies = [{ error }, { result: { title: 'Winter coat' } }];
+    interceptCallable('suggestListingDetails', async () => Response.json(responseBodies.shift()));
+    await renderGiveScreen();
+
+    await pickLibraryFiles('front.jpg', 'tag.jpg');
+
+    expect(await screen.findByDisplayValue('Winter coat')).toBeOnTheScreen();
+  });
+});
+
+test('the size sheet shows only its field and button while the keyboard is open', async () => {
+  await renderGiveScreen();
+
+  await useKeyboardState.withImplementation(
+    (selectState) => selectState({ isVisible: true }),
+    async () => {
+      await pressControl(/^Age,/);
+
+      await expectText('Use this size');
+      expect(screen.queryByLabelText('Common sizes')).not.toBeOnTheScreen();
+    },
+  );
 });
 
 describe('posting', () => {

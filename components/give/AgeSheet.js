@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { getAgeOptions } from '@porchling/functions/domain/ageOptions';
 import { listingDetailsSchema } from '@porchling/functions/domain/listingSchema';
 import { useForm } from 'react-hook-form';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
 import { Button } from '../common/Button';
@@ -23,7 +24,7 @@ function TypedSizeForm({ initialText, onSubmit }) {
         control={control}
         name="ageRange"
         label="Or type it from the tag"
-        placeholder="6X, shoe 8C, 2–4 years…"
+        placeholder="6X, shoe 8C, 2–4 yrs"
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="done"
@@ -37,19 +38,23 @@ function TypedSizeForm({ initialText, onSubmit }) {
 /** The one-tap ages or sizes of `category`, and a field for any other. */
 export function AgeSheet({ category, value, onSelect, onClose }) {
   const options = getAgeOptions(category);
+  // Above the keyboard, the chips would push the field and its button out of view.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <Sheet title="Who will it fit?" subtitle="Families search by age and size." onClose={onClose}>
-      <ChipGroup role="radiogroup" aria-label="Common sizes">
-        {options.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={option}
-            isSelected={option === value}
-            onPress={() => onSelect(option)}
-          />
-        ))}
-      </ChipGroup>
+      {!isKeyboardVisible && (
+        <ChipGroup role="radiogroup" aria-label="Common sizes">
+          {options.map((option) => (
+            <Chip
+              key={option}
+              role="radio"
+              label={option}
+              isSelected={option === value}
+              onPress={() => onSelect(option)}
+            />
+          ))}
+        </ChipGroup>
+      )}
       <TypedSizeForm initialText={options.includes(value) ? '' : value} onSubmit={onSelect} />
     </Sheet>
   );

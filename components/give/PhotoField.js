@@ -13,11 +13,14 @@ import { CameraDeniedNotice, PhotoAdvice, UploadFailureNotice } from './PhotoNot
 import { AddPhotoTile, DraftPhoto, PhotoTile } from './PhotoTile';
 
 const MIN_TILE_SIZE = 80;
+const MAX_TILE_SCALE = 1.3;
 
-/** Returns the side of the square tiles that fill a row between the page gutters. */
+/** Returns the side of the square tiles that fill a row between the page gutters and fit their labels. */
 function useTileSize() {
-  const rowWidth = useWindowDimensions().width - 2 * SPACING.gutter + SPACING.sm;
-  const columnCount = Math.floor(rowWidth / (MIN_TILE_SIZE + SPACING.sm));
+  const { width, fontScale } = useWindowDimensions();
+  const minSize = MIN_TILE_SIZE * Math.min(fontScale, MAX_TILE_SCALE);
+  const rowWidth = width - 2 * SPACING.gutter + SPACING.sm;
+  const columnCount = Math.floor(rowWidth / (minSize + SPACING.sm));
   return Math.floor(rowWidth / columnCount) - SPACING.sm;
 }
 

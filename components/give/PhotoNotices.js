@@ -1,11 +1,9 @@
-import { Linking, StyleSheet } from 'react-native';
+import { Linking } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getErrorMessage } from '../../utils/errors';
-import { Button } from '../common/Button';
-import { Row } from '../common/Flex';
 import { Banner } from '../feedback/Banner';
+import { BannerActions } from '../feedback/BannerActions';
 
 /** Explains the first of `failedUploads`. A network failure offers a retry, and a refusal removal. */
 export function UploadFailureNotice({ failedUploads, onRemove }) {
@@ -19,27 +17,12 @@ export function UploadFailureNotice({ failedUploads, onRemove }) {
     }
   }
 
+  const action = isRetryable
+    ? { icon: 'refresh', label: 'Try again', onPress: retryUploads }
+    : { icon: 'trash-outline', label: 'Remove photo', onPress: onRemove };
   return (
     <Banner role="alert" icon="alert-circle" tone="danger" message={message}>
-      <Row style={styles.actions}>
-        {isRetryable ? (
-          <Button
-            isCompact
-            variant="surface"
-            icon="refresh"
-            label="Try again"
-            onPress={retryUploads}
-          />
-        ) : (
-          <Button
-            isCompact
-            variant="surface"
-            icon="trash-outline"
-            label="Remove photo"
-            onPress={onRemove}
-          />
-        )}
-      </Row>
+      <BannerActions actions={[action]} />
     </Banner>
   );
 }
@@ -53,15 +36,12 @@ export function CameraDeniedNotice({ onOpenLibrary }) {
       title={title}
       message="Choose a photo from your library, or allow the camera in Settings."
     >
-      <Row wraps gap="sm" style={styles.actions}>
-        <Button isCompact variant="surface" label="Use library" onPress={onOpenLibrary} />
-        <Button
-          isCompact
-          variant="surface"
-          label="Open Settings"
-          onPress={() => Linking.openSettings()}
-        />
-      </Row>
+      <BannerActions
+        actions={[
+          { label: 'Use library', onPress: onOpenLibrary },
+          { label: 'Open Settings', onPress: () => Linking.openSettings() },
+        ]}
+      />
     </Banner>
   );
 }
@@ -83,7 +63,3 @@ export function PhotoAdvice({ photos, isPassOn }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { paddingTop: SPACING.xs },
-});

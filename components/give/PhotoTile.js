@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { createStyleHook, useTheme } from '../../contexts/ThemeContext';
+import { joinLabelParts } from '../../utils/accessibility';
 import { Icon } from '../common/Icon';
 import { IconCircle } from '../common/IconCircle';
 import { Photo } from '../common/Photo';
@@ -61,9 +62,9 @@ function UploadOverlay({ upload }) {
 export function PhotoTile({ photo, index, upload, size, onPress }) {
   const styles = useStyles();
   const isCover = index === 0;
-  const labelParts = [`Photo ${index + 1}`, isCover && 'cover', describeUpload(upload)];
+  const label = joinLabelParts(`Photo ${index + 1}`, isCover && 'cover', describeUpload(upload));
   return (
-    <Touchable label={labelParts.filter(Boolean).join(', ')} onPress={onPress}>
+    <Touchable label={label} onPress={onPress}>
       <DraftPhoto photo={photo} size={size} />
       {upload ? (
         <UploadOverlay upload={upload} />
