@@ -21,7 +21,12 @@ export function launchBrowser() {
   }
   return chromium.launch({
     executablePath,
-    args: ['--disable-background-networking', '--disable-quic'],
+    args: [
+      '--disable-background-networking',
+      '--disable-quic',
+      // After a transport error, the Firestore SDK probes www.google.com.
+      `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
+    ],
   });
 }
 
@@ -79,8 +84,9 @@ export async function openPreview(
   // Keeps Metro from reloading the page when a source file changes.
   await page.routeWebSocket(/\/(hot|message)/, () => {});
   await page.addInitScript(initializePage, { overrides, hasSeenWelcome });
-  // The first request waits for Metro to build the bundle.
-  await page.goto(`${PREVIEW_URL}${path}`, { timeout: 300_000 });
+  // A navigation waits for Metro to build the bundle.
+  page.setDefaultNavigationTimeout(300_000);
+  await page.goto(`${PREVIEW_URL}${path}`);
   return { page, loggedProblems };
 }
 
@@ -91,6 +97,16 @@ export function pressControl(page, name, role = 'button') {
 
 export function fillField(page, label, text) {
   return page.getByRole('textbox', { name: label, exact: true }).fill(text);
+}
+
+/** Leaves requests to `urlPattern` pending. The returned function aborts them and all later ones. */
+export async function holdRequests(page, urlPattern) {
+  const pendingRoutes = [];
+  await page.route(urlPattern, (route) => pendingRoutes.push(route));
+  return async function failRequests() {
+    await page.route(urlPattern, (route) => route.abort());
+    await Promise.all(pendingRoutes.map((route) => route.abort()));
+  };
 }
 
 /** Presses "Library" and picks the JPEG `buffers` in the file chooser. */

@@ -1,6 +1,6 @@
 import { setUserFields } from '../../emulators/httpBackend.mjs';
 import { postItem } from '../../emulators/scenarios.mjs';
-import { pressControl } from '../../preview/previewBrowser.mjs';
+import { holdRequests, pressControl } from '../../preview/previewBrowser.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
 
 const BROWSE_ITEMS_URL = '**/browseItems';
@@ -18,13 +18,11 @@ export async function captureFirstLaunch({ openApp, captureScreen }) {
   await page.getByText('Always free').waitFor();
   await captureScreen(page, 'welcome');
 
-  const heldRoutes = [];
-  await page.route(BROWSE_ITEMS_URL, (route) => heldRoutes.push(route));
+  const failRequests = await holdRequests(page, BROWSE_ITEMS_URL);
   await pressControl(page, 'Get started');
   await captureScreen(page, 'loading');
 
-  await page.route(BROWSE_ITEMS_URL, (route) => route.abort());
-  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await failRequests();
   await page.getByText('That didn’t load').waitFor();
   await captureScreen(page, 'error');
 }
@@ -46,6 +44,13 @@ export async function captureGrid({ openApp, captureScreen }) {
   await searchField.fill('unicycle');
   await page.getByText('No matches yet').waitFor();
   await captureScreen(page, 'no-match');
+  await pressControl(page, 'Clear filters');
+
+  await searchField.fill('stroler');
+  await page.getByText(/^Did you mean/).waitFor();
+  await captureScreen(page, 'misspelled');
+  await pressControl(page, /^Did you mean/);
+  await waitForCards(page);
   await pressControl(page, 'Clear filters');
   await waitForCards(page);
 

@@ -1,7 +1,12 @@
 import sharp from 'sharp';
 
 import { setUserFields } from '../../emulators/httpBackend.mjs';
-import { fillField, pickPhotos, pressControl } from '../../preview/previewBrowser.mjs';
+import {
+  fillField,
+  holdRequests,
+  pickPhotos,
+  pressControl,
+} from '../../preview/previewBrowser.mjs';
 import { renderPhoto } from '../../seed/renderPhoto.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
 
@@ -65,8 +70,7 @@ export async function capturePhotosAndErrors({ openApp, captureScreen }) {
   await captureScreen(page, 'unreadable');
   await pressControl(page, 'Remove photo');
 
-  const heldRoutes = [];
-  await page.route('**/media', (route) => heldRoutes.push(route));
+  const failRequests = await holdRequests(page, '**/media');
   await pickPhotos(page, [photos[0]]);
   await pressControl(page, 'Toys', 'radio');
   await captureScreen(page, 'uploading');
@@ -75,8 +79,7 @@ export async function capturePhotosAndErrors({ openApp, captureScreen }) {
   await pressControl(page, 'Post for free');
   await captureScreen(page, 'waiting-for-upload');
 
-  await page.route('**/media', (route) => route.abort());
-  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await failRequests();
   await page.getByText('Upload failed, try again').waitFor();
   await captureScreen(page, 'upload-failed');
 
@@ -105,13 +108,11 @@ export async function capturePassOnAndEdit({ openApp, captureScreen }) {
   await pressControl(page, /^My loop/, 'tab');
   await pressControl(page, /^Received/, 'radio');
 
-  const heldRoutes = [];
-  await page.route('**/preparePassOn', (route) => heldRoutes.push(route));
+  const failRequests = await holdRequests(page, '**/preparePassOn');
   await pressControl(page, /^Pass it on/);
   await captureScreen(page, 'loading');
 
-  await page.route('**/preparePassOn', (route) => route.abort());
-  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await failRequests();
   await page.getByText('That didn’t load').waitFor();
   await captureScreen(page, 'load-failed');
 

@@ -1,6 +1,6 @@
 import { setUserFields } from '../../emulators/httpBackend.mjs';
 import { buildListing, postItem, requestItem } from '../../emulators/scenarios.mjs';
-import { pressControl, PREVIEW_URL } from '../../preview/previewBrowser.mjs';
+import { holdRequests, pressControl, PREVIEW_URL } from '../../preview/previewBrowser.mjs';
 import { renderPhoto } from '../../seed/renderPhoto.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
 
@@ -19,7 +19,7 @@ async function getSharePath(member, item) {
 }
 
 async function openItem(page, member, item) {
-  await page.goto(`${PREVIEW_URL}${await getSharePath(member, item)}`, { timeout: 120_000 });
+  await page.goto(`${PREVIEW_URL}${await getSharePath(member, item)}`);
   await waitForText(page, 'Its journey');
 }
 
@@ -122,9 +122,16 @@ export async function captureOwnerDetail({ openApp, captureScreen }) {
   await waitForText(page, 'You withdrew this listing');
   await captureScreen(page, 'owner-withdrawn');
   await pressControl(page, 'List again');
-  await pressControl(page, /^Requests/);
-  await waitForText(page, 'No requests yet');
   await page.waitForTimeout(TOAST_WAIT_MS);
+  const failRequests = await holdRequests(page, '**/listItemRequests');
+  await pressControl(page, /^Requests/);
+  await captureScreen(page, 'requests-loading');
+  await failRequests();
+  await waitForText(page, 'That didn’t load');
+  await captureScreen(page, 'requests-error');
+  await page.unroute('**/listItemRequests');
+  await pressControl(page, 'Try again');
+  await waitForText(page, 'No requests yet');
   await captureScreen(page, 'requests-empty');
 
   const jordanTexts = {
@@ -141,6 +148,9 @@ export async function captureOwnerDetail({ openApp, captureScreen }) {
   }
   await waitForText(page, '3 families asked');
   await captureScreen(page, 'requests');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'requests-offline');
+  await page.context().setOffline(false);
   await scrollToText(page, `Choose ${LONGEST_TEXTS.firstName}`);
   await captureScreen(page, 'requests-longest');
   await pressControl(page, 'Choose Jordan');
