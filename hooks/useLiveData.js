@@ -1,65 +1,47 @@
-import { SECOND_MS } from '@porchling/functions/domain/durations';
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { hashKey, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 
 import { useAdapters } from '../contexts/AdaptersContext';
+import { createSharedSubscription } from '../services/sharedSubscription';
 import { subscribeToDocument, subscribeToPages } from '../services/subscriptions';
-import { createCodedError } from '../utils/errors';
 import { useUserId } from './useSession';
 
-export const LISTENER_TIMEOUT_MS = 15 * SECOND_MS;
+const subscriptionsByQueryClient = new WeakMap();
 
-/** Keeps the query cache entry `[name, id, userId]` equal to a Firestore listener's data. */
+const skipObserver = () => () => {};
+
+/** Returns the one subscription that writes the cache entry `queryKey`. */
+function getSubscription(queryClient, queryKey, subscribe) {
+  if (!subscriptionsByQueryClient.has(queryClient)) subscriptionsByQueryClient.set(queryClient, {});
+  const subscriptionsByHash = subscriptionsByQueryClient.get(queryClient);
+  const queryHash = hashKey(queryKey);
+  subscriptionsByHash[queryHash] ??= createSharedSubscription({
+    name: queryKey[0],
+    subscribe,
+    onData: (data) => queryClient.setQueryData(queryKey, data),
+  });
+  return subscriptionsByHash[queryHash];
+}
+
+/** Returns the query key of the live document or list `name`. */
+export function useLiveQueryKey(name, id = null) {
+  return [name, id, useUserId()];
+}
+
+/** Keeps a query cache entry equal to a Firestore listener's data. */
 function useSubscription(subscribe, name, buildSource, options = {}) {
-  const { id = null, isEnabled = true, isPersisted = false } = options;
+  const { id, isEnabled = true, isPersisted = false } = options;
   const { db } = useAdapters().firebase;
   const userId = useUserId();
-  const queryClient = useQueryClient();
-  const subscriptionRef = useRef(null);
-  const [error, setError] = useState(null);
-  const [attemptIndex, setAttemptIndex] = useState(0);
-  const queryKey = useMemo(() => [name, id, userId], [name, id, userId]);
+  const queryKey = useLiveQueryKey(name, id);
   const { data } = useQuery({ queryKey, queryFn: skipToken, meta: { isPersisted } });
-
-  useEffect(() => {
-    if (!userId || !isEnabled) return undefined;
-    const timeoutId = setTimeout(() => {
-      const message = `listener "${name}" emitted nothing in ${LISTENER_TIMEOUT_MS} ms`;
-      setError(createCodedError('listener-timeout', message));
-    }, LISTENER_TIMEOUT_MS);
-
-    function settleAttempt(listenerError) {
-      clearTimeout(timeoutId);
-      setError(listenerError);
-    }
-
-    function handleData(nextData) {
-      settleAttempt(null);
-      queryClient.setQueryData(queryKey, nextData);
-    }
-
-    const subscription = subscribe(buildSource({ db, userId, id }), handleData, settleAttempt);
-    subscriptionRef.current = subscription;
-    return () => {
-      settleAttempt(null);
-      subscription.unsubscribe();
-    };
-  }, [
-    attemptIndex,
-    buildSource,
-    db,
-    id,
-    isEnabled,
-    name,
-    queryClient,
+  const { addObserver, getError, restartListener, fetchNextPage } = getSubscription(
+    useQueryClient(),
     queryKey,
-    subscribe,
-    userId,
-  ]);
-
-  const refetch = useCallback(() => setAttemptIndex((index) => index + 1), []);
-  const fetchNextPage = useCallback(() => subscriptionRef.current?.fetchNextPage(), []);
-  return { data, error, refetch, fetchNextPage };
+    (onData, onError) => subscribe(buildSource({ db, userId, id }), onData, onError),
+  );
+  const error = useSyncExternalStore(userId && isEnabled ? addObserver : skipObserver, getError);
+  return { data, error, refetch: restartListener, fetchNextPage };
 }
 
 /**

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useAdapters } from '../contexts/AdaptersContext';
-import { buildReadMarkersQuery, getReadMarkerRef, writeReadMarker } from '../services/readMarkers';
-import { useLiveDocument, useLiveList } from './useLiveData';
+import { buildReadMarkersQuery, writeReadMarker } from '../services/readMarkers';
+import { useLiveList } from './useLiveData';
 import { useUserId } from './useSession';
 
 /**
@@ -12,11 +12,11 @@ import { useUserId } from './useSession';
 export function useReadMarker(markerId) {
   const { db } = useAdapters().firebase;
   const userId = useUserId();
-  const { data: marker } = useLiveDocument('readMarker', getReadMarkerRef, { id: markerId });
+  const getReadAt = useReadMarkers([markerId]);
   const { mutate: markRead } = useMutation({
     mutationFn: () => writeReadMarker({ db, userId, id: markerId }),
   });
-  return { readAt: marker === null ? 0 : marker?.readAt, markRead };
+  return { readAt: getReadAt(markerId), markRead };
 }
 
 /** Like `useReadMarker`, for at most one page of `markerIds`. Returns `getReadAt(markerId)`. */

@@ -12,15 +12,11 @@ function getReadMarkerCollection({ db, userId }) {
   return collection(db, 'users', userId, 'readMarkers');
 }
 
-export function getReadMarkerRef({ db, userId, id }) {
-  return doc(getReadMarkerCollection({ db, userId }), id);
-}
-
 /** `id` is a comma-separated list of 1 to 30 marker ids, which is the limit of an `in` filter. */
 export function buildReadMarkersQuery({ db, userId, id }) {
   return query(getReadMarkerCollection({ db, userId }), where(documentId(), 'in', id.split(',')));
 }
 
 export function writeReadMarker({ db, userId, id }) {
-  return setDoc(getReadMarkerRef({ db, userId, id }), { readAt: serverTimestamp() });
+  return setDoc(doc(getReadMarkerCollection({ db, userId }), id), { readAt: serverTimestamp() });
 }

@@ -44,7 +44,7 @@ export function subscribeToDocument(documentRef, onData, onError) {
 export function subscribeToPages(orderedQuery, onData, onError) {
   const pages = [];
 
-  function hasNextPage() {
+  function isLastPageFull() {
     return pages.at(-1).snapshots.length === PAGE_SIZE;
   }
 
@@ -55,7 +55,7 @@ export function subscribeToPages(orderedQuery, onData, onError) {
     );
     onData({
       documents: [...snapshotsById.values()].map(convertSnapshot),
-      hasNextPage: hasNextPage(),
+      hasNextPage: !pages.at(-1).isLoaded || isLastPageFull(),
     });
   }
 
@@ -63,6 +63,7 @@ export function subscribeToPages(orderedQuery, onData, onError) {
     function handleSnapshot(querySnapshot) {
       if (querySnapshot.empty && querySnapshot.metadata.fromCache) return;
       page.snapshots = querySnapshot.docs;
+      page.isLoaded = true;
       emitDocuments();
     }
     const pageQuery = query(page.startQuery, endConstraint);
@@ -72,13 +73,13 @@ export function subscribeToPages(orderedQuery, onData, onError) {
   }
 
   function addPage(startQuery) {
-    const page = { startQuery, snapshots: [] };
+    const page = { startQuery, snapshots: [], isLoaded: false };
     pages.push(page);
     listenToPage(page, limit(PAGE_SIZE));
   }
 
   function fetchNextPage() {
-    if (!hasNextPage()) return;
+    if (!isLastPageFull()) return;
     const lastPage = pages.at(-1);
     const cursor = lastPage.snapshots.at(-1);
     listenToPage(lastPage, endAt(cursor));

@@ -12,10 +12,6 @@ import {
 } from '../support/signInActions';
 import { expectText, pressControl, typeText } from '../support/userActions';
 
-// While other workers commit, the Firestore emulator can send a global snapshot before a new
-// profile's document. The SDK then discards that document as outdated, and Profile setup waits.
-jest.retryTimes(2, { logErrorsBeforeRetry: true });
-
 const REQUEST_SHEET_TITLE = 'Say hello to Maya';
 
 /** Opens Maya's item as a guest and presses Request. Takes the options of `renderApp`. */

@@ -42,6 +42,16 @@ test('saveProfile creates an active member with the Auth email and a rounded poi
   });
 });
 
+test('saveProfile returns the stored profile, with times in epoch milliseconds', async () => {
+  const account = await createAccount();
+  const now = new Date('2026-05-01T12:00:00Z');
+
+  const { profile } = await account.callFunction('saveProfile', buildProfile(), { now });
+
+  const expectedTimes = { createdAt: now.getTime(), termsAcceptedAt: now.getTime() };
+  expect(profile).toEqual({ ...(await getDocument(`users/${account.id}`)), ...expectedTimes });
+});
+
 test('saveProfile ignores server-owned fields in the payload', async () => {
   const account = await createAccount();
   const profile = buildProfile({ role: 'moderator', savedWeightKg: 9, email: 'other@example.com' });

@@ -42,7 +42,6 @@ export function ProfileForm({ form, submitLabel, children }) {
       <Button
         label={submitLabel}
         disabled={!isOnline}
-        // After a save, Profile setup stays open until the profile listener emits.
         isBusy={isSubmitting || isSubmitSuccessful}
         onPress={submitProfile}
       />
