@@ -10,9 +10,16 @@ export const EMULATOR_LOG_PATH = 'emulators-debug.log';
 
 const READY_MESSAGE = 'All emulators ready';
 
-function spawnEmulators(cancelSignal) {
+const EMULATOR_VARIABLES = {
+  METADATA_SERVER_DETECTION: 'none',
+  FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+  // Java's optimizing compiler uses more CPU time than it saves in a short session.
+  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+};
+
+function spawnEmulators(emulatorArguments, cancelSignal) {
   return execa({
-    env: { METADATA_SERVER_DETECTION: 'none', FUNCTIONS_DISCOVERY_TIMEOUT: '60' },
+    env: EMULATOR_VARIABLES,
     all: true,
     buffer: false,
     reject: false,
@@ -21,7 +28,7 @@ function spawnEmulators(cancelSignal) {
     // SIGINT nor a SIGKILL.
     detached: true,
     forceKillAfterDelay: false,
-  })`firebase emulators:start --config firebase.dev.json --project ${PROJECT_ID} --only auth,firestore,functions`;
+  })`firebase emulators:start --config firebase.dev.json --project ${PROJECT_ID} --only auth,firestore,functions ${emulatorArguments}`;
 }
 
 function waitForReadyMessage(outputStream) {
@@ -36,10 +43,10 @@ function waitForReadyMessage(outputStream) {
  * Starts the Firebase emulators, returns the result of `task(abortSignal)`, and stops them.
  * `abortSignal` aborts with `shutdownSignal`, and when the emulators exit first.
  */
-export async function runWithEmulators(shutdownSignal, task) {
+export async function runWithEmulators({ shutdownSignal, emulatorArguments = [] }, task) {
   const controller = new AbortController();
   const abortSignal = AbortSignal.any([shutdownSignal, controller.signal]);
-  const emulators = spawnEmulators(abortSignal);
+  const emulators = spawnEmulators(emulatorArguments, abortSignal);
   emulators.all.pipe(createWriteStream(EMULATOR_LOG_PATH));
   const emulatorExit = emulators.then(() => {
     controller.abort(new CommandError(`The Firebase emulators exited: see ${EMULATOR_LOG_PATH}.`));

@@ -9,9 +9,10 @@ export const HUB_PORT = 4400;
 
 /**
  * Runs `task(abortSignal)` while the emulators and the SMTP server are running, and returns its
- * result. Each email is written to the outbox and passed to the optional `onEmail`.
+ * result. Each email is written to the outbox and passed to the optional `onEmail`. The other
+ * options are those of `runWithEmulators`.
  */
-export async function runWithBackend({ shutdownSignal, onEmail }, task) {
+export async function runWithBackend({ onEmail, ...emulatorOptions }, task) {
   const { auth, firestore, functions, smtp } = PORTS;
   assertPrerequisitesInstalled();
   await assertPortsFree({ auth, firestore, functions, smtp, hub: HUB_PORT });
@@ -26,7 +27,7 @@ export async function runWithBackend({ shutdownSignal, onEmail }, task) {
   });
   try {
     console.log(`Starting the Firebase emulators (log: ${EMULATOR_LOG_PATH})`);
-    return await runWithEmulators(shutdownSignal, task);
+    return await runWithEmulators(emulatorOptions, task);
   } finally {
     await smtpServer.stop();
   }

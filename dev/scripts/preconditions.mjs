@@ -6,17 +6,20 @@ import { LOOPBACK_HOST } from '../emulators/emulatorSettings.mjs';
 import { CommandError } from './runCommand.mjs';
 
 const PREREQUISITES = [
-  { executable: 'java', message: 'Java is missing: install a JDK, version 21 or later.' },
+  // macOS has a `java` on `PATH` even without a JDK.
   {
-    executable: 'firebase',
+    checkCommand: 'java --version',
+    message: 'Java is missing: install a JDK, version 21 or later.',
+  },
+  {
+    checkCommand: 'command -v firebase',
     message: 'The Firebase CLI is missing: run "npm install --global firebase-tools".',
   },
 ];
 
-/** Runs each executable, because macOS has a `java` on `PATH` even without a JDK. */
 export function assertPrerequisitesInstalled() {
-  for (const { executable, message } of PREREQUISITES) {
-    if (spawnSync(executable, ['--version']).status !== 0) throw new CommandError(message);
+  for (const { checkCommand, message } of PREREQUISITES) {
+    if (spawnSync(checkCommand, { shell: true }).status !== 0) throw new CommandError(message);
   }
 }
 

@@ -3,7 +3,6 @@ import { execa } from 'execa';
 import jestConfig from '../../jest.config.js';
 import { runWithBackend } from './localBackend.mjs';
 import { CommandError, runCommand } from './runCommand.mjs';
-import { warmFunctions } from './warmFunctions.mjs';
 
 const USER_ARGUMENTS = process.argv.slice(2);
 
@@ -16,6 +15,9 @@ const BACKEND_PROJECTS = jestConfig.projects
 /** Jest's default on two cores is one worker, which idles while the emulators respond. */
 const DEFAULT_WORKER_COUNT = 2;
 const WORKER_OPTION_PATTERN = /^(-i|-w|--runInBand|--maxWorkers)/;
+
+/** Runs all functions in one process, one call at a time, instead of starting a process for each. */
+const EMULATOR_ARGUMENTS = ['--inspect-functions'];
 
 /** Uses `--ignoreProjects`, because Jest would merge a `--selectProjects` with the user's. */
 function spawnJest(ignoredProjects, extraArguments, options) {
@@ -60,15 +62,13 @@ async function runTests(shutdownSignal) {
   }
 
   if (hasBackendTests) {
-    await runWithBackend({ shutdownSignal }, async (abortSignal) => {
-      console.log('Warming the functions');
-      await warmFunctions(abortSignal);
-      await runJest({
+    await runWithBackend({ shutdownSignal, emulatorArguments: EMULATOR_ARGUMENTS }, (abortSignal) =>
+      runJest({
         ignoredProjects: BROWSER_PROJECTS,
         workerCount: DEFAULT_WORKER_COUNT,
         cancelSignal: abortSignal,
-      });
-    });
+      }),
+    );
   }
   if (hasBrowserTests) {
     await runJest({

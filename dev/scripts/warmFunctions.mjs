@@ -1,9 +1,3 @@
-import { availableParallelism } from 'node:os';
-
-import pMap from 'p-map';
-
-import { CALLABLES } from '../../functions/src/callables.js';
-import { connectAdminServices } from '../emulators/adminServices.mjs';
 import { getFunctionUrl } from '../emulators/emulatorSettings.mjs';
 import { SEED_CENTER } from '../seed/families.mjs';
 import { EMULATOR_LOG_PATH } from './emulatorProcess.mjs';
@@ -14,7 +8,7 @@ const HTTP_INSTANCE_COUNT = 6;
 
 const UNKNOWN_ID = '0'.repeat(32);
 
-/** Read-only calls that also load Firestore or the location table. Other callables refuse `{}`. */
+/** Read-only calls that also load Firestore or the location table. */
 const PAYLOADS_BY_CALLABLE = {
   browseItems: { ...SEED_CENTER, radiusMi: 5 },
   getItem: { itemId: UNKNOWN_ID },
@@ -37,7 +31,7 @@ function warmCallable(name, signal) {
   return requestFunction(getFunctionUrl(name), {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ data: PAYLOADS_BY_CALLABLE[name] ?? {} }),
+    body: JSON.stringify({ data: PAYLOADS_BY_CALLABLE[name] }),
     signal,
   });
 }
@@ -49,19 +43,8 @@ function warmHttpFunction(signal) {
   );
 }
 
-async function warmMessageTrigger() {
-  const { db } = connectAdminServices();
-  const messageRef = db.doc(`threads/${UNKNOWN_ID}/messages/${UNKNOWN_ID}`);
-  await messageRef.create({});
-  await messageRef.delete();
-  await db.terminate();
-}
-
-/** Invokes every function once, so that neither the app nor a test waits for a cold start. */
+/** Starts the functions that a guest's first screens call. Each other one starts at its first call. */
 export async function warmFunctions(signal) {
-  await warmMessageTrigger();
-  await pMap(Object.keys(CALLABLES), (name) => warmCallable(name, signal), {
-    concurrency: availableParallelism(),
-  });
+  await Promise.all(Object.keys(PAYLOADS_BY_CALLABLE).map((name) => warmCallable(name, signal)));
   await warmHttpFunction(signal);
 }
