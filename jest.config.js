@@ -8,16 +8,21 @@ const UNTRANSPILED_APP_PACKAGES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
-  'firebase',
-  '@firebase',
   '@gorhom',
   '@shopify/flash-list',
 ];
+
+/** Reading a global is slow in Jest's sandbox, so each module receives these as parameters. */
+const INJECTED_GLOBALS = ['Array', 'Math', 'Object'];
+
+const STACK_LIMIT_SETUP = '<rootDir>/__tests__/support/stackTraceLimit.js';
 
 function createNodeProject(name) {
   return {
     displayName: name,
     testEnvironment: 'node',
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
+    setupFiles: [STACK_LIMIT_SETUP],
     testMatch: [`<rootDir>/__tests__/${name}/**/*.test.js`],
     transform: {
       '\\.m?js$': [
@@ -29,21 +34,32 @@ function createNodeProject(name) {
 }
 
 function createPhoneProject(name, { watchPlugins, ...preset }) {
+  // Metro also compiles for Hermes, which needs fewer transforms than the preset's default engine.
+  const [transformer, { caller }] = preset.transform['\\.[jt]sx?$'];
+  const scriptTransform = [transformer, { caller: { ...caller, engine: 'hermes' } }];
   return {
     ...preset,
     displayName: name,
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     testMatch: ['<rootDir>/__tests__/{app,screens,acceptance}/**/*.test.js'],
     resolver: '<rootDir>/__tests__/support/phoneResolver.js',
     moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs', 'cjs'],
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { ...preset.transform, '\\.[jt]sx?$': scriptTransform, '\\.mjs$': scriptTransform },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_APP_PACKAGES.join('|')}))`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
     ],
-    setupFiles: ['<rootDir>/__tests__/support/phoneEnvironment.js', ...preset.setupFiles],
+    setupFiles: [
+      STACK_LIMIT_SETUP,
+      '<rootDir>/__tests__/support/phoneEnvironment.js',
+      ...preset.setupFiles,
+    ],
     setupFilesAfterEnv: [
+      '<rootDir>/__tests__/support/timerSetup.js',
       '<rootDir>/__tests__/support/nativeModuleMocks.js',
       '<rootDir>/__tests__/support/imageMocks.js',
+      '<rootDir>/__tests__/support/storeRegistry.js',
+      '<rootDir>/__tests__/support/consoleGuard.js',
     ],
   };
 }

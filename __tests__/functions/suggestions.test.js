@@ -10,6 +10,8 @@ import {
 } from '../../functions/src/suggestions/recognizeText.js';
 import { createMember, db, expectErrorCode, guest } from '../support/serverBackend.js';
 
+jest.mock('firebase-functions/logger');
+
 const NO_SUGGESTION = { title: null, category: null, ageRange: null };
 
 function renderPhoto(backgroundColor, svgContent = '') {

@@ -2,6 +2,7 @@ import { roundPoint } from '@porchling/functions/domain/distance';
 
 import { createHttpMember } from '../../dev/emulators/httpBackend.mjs';
 import { createScenarios } from '../../dev/emulators/scenarios.mjs';
+import { allocateTestPoint } from './testPoints';
 
 export {
   setDocumentTimes,
@@ -14,9 +15,9 @@ const MILES_PER_LATITUDE_DEGREE = 69.09;
 
 let testPoint;
 
-// Screen tests share one emulator project. A random point on the globe gives each its own Browse.
-beforeEach(() => {
-  testPoint = roundPoint({ lat: Math.random() * 90 - 50, lng: Math.random() * 340 - 170 });
+// Screen tests share one emulator project. A point of its own gives each an empty Browse.
+beforeEach(async () => {
+  testPoint = await allocateTestPoint();
 });
 
 /** Returns the point `milesNorth` of the current test's device location. */

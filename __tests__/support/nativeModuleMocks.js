@@ -2,7 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
 
-// A function's first call starts a process in the Functions emulator.
+// A call can queue behind another worker's calls in the Functions emulator.
 configure({ asyncUtilTimeout: 25_000 });
 
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { timeoutManager } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { signInWithCredential } from 'firebase/auth';
@@ -14,16 +13,9 @@ import { LOOPBACK_HOST } from '../../dev/emulators/emulatorSettings.mjs';
 import { createHttpClient } from '../../dev/emulators/httpBackend.mjs';
 import { useSessionStore } from '../../stores/sessionStore';
 import { getTestPoint } from './appScenarios';
+import { resetMemoryStores } from './storeRegistry';
 
 let runningApp = null;
-
-// The query cache's garbage collection timers would keep the Jest process alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearTimeout: (timeoutId) => clearTimeout(timeoutId),
-  clearInterval: (intervalId) => clearInterval(intervalId),
-});
 
 // Emulator responses and listener events arrive at any time, so they cannot be wrapped in `act`.
 beforeEach(() => {
@@ -67,6 +59,7 @@ async function stopApp() {
   runningApp = null;
   await firebase.auth.authStateReady();
   await deleteApp(firebase.auth.app);
+  resetMemoryStores();
   NetInfo.emitState({ isConnected: true, isInternetReachable: null });
 }
 
