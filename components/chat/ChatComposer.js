@@ -14,6 +14,8 @@ import { FooterBar } from '../layout/FooterBar';
 import { ShortcutChips } from './ShortcutChips';
 
 const MAX_INPUT_HEIGHT = 120;
+/** A longer name would wrap the placeholder and make the empty input taller. */
+const MAX_PLACEHOLDER_NAME_LENGTH = 12;
 
 const messageSchema = createTextSchema('message');
 
@@ -24,6 +26,7 @@ export function ChatComposer({ thread, onOpenSheet, onSend }) {
   const draft = useMessageDraft(thread.id);
   const isSendDisabled = Boolean(useDisabledReason());
   const { error } = messageSchema.safeParse(draft.text);
+  const { firstName } = thread.otherFamily;
   const isTooLong = draft.text.length > TEXT_LIMITS.message.max;
 
   function sendDraft() {
@@ -44,7 +47,9 @@ export function ChatComposer({ thread, onOpenSheet, onSend }) {
         <TextInput
           multiline
           aria-label="Message"
-          placeholder={`Message ${thread.otherFamily.firstName}`}
+          placeholder={
+            firstName.length > MAX_PLACEHOLDER_NAME_LENGTH ? 'Message' : `Message ${firstName}`
+          }
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.accent}
           value={draft.text}

@@ -12,11 +12,18 @@ import { FooterBar } from '../layout/FooterBar';
 function OwnListingButton({ itemId }) {
   const navigation = useNavigation();
   const item = useItem({ itemId }).data?.item;
-  const hasRequests = item?.status === 'available' && item.pendingRequestCount > 0;
+  if (item?.status === 'available' && item.pendingRequestCount > 0) {
+    return (
+      <Button
+        label="Choose another family"
+        onPress={() => navigation.replace('Requests', { itemId })}
+      />
+    );
+  }
   return (
     <Button
-      label={hasRequests ? 'Choose another family' : 'View your listing'}
-      onPress={() => navigation.navigate(hasRequests ? 'Requests' : 'ItemDetail', { itemId })}
+      label="View your listing"
+      onPress={() => navigation.navigate('ItemDetail', { itemId })}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { Card } from './Card';
@@ -8,7 +8,7 @@ import { PhotoThumbnail } from './Photo';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
-/** Below this width, `action` moves to its own line. */
+/** Below this width times the font scale, `action` moves to its own line. */
 const MIN_SUMMARY_WIDTH = 170;
 
 /**
@@ -26,13 +26,14 @@ export function ItemRow({
   footer,
   children,
 }) {
+  const flexBasis = MIN_SUMMARY_WIDTH * useWindowDimensions().fontScale;
   return (
     <Card style={styles.card}>
       <Row wraps gap="sm" style={styles.row}>
         <Touchable
           label={details ? `${title}, ${details}` : title}
           onPress={onPress}
-          style={styles.summary}
+          style={[styles.summary, { flexBasis }]}
         >
           <PhotoThumbnail photoUrl={photoUrl} blurhash={blurhash} size={photoSize} />
           <Column fills gap="xs">
@@ -56,7 +57,7 @@ const styles = StyleSheet.create({
   summary: {
     // Outweighs an `action` with `flexGrow`, which then widens only on a line of its own.
     flexGrow: 100,
-    flexBasis: MIN_SUMMARY_WIDTH,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

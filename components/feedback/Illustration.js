@@ -10,7 +10,8 @@ const MAX_WINDOW_HEIGHT_RATIO = 0.18;
 /** A decorative picture in a tinted circle. `name` is a key of `ILLUSTRATIONS`. */
 export function Illustration({ name, maxSize = 152 }) {
   const styles = useStyles();
-  const size = Math.min(maxSize, useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO);
+  const { height, fontScale } = useWindowDimensions();
+  const size = Math.min(maxSize, (height / fontScale) * MAX_WINDOW_HEIGHT_RATIO);
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
       <Image source={ILLUSTRATIONS[name]} accessibilityLabel="" style={styles.image} />

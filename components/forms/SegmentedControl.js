@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../contexts/ThemeContext';
@@ -6,9 +6,13 @@ import { playSelectionHaptic } from '../../utils/haptics';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 
+/** With larger text, the segments wrap onto more lines instead of breaking their words. */
+const MAX_SINGLE_LINE_FONT_SCALE = 1.3;
+
 /** A radio group in one line. `options` is an array of `{ value, label }`. */
 export function SegmentedControl({ label, options, value, onChange, textVariant = 'label' }) {
   const styles = useStyles();
+  const flexWrap = useWindowDimensions().fontScale > MAX_SINGLE_LINE_FONT_SCALE ? 'wrap' : 'nowrap';
 
   function selectOption(option) {
     playSelectionHaptic();
@@ -16,7 +20,7 @@ export function SegmentedControl({ label, options, value, onChange, textVariant 
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, { flexWrap }]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

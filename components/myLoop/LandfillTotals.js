@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 
 import { ILLUSTRATIONS } from '../../constants/illustrations';
-import { RADII, SIZES, SPACING } from '../../constants/theme';
+import { FIXED_HEIGHT_FONT_SCALE, RADII, SIZES, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../contexts/ThemeContext';
 import { formatCount, joinDetails } from '../../utils/textFormatting';
 import { Column, Row } from '../common/Flex';
@@ -18,7 +18,11 @@ export function LandfillTotals({ profile: { savedWeightKg, givenItemCount }, isI
       style={[styles.card, isInHeader && styles.headerCard]}
     >
       <Column fills gap="xxs">
-        <ThemedText variant="statistic" color="onPrimary">
+        <ThemedText
+          variant="statistic"
+          color="onPrimary"
+          maxFontSizeMultiplier={FIXED_HEIGHT_FONT_SCALE}
+        >
           {savedWeightKg}
           <ThemedText variant="section" color="onPrimary">
             {' kg'}

@@ -16,7 +16,12 @@ export function SwitchRow({ icon, label, description, isOn, disabled, onChange }
 
   const indicator = (
     <View aria-hidden style={styles.indicator}>
-      <Switch value={isOn} trackColor={{ true: colors.primary }} thumbColor={colors.onPrimary} />
+      <Switch
+        value={isOn}
+        trackColor={{ true: colors.primary, false: colors.secondaryText }}
+        ios_backgroundColor={colors.secondaryText}
+        thumbColor={colors.onPrimary}
+      />
     </View>
   );
 

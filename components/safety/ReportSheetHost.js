@@ -24,8 +24,8 @@ export function ReportSheetHost() {
       onClose={closeReportSheet}
     >
       {Boolean(target.messageText) && (
-        <ThemedText color="secondaryText" numberOfLines={2}>
-          {target.firstName}: “{target.messageText}”
+        <ThemedText color="secondaryText" numberOfLines={3}>
+          “{target.messageText}”
         </ThemedText>
       )}
       <ReportForm key={target.reportId} target={target} onSent={closeReportSheet} />

@@ -1,10 +1,14 @@
 import { DAY_MS } from '@porchling/functions/domain/durations';
+import { PAGE_SIZE } from '@porchling/functions/domain/limits';
 
 import { setDocumentTimes, setUserFields } from '../../emulators/httpBackend.mjs';
 import { buildListing, postItem, requestItem } from '../../emulators/scenarios.mjs';
 import { pressControl } from '../../preview/previewBrowser.mjs';
 import { renderPhoto } from '../../seed/renderPhoto.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
+
+const SCROLL_STEP_PX = 800;
+const SCROLL_WAIT_MS = 500;
 
 async function postPicturedItem(owner, title, emoji, background) {
   const photoUrl = await owner.uploadPhoto(await renderPhoto({ emoji, background }));
@@ -87,6 +91,37 @@ export async function captureRowStates({ openApp, captureScreen }) {
   await pressControl(page, /^Giving/, 'radio');
   await page.getByText('Past listings').evaluate((heading) => heading.scrollIntoView());
   await captureScreen(page, 'past-listings');
+}
+
+/** Scrolls to the row "Bear 1", which is the oldest and so is on the second page. */
+async function scrollToOldestRow(page) {
+  const oldestRow = page.getByRole('button', { name: /^Bear 1,/ });
+  await page
+    .getByRole('button', { name: /^Bear / })
+    .first()
+    .hover();
+  for (let stepIndex = 0; stepIndex < PAGE_SIZE && !(await oldestRow.count()); stepIndex += 1) {
+    await page.mouse.wheel(0, SCROLL_STEP_PX);
+    await page.waitForTimeout(SCROLL_WAIT_MS);
+  }
+  await oldestRow.evaluate((row) => row.scrollIntoView());
+}
+
+export async function captureSecondPages({ openApp, captureScreen }) {
+  const { createMember } = createSceneArea();
+  const giver = await createMember();
+  const requester = await createMember({ firstName: 'Jordan' });
+  for (let number = 1; number <= PAGE_SIZE + 2; number += 1) {
+    await requestItem(requester, await postItem(giver, { title: `Bear ${number}` }));
+  }
+
+  for (const [label, { email }] of Object.entries({ Giving: giver, Requests: requester })) {
+    const page = await openApp({ email });
+    await pressControl(page, /^My loop/, 'tab');
+    await pressControl(page, new RegExp(`^${label}`), 'radio');
+    await scrollToOldestRow(page);
+    await captureScreen(page, `${label.toLowerCase()}-second-page`);
+  }
 }
 
 export async function captureEmptyStates({ openApp, captureScreen }) {
