@@ -11,7 +11,10 @@ import { sharingCallables } from './sharing/callables.js';
 import { suggestionCallables } from './suggestions/callables.js';
 import { threadCallables } from './threads/callables.js';
 
-/** Every callable by name, as `{ schema, handler, allowsGuests?, runtimeOptions? }`. */
+/**
+ * Every callable by name, as `{ schema, handler, allowsGuests? }`, for in-process calls. It imports
+ * every area, so the deployed functions use `CALLABLE_GROUPS` instead.
+ */
 export const CALLABLES = {
   ...accountCallables,
   ...alertCallables,

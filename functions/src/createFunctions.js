@@ -2,9 +2,10 @@ import { onInit } from 'firebase-functions/core';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
 
-import { CALLABLES } from './callables.js';
+import { CALLABLE_GROUPS } from './callableGroups.js';
 import { FUNCTIONS_REGION } from './domain/region.js';
 import { invokeCallable } from './runtime/invokeCallable.js';
+import { RUNTIME_OPTIONS } from './runtime/runtimeOptions.js';
 
 /** Returns the last `X-Forwarded-For` entry. Google's front end appends it; a client can forge the others. */
 function getClientAddress(httpRequest) {
@@ -27,8 +28,9 @@ export function createFunctions({ createAdapters, secrets = [] }) {
     return { ...adapters, now: new Date(), userId: null, clientAddress: null };
   }
 
-  function createCallable(definition) {
-    return onCall({ ...baseOptions, ...definition.runtimeOptions }, (request) => {
+  function createCallable(name, loadDefinitions) {
+    return onCall({ ...baseOptions, ...RUNTIME_OPTIONS[name] }, async (request) => {
+      const { [name]: definition } = await loadDefinitions();
       const context = {
         ...createContext(),
         userId: request.auth?.uid ?? null,
@@ -40,7 +42,9 @@ export function createFunctions({ createAdapters, secrets = [] }) {
 
   return {
     ...Object.fromEntries(
-      Object.entries(CALLABLES).map(([name, definition]) => [name, createCallable(definition)]),
+      CALLABLE_GROUPS.flatMap(({ names, loadDefinitions }) =>
+        names.map((name) => [name, createCallable(name, loadDefinitions)]),
+      ),
     ),
 
     handleHttpRequest: onRequest({ ...baseOptions, memory: '1GiB' }, async (request, response) => {

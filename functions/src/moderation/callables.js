@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { documentIdSchema } from '../domain/commonSchemas.js';
 import { reportSchema } from '../domain/reportSchema.js';
 import { pageCursorSchema } from '../runtime/pagination.js';
-import { LONG_RUNNING_OPTIONS } from '../runtime/runtimeOptions.js';
 import { blockUser, unblockUser } from './blocks.js';
 import { createReport } from './createReport.js';
 import { listReports, REPORT_ORDERS } from './listReports.js';
@@ -26,9 +25,5 @@ export const moderationCallables = {
   unblockUser: { schema: userIdSchema, handler: unblockUser },
   createReport: { schema: reportSchema, handler: createReport },
   listReports: { schema: reportQueueSchema, handler: listReports },
-  moderateReport: {
-    schema: moderationSchema,
-    handler: moderateReport,
-    runtimeOptions: LONG_RUNNING_OPTIONS,
-  },
+  moderateReport: { schema: moderationSchema, handler: moderateReport },
 };
