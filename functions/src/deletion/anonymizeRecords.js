@@ -1,7 +1,7 @@
 import { removeJourneyUser } from '../domain/journey.js';
 import { eraseDeletedPartyData, readReportParties } from '../moderation/reportDocuments.js';
 import { readSnapshot } from '../runtime/documents.js';
-import { deleteDocuments, visitDocuments } from '../runtime/pagination.js';
+import { deleteDocuments, visitDocumentsConcurrently } from '../runtime/pagination.js';
 import { buildUserThreadsQuery } from '../threads/threadDocuments.js';
 
 const ANONYMOUS_PARTICIPANT = { firstName: null, neighborhoodName: null };
@@ -11,7 +11,7 @@ const ANONYMOUS_PARTICIPANT = { firstName: null, neighborhoodName: null };
  * document is read again, because the other family can change or delete it meanwhile.
  */
 function changeDocuments({ db }, query, applyChange) {
-  return visitDocuments(query.select(), ({ ref }) =>
+  return visitDocumentsConcurrently(query.select(), ({ ref }) =>
     db.runTransaction(async (transaction) => {
       const document = readSnapshot(await transaction.get(ref));
       if (document) await applyChange(transaction, ref, document);
@@ -34,7 +34,7 @@ export function anonymizeRequests(context, userId) {
 export async function anonymizeThreads(context, userId) {
   const query = buildUserThreadsQuery(context, userId);
   // Messages go first, so that a late `recordMessage` cannot restore the preview.
-  await visitDocuments(query.select(), ({ ref }) =>
+  await visitDocumentsConcurrently(query.select(), ({ ref }) =>
     deleteDocuments(ref.collection('messages').where('senderId', '==', userId)),
   );
   await changeDocuments(context, query, (transaction, ref, thread) => {

@@ -5,15 +5,17 @@ import { buildOwnItemsQuery } from '../items/listOwnItems.js';
 import { getReceivedItemRef } from '../journeys/receivedItems.js';
 import { deletePhotos } from '../media/listingPhotos.js';
 import { readPhotoMetadata } from '../media/photoDocuments.js';
-import { visitDocuments } from '../runtime/pagination.js';
+import { visitDocumentsConcurrently } from '../runtime/pagination.js';
 
 /** Withdraws the active listings of `ownerId`, which ends their reservations and requests. */
 export function withdrawListings(context, ownerId) {
-  return visitDocuments(buildOwnItemsQuery(context, { ownerId, group: 'active' }), ({ id }) =>
-    runItemTransaction(context, id, (transaction, item) => {
-      if (item?.ownerId !== ownerId || !isActiveStatus(item.status)) return;
-      return deactivateItem(transaction, context, { item, transitionName: 'withdraw' });
-    }),
+  return visitDocumentsConcurrently(
+    buildOwnItemsQuery(context, { ownerId, group: 'active' }),
+    ({ id }) =>
+      runItemTransaction(context, id, (transaction, item) => {
+        if (item?.ownerId !== ownerId || !isActiveStatus(item.status)) return;
+        return deactivateItem(transaction, context, { item, transitionName: 'withdraw' });
+      }),
   );
 }
 
@@ -35,7 +37,7 @@ async function anonymizeReceivedItem(transaction, context, item) {
 /** Deletes the items of `ownerId`. Call `withdrawListings` first. */
 export function deleteListings(context, ownerId) {
   const query = context.db.collection('items').where('ownerId', '==', ownerId);
-  return visitDocuments(query, ({ id, ref }) =>
+  return visitDocumentsConcurrently(query, ({ id, ref }) =>
     runItemTransaction(context, id, async (transaction, item) => {
       if (item?.ownerId !== ownerId) return;
       if (item.status === 'given') await anonymizeReceivedItem(transaction, context, item);

@@ -28,7 +28,7 @@ export function activateItem(transaction, context, { item, transitionName, owner
 }
 
 async function closeListing(transaction, context, item) {
-  const requests = await readPendingRequests(transaction, context, item);
+  const requests = await readPendingRequests(context, item);
   closeRequests(transaction, context, { item, requests, closeReason: 'itemUnavailable' });
   return {
     notifications: requests.map(({ requesterId }) =>

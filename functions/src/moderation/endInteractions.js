@@ -1,7 +1,7 @@
 import { buildItemNotification, runItemTransaction } from '../items/itemTransaction.js';
 import { closeRequests } from '../requests/closeRequests.js';
 import { readSnapshot } from '../runtime/documents.js';
-import { visitDocuments } from '../runtime/pagination.js';
+import { visitDocuments, visitDocumentsConcurrently } from '../runtime/pagination.js';
 import { endReservation } from '../threads/endReservation.js';
 import { buildUserThreadsQuery, closeThread } from '../threads/threadDocuments.js';
 
@@ -12,7 +12,7 @@ import { buildUserThreadsQuery, closeThread } from '../threads/threadDocuments.j
  */
 
 function closeOpenThreads(context, threadsQuery, actorId) {
-  return visitDocuments(threadsQuery.where('closed', '==', false), (snapshot) =>
+  return visitDocumentsConcurrently(threadsQuery.where('closed', '==', false), (snapshot) =>
     runItemTransaction(context, snapshot.get('itemId'), async (transaction, item) => {
       const thread = readSnapshot(await transaction.get(snapshot.ref));
       if (!thread || thread.closed) return;

@@ -20,7 +20,7 @@ export function chooseRecipient(context, { requestId }) {
     const status = getNextStatus(item, 'reserve');
     const [[chosenRequest], pendingRequests] = await Promise.all([
       readEligibleRequests(transaction, context, [request]),
-      readPendingRequests(transaction, context, item),
+      readPendingRequests(context, item),
     ]);
     if (chosenRequest?.status !== 'pending') throw createRequestNotPendingError(requestId);
 

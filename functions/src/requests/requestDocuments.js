@@ -30,9 +30,13 @@ export function buildItemRequestsQuery({ db }, item) {
     .where('ownerId', '==', item.ownerId);
 }
 
-export async function readPendingRequests(transaction, context, item) {
+/**
+ * Call it inside `runItemTransaction`. Every change to the pending requests also writes the item,
+ * so the item's lock guards the result, and the query takes no lock that other items could share.
+ */
+export async function readPendingRequests(context, item) {
   const query = buildItemRequestsQuery(context, item).where('status', '==', 'pending');
-  return (await transaction.get(query)).docs.map(readSnapshot);
+  return (await query.get()).docs.map(readSnapshot);
 }
 
 /**

@@ -39,8 +39,8 @@ export async function* scanPages(query, pageSize = SCAN_PAGE_SIZE) {
 }
 
 /**
- * Awaits `visitSnapshot(snapshot)` for each result of `query`. The calls are sequential, because
- * their transactions often lock the same item or block list.
+ * Awaits `visitSnapshot(snapshot)` for each result of `query`. The calls are sequential, for
+ * transactions that write the same item or block list.
  */
 export async function visitDocuments(query, visitSnapshot) {
   for await (const snapshots of scanPages(query)) {
@@ -48,9 +48,19 @@ export async function visitDocuments(query, visitSnapshot) {
   }
 }
 
-/** Deletes every result of `query`, each in its own commit: photos could exceed a batch's size. */
-export async function deleteDocuments(query) {
-  for await (const snapshots of scanPages(query.select())) {
-    await Promise.all(snapshots.map(({ ref }) => ref.delete()));
+/**
+ * Like `visitDocuments`, a page at a time, for calls that write no common document. It rejects only
+ * after the page has settled, so that no call continues after the response.
+ */
+export async function visitDocumentsConcurrently(query, visitSnapshot) {
+  for await (const snapshots of scanPages(query)) {
+    const visits = snapshots.map(visitSnapshot);
+    await Promise.allSettled(visits);
+    await Promise.all(visits);
   }
+}
+
+/** Deletes every result of `query`, each in its own commit: photos could exceed a batch's size. */
+export function deleteDocuments(query) {
+  return visitDocumentsConcurrently(query.select(), ({ ref }) => ref.delete());
 }

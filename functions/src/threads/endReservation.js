@@ -13,7 +13,8 @@ async function readReopenableRequests(transaction, context, item) {
   const query = buildItemRequestsQuery(context, item)
     .where('status', '==', 'declined')
     .where('declinedByReservation', '==', item.reservationNumber);
-  const { docs } = await transaction.get(query);
+  // A declined request changes only after its item or requester does, and `transaction` locks both.
+  const { docs } = await query.get();
   return readEligibleRequests(transaction, context, docs.map(readSnapshot));
 }
 
