@@ -17,6 +17,12 @@ const INJECTED_GLOBALS = ['Array', 'Math', 'Object'];
 
 const STACK_LIMIT_SETUP = '<rootDir>/__tests__/support/stackTraceLimit.js';
 
+/** These files of __tests__/screens have no platform-specific code, so one preset runs each. */
+const SKIPPED_SCREEN_TESTS = {
+  ios: ['browse', 'give', 'itemDetail', 'myLoop'],
+  android: ['alerts', 'chat', 'giveDrafts', 'updates'],
+};
+
 function createNodeProject(name) {
   return {
     displayName: name,
@@ -42,6 +48,7 @@ function createPhoneProject(name, { watchPlugins, ...preset }) {
     displayName: name,
     sandboxInjectedGlobals: INJECTED_GLOBALS,
     testMatch: ['<rootDir>/__tests__/{app,screens,acceptance}/**/*.test.js'],
+    testPathIgnorePatterns: SKIPPED_SCREEN_TESTS[name].map((file) => `/screens/${file}.test.js`),
     resolver: '<rootDir>/__tests__/support/phoneResolver.js',
     moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs', 'cjs'],
     transform: { ...preset.transform, '\\.[jt]sx?$': scriptTransform, '\\.mjs$': scriptTransform },
@@ -66,6 +73,7 @@ function createPhoneProject(name, { watchPlugins, ...preset }) {
 
 module.exports = {
   testTimeout: 60_000,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     ...['domain', 'rules', 'functions', 'tooling', 'browser'].map(createNodeProject),
     createPhoneProject('ios', iosPreset),

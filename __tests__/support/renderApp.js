@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, render, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { signInWithCredential } from 'firebase/auth';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { disableNetwork, doc, enableNetwork, getDocFromServer } from 'firebase/firestore';
 
 import App from '../../App';
 import { createDeviceFakes } from '../../dev/adapters/createDeviceFakes';
@@ -53,11 +53,20 @@ async function mountApp(options, adapters) {
   return adapters;
 }
 
+/**
+ * The emulator keeps running the listeners of a closed channel at every commit. A refused read on
+ * the same channel settles only after the unmounted app's unsubscriptions have arrived.
+ */
+function flushUnsubscriptions(db) {
+  return Promise.allSettled([getDocFromServer(doc(db, 'unreadable/document'))]);
+}
+
 async function stopApp() {
   if (!runningApp) return;
   const { firebase } = runningApp.adapters;
   runningApp = null;
   await firebase.auth.authStateReady();
+  await flushUnsubscriptions(firebase.db);
   await deleteApp(firebase.auth.app);
   resetMemoryStores();
   NetInfo.emitState({ isConnected: true, isInternetReachable: null });

@@ -13,7 +13,9 @@ const READY_MESSAGE = 'All emulators ready';
 const EMULATOR_VARIABLES = {
   METADATA_SERVER_DETECTION: 'none',
   FUNCTIONS_DISCOVERY_TIMEOUT: '60',
-  // Java's optimizing compiler uses more CPU time than it saves in a short session.
+  // Without a network, the CLI's check for a newer firebase-functions takes 10 s to time out.
+  npm_config_offline: 'true',
+  // Keeps Java's compiler and collector threads from competing with Jest and Metro for cores.
   JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
 };
 
