@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { disableNetwork } from 'firebase/firestore';
 
 import { openLink } from '../support/appLinks';
 import { createMember, postItem } from '../support/appScenarios';
@@ -17,9 +18,10 @@ const REQUEST_SHEET_TITLE = 'Say hello to Maya';
 /** Opens Maya's item as a guest and presses Request. Takes the options of `renderApp`. */
 async function requestAsGuest(options) {
   await postItem(await createMember());
-  await renderApp(options);
+  const adapters = await renderApp(options);
   await pressControl(/^Big cuddly bear/);
   await pressControl('Request');
+  return adapters;
 }
 
 describe('acceptance check 2: a guest who taps Request signs in and gets the Request sheet', () => {
@@ -42,6 +44,17 @@ describe('acceptance check 2: a guest who taps Request signs in and gets the Req
 
     await restartApp();
     expect(await screen.findByLabelText('First name')).toHaveDisplayValue('Sakura');
+    await completeProfileSetup();
+
+    await expectText(REQUEST_SHEET_TITLE);
+  });
+
+  test('after a Profile setup during which the profile listener emits nothing', async () => {
+    const { firebase } = await requestAsGuest({ account: { email: buildEmail() } });
+    await pressControl('Continue with Google');
+    await expectText('Set up your profile');
+    await disableNetwork(firebase.db);
+
     await completeProfileSetup();
 
     await expectText(REQUEST_SHEET_TITLE);

@@ -10,6 +10,14 @@ import { expectText, openTab, pressControl, typeText } from '../support/userActi
 
 const ADDRESS = '12 Elm St #4 & Oak';
 
+let currentTimeSpy;
+
+afterEach(() => currentTimeSpy?.mockRestore());
+
+function mockCurrentTime(now) {
+  currentTimeSpy = jest.spyOn(currentTime, 'useCurrentTime').mockReturnValue(now);
+}
+
 async function createSharedSpot(options) {
   const scenario = await createReservation(options);
   const { giver, threadId } = scenario;
@@ -125,6 +133,7 @@ describe('pickup arrangements', () => {
   });
 
   test('a time is proposed with the day and time chips', async () => {
+    mockCurrentTime(new Date());
     const { giver, recipient } = await createReservation();
     await renderChat(recipient, giver);
 
@@ -159,14 +168,7 @@ describe('pickup arrangements', () => {
 });
 
 describe('after the agreed time', () => {
-  let currentTimeSpy;
-
-  beforeEach(() => {
-    const now = new Date(Date.now() + DAY_MS + 10 * MINUTE_MS);
-    currentTimeSpy = jest.spyOn(currentTime, 'useCurrentTime').mockReturnValue(now);
-  });
-
-  afterEach(() => currentTimeSpy.mockRestore());
+  beforeEach(() => mockCurrentTime(new Date(Date.now() + DAY_MS + 10 * MINUTE_MS)));
 
   test('the giver can choose another family from the earlier requests', async () => {
     const { giver, recipient } = await createAgreedPickup({ requestCount: 2 });

@@ -66,7 +66,7 @@ test.each([
         expect(containsPoint(computeCircleBounds(center, radiusMi), point)).toBe(true);
       },
     ),
-    { numRuns: 1000 },
+    { numRuns: 1000, seed: 1 },
   );
 });
 
@@ -82,7 +82,7 @@ test('the octagon excludes points at 116% of the radius in the contiguous United
         expect(containsPoint(computeCircleBounds(center, radiusMi), point)).toBe(false);
       },
     ),
-    { numRuns: 1000 },
+    { numRuns: 1000, seed: 1 },
   );
 });
 

@@ -52,6 +52,7 @@ test("the largest browse query is within Firestore's limits at any origin", () =
     ),
     {
       numRuns: 500,
+      seed: 1,
       examples: [
         [9000, 0],
         [-9000, 18000],
