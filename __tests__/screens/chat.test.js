@@ -251,7 +251,7 @@ describe('a closed chat', () => {
     expect(screen.getByRole('button', { name: 'See what else is nearby' })).toBeEnabled();
   });
 
-  test('a giver who cancels the pickup is offered the earlier requests', async () => {
+  test('a giver who cancels the pickup gets the earlier requests in place of the chat', async () => {
     const { giver, recipient } = await createReservation({ requestCount: 2 });
     await renderChat(giver, recipient);
 
@@ -262,5 +262,8 @@ describe('a closed chat', () => {
     await pressControl('Choose another family');
 
     expect(await screen.findByRole('button', { name: 'Choose Ana' })).toBeOnTheScreen();
+    expect(
+      screen.queryByText(CANCELLED_TEXT, { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
   });
 });

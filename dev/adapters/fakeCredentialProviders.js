@@ -17,7 +17,7 @@ function FakeAppleButton({ onPress, isDark, style }) {
       style={[styles.appleButton, { backgroundColor }, style]}
     >
       <Icon name="logo-apple" color={color} />
-      <ThemedText variant="cardTitle" color={color}>
+      <ThemedText variant="cardTitle" color={color} allowFontScaling={false}>
         Continue with Apple
       </ThemedText>
     </Touchable>
