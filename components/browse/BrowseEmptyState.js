@@ -1,5 +1,7 @@
 import { MAX_RADIUS_MI } from '@porchling/functions/domain/distance';
+import { View } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useDisabledReason } from '../../hooks/useAvailability';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOpenGive } from '../../hooks/useOpenGive';
@@ -14,11 +16,12 @@ import { BrowseRadiusSlider } from './BrowseRadiusSlider';
 
 function NoMatchState({ search, isCompact }) {
   const suggestedQuery = search.query && suggestSpelling(search.query);
+  const message = `Nothing for ${describeFilters(search)} within ${search.radiusMi} mi right now.`;
   return (
     <EmptyState
       illustration={!isCompact && 'magnifyingGlass'}
       title="No matches yet"
-      message={`Nothing for ${describeFilters(search)} within ${search.radiusMi} mi right now.`}
+      message={isCompact && suggestedQuery ? null : message}
     >
       {suggestedQuery && (
         <Button
@@ -60,5 +63,9 @@ export function BrowseEmptyState({ search }) {
   // In a short window, the full content would extend behind the tab bar.
   const isCompact = useIsShortWindow();
   const State = hasFilters(search) ? NoMatchState : EmptyAreaState;
-  return <State search={search} isCompact={isCompact} />;
+  return (
+    <View style={{ marginTop: isCompact ? 0 : -SPACING.md }}>
+      <State search={search} isCompact={isCompact} />
+    </View>
+  );
 }
