@@ -1,3 +1,5 @@
+const { buildSharePath, SIGN_IN_PATH } = require('@porchling/functions/domain/links');
+
 const { createBaseConfig } = require('./config/baseConfig');
 const { parseEnvironment } = require('./config/environment');
 
@@ -29,8 +31,8 @@ module.exports = function createReleaseConfig() {
           autoVerify: true,
           category: ['BROWSABLE', 'DEFAULT'],
           data: [
-            { scheme: 'https', host: linkHost, pathPrefix: '/s/' },
-            { scheme: 'https', host: linkHost, path: '/sign-in' },
+            { scheme: 'https', host: linkHost, pathPrefix: buildSharePath('') },
+            { scheme: 'https', host: linkHost, path: SIGN_IN_PATH },
           ],
         },
       ],

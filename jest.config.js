@@ -10,6 +10,7 @@ const UNTRANSPILED_APP_PACKAGES = [
   'standard-navigation',
   '@gorhom',
   '@shopify/flash-list',
+  'p-timeout',
 ];
 
 /** Reading a global is slow in Jest's sandbox, so each module receives these as parameters. */
@@ -36,6 +37,7 @@ function createNodeProject(name) {
         { configFile: false, presets: [['@babel/preset-env', { targets: { node: 'current' } }]] },
       ],
     },
+    transformIgnorePatterns: ['/node_modules/(?!p-timeout/)'],
   };
 }
 

@@ -1,4 +1,5 @@
 const { DARK_COLORS, LIGHT_COLORS } = require('@porchling/functions/domain/brand');
+const { APP_URL_SCHEME } = require('@porchling/functions/domain/links');
 const { ANDROID_CHANNEL_ID } = require('@porchling/functions/domain/notificationTypes');
 
 const { description, version } = require('../package.json');
@@ -19,7 +20,7 @@ function createBaseConfig({ assetsDirectory }) {
     slug: 'porchling',
     description,
     version,
-    scheme: 'porchling',
+    scheme: APP_URL_SCHEME,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',

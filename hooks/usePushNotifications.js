@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@porchling/functions/domain/durations';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import pTimeout from 'p-timeout';
 import { useCallback, useEffect } from 'react';
 
 import { useAdapters } from '../contexts/AdaptersContext';
@@ -93,11 +94,6 @@ export function useDisablePush() {
       token && call('unregisterDeviceToken', { token }).catch(reportFailure),
       pushService.unregister().catch(reportFailure),
     ]);
-    let timeoutId;
-    const timeout = new Promise((resolve) => {
-      timeoutId = setTimeout(resolve, UNREGISTER_TIMEOUT_MS);
-    });
-    await Promise.race([removals, timeout]);
-    clearTimeout(timeoutId);
+    await pTimeout(removals, { milliseconds: UNREGISTER_TIMEOUT_MS, fallback: () => null });
   };
 }

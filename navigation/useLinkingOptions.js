@@ -1,4 +1,5 @@
 import { documentIdSchema } from '@porchling/functions/domain/commonSchemas';
+import { buildAppUrl, buildSharePath, SIGN_IN_PATH } from '@porchling/functions/domain/links';
 import { emailSchema, signInCodeSchema } from '@porchling/functions/domain/signInSchema';
 import { CommonActions, getStateFromPath } from '@react-navigation/native';
 import { useMemo } from 'react';
@@ -8,9 +9,7 @@ import { z } from 'zod';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useSessionStore } from '../stores/sessionStore';
 
-const URL_SCHEME_PREFIX = 'porchling://';
-
-const PATH_CONFIG = { screens: { ItemDetail: 's/:slug', SignInCode: 'sign-in' } };
+const PATH_CONFIG = { screens: { ItemDetail: buildSharePath(':slug'), SignInCode: SIGN_IN_PATH } };
 
 /** Any app can open a link, so a screen receives only these validated params. */
 const PARAM_SCHEMAS = {
@@ -36,7 +35,7 @@ export function useLinkingOptions() {
   const { publicBaseUrl } = useAdapters().settings;
   return useMemo(
     () => ({
-      prefixes: [publicBaseUrl, URL_SCHEME_PREFIX],
+      prefixes: [publicBaseUrl, buildAppUrl('/')],
       // The default has a 150 ms timeout, which drops the link on a slow cold start.
       getInitialURL: () => Linking.getInitialURL(),
       getStateFromPath: parseLinkPath,

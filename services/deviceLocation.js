@@ -1,5 +1,6 @@
 import { roundPoint } from '@porchling/functions/domain/distance';
 import { SECOND_MS } from '@porchling/functions/domain/durations';
+import pTimeout from 'p-timeout';
 
 import { createCodedError } from '../utils/errors';
 import { callFunction } from './callables';
@@ -8,15 +9,10 @@ export const LOCATION_TIMEOUT_MS = 8 * SECOND_MS;
 
 /** Rejects if `locationProvider.getCurrentPoint` has not settled after `LOCATION_TIMEOUT_MS`. */
 function readCurrentPoint(locationProvider) {
-  return new Promise((resolve, reject) => {
-    const timeoutId = setTimeout(
-      () => reject(new Error(`getCurrentPoint timed out after ${LOCATION_TIMEOUT_MS} ms`)),
-      LOCATION_TIMEOUT_MS,
-    );
-    locationProvider
-      .getCurrentPoint()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timeoutId));
+  const message = `getCurrentPoint timed out after ${LOCATION_TIMEOUT_MS} ms`;
+  return pTimeout(locationProvider.getCurrentPoint(), {
+    milliseconds: LOCATION_TIMEOUT_MS,
+    message,
   });
 }
 

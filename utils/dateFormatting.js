@@ -23,7 +23,7 @@ export function formatDayAndTime(time, now = Date.now()) {
 }
 
 /** Returns "just now" or "2 hours ago". */
-export function formatTimeAgo(time, now = Date.now()) {
+export function formatElapsedTime(time, now = Date.now()) {
   if (now - time < MINUTE_MS) return 'just now';
   return formatDistanceStrict(time, now, { addSuffix: true, roundingMethod: 'floor' });
 }

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
-import { formatTimeAgo } from './dateFormatting';
+import { formatElapsedTime } from './dateFormatting';
 import { formatCount, formatFirstName, formatOrdinal, joinDetails } from './textFormatting';
 
 /*
@@ -41,7 +41,7 @@ export function describeListing(item) {
   }
   return {
     tag,
-    caption: `Listed ${formatTimeAgo(item.listedAt)}`,
+    caption: `Listed ${formatElapsedTime(item.listedAt)}`,
     route: buildItemRoute(item.id),
     threadId: item.status === 'reserved' ? item.threadId : null,
   };
@@ -63,7 +63,7 @@ export function describeRequest(request) {
   if (status === 'pending') {
     return {
       tag: { label: 'Waiting', icon: 'time-outline', tone: 'warning' },
-      caption: joinDetails(giverName, formatTimeAgo(request.createdAt)),
+      caption: joinDetails(giverName, formatElapsedTime(request.createdAt)),
       route: buildItemRoute(itemId),
     };
   }

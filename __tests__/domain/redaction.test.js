@@ -31,6 +31,14 @@ test('a pickup note with the words of the placeholder does not redact the placeh
   expect(redactPrivateDetails('Come to 12 Elm St', thread)).toBe('Come to [pickup spot removed]');
 });
 
+test('a gate code is redacted after the pickup spot was erased', () => {
+  const thread = { pickupSpot: null, pickupNote: null };
+
+  expect(redactPrivateDetails('Bring $20 to 12 Elm St, gate code 7731', thread)).toBe(
+    'Bring $20 to [address removed], gate code [number removed]',
+  );
+});
+
 test('a street address is redacted without a thread', () => {
   expect(redactPrivateDetails('I live at 77 Alder Avenue.', null)).toBe(
     'I live at [address removed].',

@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
-import { normalizeText } from '../../functions/src/domain/textNormalization.js';
+import { normalizeUserText } from '../../functions/src/domain/textNormalization.js';
 import {
   createPublicTextSchema,
   createTextSchema,
 } from '../../functions/src/domain/textSchemas.js';
 
-describe('normalizeText', () => {
+describe('normalizeUserText', () => {
   test.each([
     ['extra spaces', ' \tRain\u00a0  boots ', 'Rain boots'],
     ['line breaks', 'Rain\r\nboots\u2028size 5', 'Rain boots size 5'],
@@ -18,7 +18,7 @@ describe('normalizeText', () => {
     ['text with no visible character', '\u3164\u200d\ufe0f', ''],
     ['a long run of combining marks', `x${'\u0316'.repeat(50)}`, `x${'\u0316'.repeat(8)}`],
   ])('normalizes %s', (_description, text, expectedText) => {
-    expect(normalizeText(text)).toBe(expectedText);
+    expect(normalizeUserText(text)).toBe(expectedText);
   });
 
   test.each([
@@ -29,11 +29,11 @@ describe('normalizeText', () => {
     ['Chinese punctuation', '九成新，免费！'],
     ['fractions and signs', 'LEGO™ size 5½'],
   ])('preserves %s', (_description, text) => {
-    expect(normalizeText(text)).toBe(text);
+    expect(normalizeUserText(text)).toBe(text);
   });
 
   test('keeps at most one blank line in multiline text', () => {
-    expect(normalizeText('One \r\n two\n \n\n\nthree\n', { isMultiline: true })).toBe(
+    expect(normalizeUserText('One \r\n two\n \n\n\nthree\n', { isMultiline: true })).toBe(
       'One\ntwo\n\nthree',
     );
   });
@@ -44,8 +44,8 @@ describe('normalizeText', () => {
 
     fc.assert(
       fc.property(fc.string({ unit }), fc.boolean(), (text, isMultiline) => {
-        const normalizedText = normalizeText(text, { isMultiline });
-        expect(normalizeText(normalizedText, { isMultiline })).toBe(normalizedText);
+        const normalizedText = normalizeUserText(text, { isMultiline });
+        expect(normalizeUserText(normalizedText, { isMultiline })).toBe(normalizedText);
       }),
       { numRuns: 5000, seed: 1 },
     );

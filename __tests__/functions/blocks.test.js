@@ -50,16 +50,17 @@ describe.each([
   });
 });
 
-test('a block stores the name that the blocked users list shows', async () => {
+test('a block stores the first name of the blocked user and no other profile field', async () => {
   const { owner, viewer } = await createNeighbors();
 
   await blockUser(owner, viewer);
 
-  expect(await getDocument(`blocks/${owner.id}_${viewer.id}`)).toMatchObject({
+  expect(await getDocument(`blocks/${owner.id}_${viewer.id}`)).toEqual({
+    id: `${owner.id}_${viewer.id}`,
     blockerId: owner.id,
     blockedId: viewer.id,
     blockedFirstName: 'Jordan',
-    blockedNeighborhoodName: 'Sellwood',
+    createdAt: expect.anything(),
   });
 });
 

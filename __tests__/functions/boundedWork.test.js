@@ -1,7 +1,7 @@
 import { Query } from 'firebase-admin/firestore';
 
 import { CALLABLE_GROUPS } from '../../functions/src/callableGroups.js';
-import { CALLABLES } from '../../functions/src/callables.js';
+import { CALLABLES } from '../../dev/emulators/callables.mjs';
 import { visitDocumentsConcurrently } from '../../functions/src/runtime/pagination.js';
 import { createListedItem, getStoredItem } from '../support/giveawayState.js';
 import { buildProfile, db } from '../support/serverBackend.js';

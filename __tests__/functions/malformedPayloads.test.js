@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { CALLABLES } from '../../functions/src/callables.js';
+import { CALLABLES } from '../../dev/emulators/callables.mjs';
 import { ignoreRefusal } from '../support/callOutcomes.js';
 import { createAccount, createMember, expectErrorCode, guest } from '../support/serverBackend.js';
 import { MUTATION_BUILDERS, QUERY_BUILDERS } from '../support/validCalls.js';

@@ -6,7 +6,7 @@ import { POLICY_IDS } from '@porchling/functions/domain/policies';
 import { doc, getDoc, setLogLevel } from 'firebase/firestore';
 
 import { LOOPBACK_HOST, PORTS } from '../../dev/emulators/emulatorSettings.mjs';
-import { CALLABLES } from '../../functions/src/callables.js';
+import { CALLABLES } from '../../dev/emulators/callables.mjs';
 import { findOccurrences, readAllDocuments } from '../support/databaseScan.js';
 import { getStoredItem } from '../support/giveawayState.js';
 import {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { CATEGORY_ICONS } from '../../constants/categoryIcons';
 import { SIZES, SPACING } from '../../constants/theme';
 import { describeFilters } from '../../utils/browseSearch';
-import { formatTimeAgo } from '../../utils/dateFormatting';
+import { formatElapsedTime } from '../../utils/dateFormatting';
 import { Card } from '../common/Card';
 import { Column } from '../common/Flex';
 import { IconButton } from '../common/IconButton';
@@ -16,7 +16,7 @@ export function AlertCard({ alert, canRemove, onOpen, onRemove }) {
   const filterText = describeFilters(alert);
   const areaText = `${alert.locationName} · within ${alert.radiusMi} mi`;
   const matchText = alert.lastMatchedAt
-    ? `Matched ${formatTimeAgo(alert.lastMatchedAt)}`
+    ? `Matched ${formatElapsedTime(alert.lastMatchedAt)}`
     : 'Watching';
 
   return (

@@ -1,6 +1,6 @@
 import { CATEGORIES, CONDITION_LABELS } from '@porchling/functions/domain/categories';
 
-import { formatTimeAgo } from '../../utils/dateFormatting';
+import { formatElapsedTime } from '../../utils/dateFormatting';
 import { joinDetails, preventLineBreaks } from '../../utils/textFormatting';
 import { Column, Row } from '../common/Flex';
 import { Tag } from '../common/Tag';
@@ -11,7 +11,7 @@ export function ItemHeading({ item }) {
     item.isOwn ? 'Your listing' : item.ownerFirstName,
     item.neighborhoodName,
     !item.isOwn && preventLineBreaks(item.distanceLabel),
-    preventLineBreaks(formatTimeAgo(item.listedAt)),
+    preventLineBreaks(formatElapsedTime(item.listedAt)),
   );
   return (
     <Column>

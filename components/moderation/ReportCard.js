@@ -1,6 +1,6 @@
 import { REPORT_REASON_LABELS } from '@porchling/functions/domain/reportSchema';
 
-import { formatTimeAgo } from '../../utils/dateFormatting';
+import { formatElapsedTime } from '../../utils/dateFormatting';
 import { joinDetails } from '../../utils/textFormatting';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Flex';
@@ -43,7 +43,7 @@ export function ReportCard({ report }) {
           <ThemedText variant="caption" color="secondaryText">
             {joinDetails(
               `Reported by ${reporterFirstName ?? 'a neighbor'}`,
-              formatTimeAgo(createdAt),
+              formatElapsedTime(createdAt),
             )}
           </ThemedText>
         </Column>

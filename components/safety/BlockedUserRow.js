@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useAvailability';
 import { useUnblockUser } from '../../hooks/useBlocks';
+import { formatElapsedTime } from '../../utils/dateFormatting';
 import { formatFirstName } from '../../utils/textFormatting';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -22,7 +23,7 @@ export function BlockedUserRow({ block }) {
         <Column fills gap="xxs">
           <ThemedText variant="cardTitle">{firstName}</ThemedText>
           <ThemedText variant="caption" color="secondaryText">
-            {block.blockedNeighborhoodName}
+            Blocked {formatElapsedTime(block.createdAt)}
           </ThemedText>
         </Column>
       </Row>

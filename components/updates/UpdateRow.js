@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme';
 import { UPDATE_TYPES } from '../../constants/updateTypes';
 import { useOpenUpdate } from '../../hooks/useUpdates';
-import { formatTimeAgo } from '../../utils/dateFormatting';
+import { formatElapsedTime } from '../../utils/dateFormatting';
 import { Card } from '../common/Card';
 import { Column } from '../common/Flex';
 import { Icon } from '../common/Icon';
@@ -16,7 +16,7 @@ export function UpdateRow({ update, isUnread }) {
   const openUpdate = useOpenUpdate();
   const { title, body } = describeNotification(update);
   const { icon, tone } = UPDATE_TYPES[update.type];
-  const timeAgo = formatTimeAgo(update.createdAt);
+  const timeAgo = formatElapsedTime(update.createdAt);
 
   return (
     <Card

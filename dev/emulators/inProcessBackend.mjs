@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import { deleteApp } from 'firebase-admin/app';
 
-import { CALLABLES } from '../../functions/src/callables.js';
+import { CALLABLES } from './callables.mjs';
 import { readSnapshot } from '../../functions/src/runtime/documents.js';
 import { invokeCallable } from '../../functions/src/runtime/invokeCallable.js';
 import { createFakeMailSender, createFakePushSender } from '../functions/fakeSenders.mjs';

@@ -5,7 +5,7 @@ import { onCall, onRequest } from 'firebase-functions/https';
 import { CALLABLE_GROUPS } from './callableGroups.js';
 import { FUNCTIONS_REGION } from './domain/region.js';
 import { invokeCallable } from './runtime/invokeCallable.js';
-import { RUNTIME_OPTIONS } from './runtime/runtimeOptions.js';
+import { MAX_INSTANCE_COUNT, RUNTIME_OPTIONS } from './runtime/runtimeOptions.js';
 
 /** Returns the last `X-Forwarded-For` entry. Google's front end appends it; a client can forge the others. */
 function getClientAddress(httpRequest) {
@@ -17,7 +17,7 @@ function getClientAddress(httpRequest) {
  * are readable, and returns `{ db, auth, settings, mailSender, pushSender }`.
  */
 export function createFunctions({ createAdapters, secrets = [] }) {
-  const baseOptions = { region: FUNCTIONS_REGION, secrets };
+  const baseOptions = { region: FUNCTIONS_REGION, maxInstances: MAX_INSTANCE_COUNT, secrets };
   let adapters;
   let httpApp;
   onInit(() => {

@@ -1,7 +1,7 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
-import { matchesSearch } from '../browse/matchesSearch.js';
+import { isSearchMatch } from '../browse/isSearchMatch.js';
 import { getBlockedUserIds } from '../moderation/blockLists.js';
 import { notifyUsers } from '../notifications/notifyUsers.js';
 import { readSnapshot } from '../runtime/documents.js';
@@ -35,7 +35,7 @@ async function sendAlertNotifications(context, item) {
       ({ userId, lat, lng, radiusMi, criteria }) =>
         userId !== item.ownerId &&
         !blockedUserIds.has(userId) &&
-        matchesSearch(item, { origin: { lat, lng }, radiusMi, criteria }),
+        isSearchMatch(item, { origin: { lat, lng }, radiusMi, criteria }),
     );
 
     const notifications = [];

@@ -4,7 +4,7 @@ import { projectItemCard } from '../items/itemCard.js';
 import { getBlockedUserIds } from '../moderation/blockLists.js';
 import { readSnapshot } from '../runtime/documents.js';
 import { buildBrowseQuery } from './browseQuery.js';
-import { matchesSearch } from './matchesSearch.js';
+import { isSearchMatch } from './isSearchMatch.js';
 
 /** The limit of each successive read in one call. Their sum is the read budget. */
 export const READ_LIMITS = [32, 64, 128, 256];
@@ -38,7 +38,7 @@ export async function browseItems(context, { lat, lng, radiusMi, cursor, ...filt
   const { items, nextCursor } = await readMatchingPage(
     buildBrowseQuery(db, search),
     cursor,
-    (item) => !blockedUserIds.has(item.ownerId) && matchesSearch(item, search),
+    (item) => !blockedUserIds.has(item.ownerId) && isSearchMatch(item, search),
   );
   return {
     items: items.map((item) => projectItemCard(item, { viewerId: userId, origin })),

@@ -79,7 +79,7 @@ function buildPrivacySections({ supportEmail }) {
       paragraphs: [
         'Anyone, even without an account, can see your listings with your first name, neighborhood and rough distance, and can share a link to one. An item’s journey shows the first name, neighborhood and month of each family that listed it.',
         'Your request note goes only to the giver. A chat and its pickup spot are visible only to the two families in it.',
-        'When something is reported, moderators see a copy of it, without the pickup spot, and the reporter’s first name. If a giver reports you, that includes your latest request note to them. We don’t tell a family who reported or blocked them.',
+        'When something is reported, moderators see a copy of it and the reporter’s first name. They can’t open your chat or its pickup spot, and we remove the addresses and contact details that we recognize from a reported message. If a giver reports you, that includes your latest request note to them. We don’t tell a family who reported or blocked them.',
       ],
     },
     {

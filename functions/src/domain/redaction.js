@@ -4,6 +4,7 @@ import { foldText } from './textNormalization.js';
 const PICKUP_SPOT_PLACEHOLDER = '[pickup spot removed]';
 /** A noncharacter that stands for the placeholder, whose words a later phrase could match. */
 const PICKUP_SPOT_MARKER = '\ufdd0';
+const NUMBER_PLACEHOLDER = '[number removed]';
 const CONTACT_PLACEHOLDERS = {
   address: '[address removed]',
   email: '[email removed]',
@@ -47,14 +48,17 @@ function splitFragments(text) {
 /**
  * Returns `text` without the pickup spot and note of `thread`, which may be null. Every street
  * address, email and phone number is replaced too, because the spot may already be erased from the
- * thread. Text with nothing to replace is returned unchanged.
+ * thread, and so is every long number if it is. Text with nothing to replace is returned unchanged.
  */
 export function redactPrivateDetails(text, thread) {
   const foldedText = foldText(text);
   const pickupTexts = [thread?.pickupSpot, thread?.pickupNote].filter(Boolean).map(foldText);
   // Fragments come last: without its house number, the rest of an address would not be detected.
   const partlyRedactedText = redactContactInfo(pickupTexts.reduce(redactPhrase, foldedText));
-  const redactedText = pickupTexts.flatMap(splitFragments).reduce(redactPhrase, partlyRedactedText);
+  const redactedText =
+    thread?.pickupSpot === null
+      ? partlyRedactedText.replace(LONG_NUMBERS, NUMBER_PLACEHOLDER)
+      : pickupTexts.flatMap(splitFragments).reduce(redactPhrase, partlyRedactedText);
   if (redactedText === foldedText) return text;
   return redactedText.replaceAll(PICKUP_SPOT_MARKER, PICKUP_SPOT_PLACEHOLDER);
 }

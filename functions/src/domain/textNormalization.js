@@ -32,7 +32,7 @@ function normalizePunctuation(text) {
  * invisible characters. Line breaks become spaces unless `isMultiline`. Text with CJK characters
  * keeps its punctuation, which is full-width by convention.
  */
-export function normalizeText(text, { isMultiline = false } = {}) {
+export function normalizeUserText(text, { isMultiline = false } = {}) {
   const punctuatedText = CJK_CHARACTER.test(text) ? text : normalizePunctuation(text);
   const normalizedText = punctuatedText
     .replace(SURROGATES, '$1')
@@ -62,5 +62,5 @@ export function foldText(text) {
     .normalize('NFKD')
     .replace(LATIN_DIACRITICS, '')
     .replace(DASHES, '-');
-  return normalizePunctuation(normalizeText(decomposedText, { isMultiline: true }));
+  return normalizePunctuation(normalizeUserText(decomposedText, { isMultiline: true }));
 }

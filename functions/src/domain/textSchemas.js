@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { findContactInfo } from './contactCheck.js';
 import { TEXT_LIMITS } from './limits.js';
 import { findObscenity } from './obscenityCheck.js';
-import { normalizeText } from './textNormalization.js';
+import { normalizeUserText } from './textNormalization.js';
 
 /** Input longer than this multiple of its limit is refused without being normalized. */
 const MAX_RAW_LENGTH_FACTOR = 4;
@@ -69,7 +69,7 @@ export function createTextSchema(limitName, options = {}) {
     .max(max, tooLongMessage);
 
   return (min === 0 ? rawSchema.nullish() : rawSchema)
-    .transform((text) => normalizeText(text ?? '', { isMultiline }))
+    .transform((text) => normalizeUserText(text ?? '', { isMultiline }))
     .pipe(lengthSchema)
     .pipe(z.string().superRefine((text, context) => applyChecks(text, checks, context)));
 }

@@ -26,11 +26,11 @@ export async function blockUser(context, { userId: blockedId }) {
     const blockedUser = await getOtherMember(transaction, context, blockedId);
     if ((await transaction.get(blockRef)).exists) return;
 
+    // No neighborhood is stored: a blocked user could otherwise read it by blocking in return.
     transaction.create(blockRef, {
       blockerId,
       blockedId,
       blockedFirstName: blockedUser.firstName,
-      blockedNeighborhoodName: blockedUser.neighborhoodName,
       createdAt: now,
     });
     updateBlockLists(transaction, context, { blockerId, blockedId }, FieldValue.arrayUnion);

@@ -1,3 +1,5 @@
+import pTimeout from 'p-timeout';
+
 import { DAY_MS, SECOND_MS } from '../domain/durations.js';
 import { createApnsSender } from './apnsSender.js';
 import { createFcmSender } from './fcmSender.js';
@@ -12,12 +14,8 @@ const PUSH_TTL_MS = DAY_MS;
 export const PUSH_TIMEOUT_MS = 5 * SECOND_MS;
 
 function sendWithTimeout(sender, push) {
-  let timer;
-  const timeout = new Promise((_resolve, reject) => {
-    const message = `${push.platform} push has no response after ${PUSH_TIMEOUT_MS} ms`;
-    timer = setTimeout(() => reject(new Error(message)), PUSH_TIMEOUT_MS);
-  });
-  return Promise.race([sender.send(push), timeout]).finally(() => clearTimeout(timer));
+  const message = `${push.platform} push has no response after ${PUSH_TIMEOUT_MS} ms`;
+  return pTimeout(sender.send(push), { milliseconds: PUSH_TIMEOUT_MS, message });
 }
 
 /**

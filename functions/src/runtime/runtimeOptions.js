@@ -1,3 +1,6 @@
+/** Per function. A new project's Cloud Run quota can refuse a deployment with a higher value. */
+export const MAX_INSTANCE_COUNT = 10;
+
 /** For a callable whose work grows with a user's history, beyond the default 60 s timeout. */
 const LONG_RUNNING_OPTIONS = { timeoutSeconds: 540 };
 

@@ -4,7 +4,7 @@ import { createItemNotFoundError } from '../items/itemDocuments.js';
 import { isItemPublic } from '../items/itemVisibility.js';
 import { getBlockedUserIds } from '../moderation/blockLists.js';
 import { readSnapshot } from '../runtime/documents.js';
-import { buildPublicUrl, buildSharePath } from '../web/links.js';
+import { buildPublicUrl, buildSharePath } from '../domain/links.js';
 
 const SLUG_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
 const SLUG_LENGTH = 8;

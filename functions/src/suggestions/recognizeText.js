@@ -1,5 +1,6 @@
 import englishData from '@tesseract.js-data/eng';
 import * as logger from 'firebase-functions/logger';
+import pTimeout from 'p-timeout';
 import sharp from 'sharp';
 import { createWorker, OEM, PSM } from 'tesseract.js';
 
@@ -9,7 +10,7 @@ const OCR_SIZE_PX = 1600;
 const MIN_SKEW_DEGREES = 4;
 
 /** Finely patterned fabric looks like thousands of letters and can take half a minute to read. */
-export const OCR_TIMEOUT_MS = 7000;
+const OCR_TIMEOUT_MS = 7000;
 
 let workerPromise;
 
@@ -23,19 +24,6 @@ function createOcrWorker() {
     { langPath, gzip, cacheMethod: 'none', errorHandler: logger.error },
     { debug_file: '/dev/null' },
   );
-}
-
-/** Returns the value of `promise`, or null if it is still pending after `timeoutMs`. */
-async function awaitWithTimeout(promise, timeoutMs) {
-  let timeoutId;
-  const timeoutPromise = new Promise((resolve) => {
-    timeoutId = setTimeout(resolve, timeoutMs, null);
-  });
-  try {
-    return await Promise.race([promise, timeoutPromise]);
-  } finally {
-    clearTimeout(timeoutId);
-  }
 }
 
 /** Ends the worker thread, which otherwise keeps the process alive. */
@@ -58,7 +46,7 @@ async function recognizeLines(imageBytes, { rotationDegrees, timeoutMs }) {
   const worker = await workerPromise;
   const options = { tessedit_pageseg_mode: PSM.SPARSE_TEXT };
   const recognition = worker.recognize(ocrImage, options, { text: false, blocks: true });
-  const result = await awaitWithTimeout(recognition, timeoutMs);
+  const result = await pTimeout(recognition, { milliseconds: timeoutMs, fallback: () => null });
   if (!result) {
     logger.warn(`OCR exceeded timeoutMs=${timeoutMs}; terminating the worker`);
     await terminateOcrWorker();

@@ -1,4 +1,4 @@
-import { buildPublicUrl, buildSharePath, SIGN_IN_PATH } from './links.js';
+import { buildPublicUrl, buildSharePath, SIGN_IN_PATH } from '../domain/links.js';
 
 /** Sends the file with which iOS verifies universal links. Other paths stay in the browser. */
 export function sendAppleAssociation(request, response) {

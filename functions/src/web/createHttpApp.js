@@ -7,7 +7,7 @@ import { getPolicy, POLICY_IDS } from '../domain/policies.js';
 import { createMediaRouter } from '../media/mediaRouter.js';
 import { sendAndroidAssociation, sendAppleAssociation } from './appAssociations.js';
 import { handlePageError, sendNotFoundPage } from './errorPages.js';
-import { buildSharePath, FAVICON_PATH, SIGN_IN_PATH } from './links.js';
+import { buildSharePath, FAVICON_PATH, SIGN_IN_PATH } from '../domain/links.js';
 import { renderPage } from './renderPage.js';
 import { sendSharePage } from './sharePage.js';
 import { sendSignInPage } from './signInPage.js';

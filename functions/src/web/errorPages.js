@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
-import { buildAppUrl } from './links.js';
+import { buildAppUrl } from '../domain/links.js';
 import { renderPage } from './renderPage.js';
 
 export function sendErrorPage(response, { status, title, text }) {

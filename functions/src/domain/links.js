@@ -1,4 +1,4 @@
-const APP_URL_SCHEME = 'porchling';
+export const APP_URL_SCHEME = 'porchling';
 
 export const SIGN_IN_PATH = '/sign-in';
 export const FAVICON_PATH = '/favicon.svg';

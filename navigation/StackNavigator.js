@@ -41,7 +41,7 @@ function BackgroundEffects() {
   return null;
 }
 
-export function RootNavigator() {
+export function StackNavigator() {
   const theme = useTheme();
   const linkingOptions = useLinkingOptions();
   const hasOpenSheet = useHasOpenSheet();
