@@ -35,6 +35,7 @@ export function buildItemRequestsQuery({ db }, item) {
  * so the item's lock guards the result, and the query takes no lock that other items could share.
  */
 export async function readPendingRequests(context, item) {
+  if (item.pendingRequestCount === 0) return [];
   const query = buildItemRequestsQuery(context, item).where('status', '==', 'pending');
   return (await query.get()).docs.map(readSnapshot);
 }
