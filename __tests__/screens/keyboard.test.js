@@ -1,0 +1,68 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { act, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { launchAtItem } from '../support/appLinks';
+import { createMember, createReservation, postItem } from '../support/appScenarios';
+import { renderChat } from '../support/chatActions';
+import { pressControl, typeText } from '../support/userActions';
+
+const NOTE = 'Our daughter would love this.';
+const FULL_WINDOW = Dimensions.get('window');
+
+function setWindowHeight(height) {
+  act(() => Dimensions.set({ window: { ...FULL_WINDOW, height } }));
+}
+
+/** Runs `assertScreen` with the keyboard visible and the window resized above it. */
+function runWithKeyboard(assertScreen) {
+  useKeyboardState.withImplementation(
+    (selectState) => selectState({ isVisible: true }),
+    () => {
+      setWindowHeight(400);
+      assertScreen();
+    },
+  );
+}
+
+async function openRequestSheet() {
+  const item = await postItem(await createMember());
+  await launchAtItem(item, { member: await createMember({ firstName: 'Jordan' }) });
+  await pressControl('Request');
+  await typeText('Your note', NOTE);
+}
+
+beforeEach(() => setWindowHeight(FULL_WINDOW.height));
+
+test('the request note survives the resize that the keyboard causes', async () => {
+  await openRequestSheet();
+
+  runWithKeyboard(() => expect(screen.getByLabelText('Your note')).toHaveDisplayValue(NOTE));
+});
+
+test('the request note is the kind of input that lifts its sheet above the keyboard', async () => {
+  await openRequestSheet();
+
+  expect(screen.UNSAFE_getByType(BottomSheetTextInput.type).props.value).toBe(NOTE);
+});
+
+test('the composer is inside the view that is padded by the keyboard’s height', async () => {
+  const { giver, recipient } = await createReservation();
+  await renderChat(giver, recipient);
+
+  const avoidingView = screen.UNSAFE_getByProps({ behavior: 'padding', automaticOffset: true });
+
+  expect(within(avoidingView).getByLabelText('Message')).toBeOnTheScreen();
+});
+
+test('the keyboard hides the chat’s item card and keeps the typed message', async () => {
+  const { giver, recipient } = await createReservation();
+  await renderChat(giver, recipient);
+  await typeText('Message', 'See you at five');
+
+  runWithKeyboard(() => {
+    expect(screen.queryByText('Mark handed over')).not.toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('See you at five');
+  });
+});
