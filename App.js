@@ -13,7 +13,7 @@ import { AdaptersContext, useAdapters } from './contexts/AdaptersContext';
 import { QueryProvider } from './contexts/QueryProvider';
 import { ThemeProvider } from './contexts/ThemeContext';
 import { useSessionRestoration } from './hooks/useSession';
-import { StackNavigator } from './navigation/StackNavigator';
+import { NavigationRoot } from './navigation/NavigationRoot';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -34,7 +34,7 @@ function AppContent() {
   if (!isReady) return null;
   return (
     <CrashBoundary onError={crashReporter.captureException}>
-      <StackNavigator />
+      <NavigationRoot />
       <ConfirmationHost />
       <ToastHost />
     </CrashBoundary>

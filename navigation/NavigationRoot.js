@@ -41,7 +41,7 @@ function BackgroundEffects() {
   return null;
 }
 
-export function StackNavigator() {
+export function NavigationRoot() {
   const theme = useTheme();
   const linkingOptions = useLinkingOptions();
   const hasOpenSheet = useHasOpenSheet();
