@@ -1,4 +1,4 @@
-import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { requestConfirmation } from '../stores/dialogStore';
 import { getSavedItems } from '../stores/savedResultStore';
@@ -39,14 +39,18 @@ function useCachedItemCard(itemId) {
 /**
  * Like `useItem`, but `item` is the card from a cached list until `getItem` responds.
  * `isLoaded` is true once the data is the server's response to the current user.
- * A card has no request state, so `isOwnRequestLoading` is true for a member until then.
+ * `isOwnRequestLoading` is true while a member sees a card or a response from before sign-in.
  */
 export function useItemDetail({ itemId, slug }) {
-  const query = useItem({ itemId, slug }, { placeholderData: keepPreviousData });
+  const userId = useUserId();
+  const placeholderData = (data, previousQuery) =>
+    data && { ...data, isForOtherUser: previousQuery.queryKey.at(-1) !== userId };
+  const query = useItem({ itemId, slug }, { placeholderData });
   const cachedCard = useCachedItemCard(itemId);
   const isNotFound = getErrorCode(query.error) === 'item-not-found';
   const isLoaded = query.isSuccess && !query.isPlaceholderData;
-  const isOwnRequestLoading = useUserId() !== null && !isLoaded && query.isFetching;
+  const hasRequestState = Boolean(query.data) && !query.data.isForOtherUser;
+  const isOwnRequestLoading = userId !== null && !hasRequestState && query.isFetching;
   return { query, isLoaded, isNotFound, isOwnRequestLoading, item: cachedCard, ...query.data };
 }
 

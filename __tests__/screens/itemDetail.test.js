@@ -1,13 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { setDevicePlace } from '../../stores/devicePlaceStore';
 import { launchAtItem } from '../support/appLinks';
 import {
   createHandOver,
   createItemWithRequests,
   createMember,
   createReservation,
+  getTestPoint,
   postItem,
 } from '../support/appScenarios';
 import { interceptCallable, spyOnCallable } from '../support/callableInterception';
@@ -48,6 +50,18 @@ test('a member who already asked is not offered Request before getItem responds'
   expect(screen.queryByText('Request')).not.toBeOnTheScreen();
   releaseResponse();
   await expectText('You asked for this');
+});
+
+test('Request stays offered while the item is fetched again for a new origin', async () => {
+  const item = await postItem(await createMember());
+  await launchAtItem(item, { member: await createMember() });
+  await expectText(/<1 mi/);
+  const getItem = spyOnCallable('getItem', () => new Promise(() => {}));
+
+  setDevicePlace({ name: 'Northfield', ...getTestPoint(3) });
+
+  await waitFor(() => expect(getItem).toHaveBeenCalled());
+  expect(screen.getByRole('button', { name: 'Request' })).toBeEnabled();
 });
 
 test('the reminder of a car seat links to NHTSA recalls', async () => {
