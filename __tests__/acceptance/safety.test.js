@@ -5,6 +5,7 @@ import {
   createItemWithRequests,
   createMember,
   createReservation,
+  getTestPoint,
   requestItem,
   setDocumentTimes,
   setUserFields,
@@ -156,7 +157,8 @@ describe('Report sheet', () => {
 describe('Admin reports', () => {
   /** Opens the queue on a reported item with a unique title, resolved by `previousAction` if given. */
   async function openReportedItem(previousAction) {
-    const suffix = String(Date.now()).replace(/\d/g, (digit) => 'bdfghjlmnp'[digit]);
+    const { lat, lng } = getTestPoint();
+    const suffix = `${lat + 90}${lng + 180}`.replace(/\d/g, (digit) => 'bdfghjlmnp'[digit]);
     const scenario = await createNeighbors({ title: `Bear ${suffix}` });
     const moderator = await createModerator();
     const { reportId } = await scenario.neighbor.callFunction('createReport', {

@@ -112,3 +112,13 @@ test('two concurrent createItem calls with one id use the quota once', async () 
 
   expect(await getQuotaUseCount(giver, 'listings')).toBe(1);
 });
+
+test('a transaction that the emulator closes after a lock timeout is retried', async () => {
+  const message = '3 INVALID_ARGUMENT: Transaction is invalid or closed.';
+  const updateFunction = jest
+    .fn()
+    .mockRejectedValueOnce(Object.assign(new Error(message), { code: 3 }))
+    .mockResolvedValue('committed');
+
+  expect(await db.runTransaction(updateFunction)).toBe('committed');
+});

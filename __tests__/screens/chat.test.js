@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '@porchling/functions/domain/limits';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { disableNetwork, enableNetwork, getDocsFromServer, setLogLevel } from 'firebase/firestore';
+import { disableNetwork, enableNetwork, getDocsFromServer } from 'firebase/firestore';
 
 import { ERROR_MESSAGES, REFUSED_MESSAGE } from '../../constants/errorMessages';
 import { buildMessagesQuery } from '../../services/messages';
@@ -10,9 +10,6 @@ import { createMember, createReservation, setUserFields } from '../support/appSc
 import { layOutChat, openChat, renderChat } from '../support/chatActions';
 import { renderApp, restartApp, setOnline } from '../support/renderApp';
 import { expectText, openTab, pressControl, typeText } from '../support/userActions';
-
-// The Firestore SDK warns of each denied write, and two tests cause one.
-setLogLevel('error');
 
 async function sendMessage(text) {
   await typeText('Message', text);

@@ -3,7 +3,13 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, render, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { signInWithCredential } from 'firebase/auth';
-import { disableNetwork, doc, enableNetwork, getDocFromServer } from 'firebase/firestore';
+import {
+  disableNetwork,
+  doc,
+  enableNetwork,
+  getDocFromServer,
+  setLogLevel,
+} from 'firebase/firestore';
 
 import App from '../../App';
 import { createDeviceFakes } from '../../dev/adapters/createDeviceFakes';
@@ -16,6 +22,9 @@ import { getTestPoint } from './appScenarios';
 import { resetMemoryStores } from './storeRegistry';
 
 let runningApp = null;
+
+// The Firestore SDK logs each denied write, and a connection that a busy machine delays by 10 s.
+setLogLevel('silent');
 
 // Emulator responses and listener events arrive at any time, so they cannot be wrapped in `act`.
 beforeEach(() => {

@@ -2,8 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 /** Waits for an enabled control with `role` and the accessible `name`, then presses the topmost. */
 export async function pressControl(name, role = 'button') {
-  const controls = await screen.findAllByRole(role, { name, disabled: false });
-  fireEvent.press(controls.at(-1));
+  const options = { name, disabled: false };
+  let control;
+  // A render can replace the control before `findAllByRole` resolves, and its press would be lost.
+  while (!control) {
+    await screen.findAllByRole(role, options);
+    control = screen.queryAllByRole(role, options).at(-1);
+  }
+  fireEvent.press(control);
 }
 
 export function openTab(label) {
