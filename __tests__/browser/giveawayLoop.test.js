@@ -32,7 +32,7 @@ afterAll(async () => {
 /** Opens a new installation and signs up by emailed code. */
 async function signUp(firstName) {
   const email = `${firstName.toLowerCase()}@example.com`;
-  const preview = await openPreview(browser, { hasSeenWelcome: false });
+  const preview = await openPreview(browser, { hasSeenWelcome: false, isAlwaysOnline: true });
   const { page } = preview;
   await pressControl(page, 'Get started');
   await pressControl(page, 'Profile', 'tab');

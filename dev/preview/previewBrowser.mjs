@@ -45,7 +45,9 @@ export function setFontScale(page, fontScale) {
   }, fontScale);
 }
 
-function initializePage({ overrides, hasSeenWelcome }) {
+function initializePage({ overrides, hasSeenWelcome, isAlwaysOnline }) {
+  // Chromium reports a machine with only a loopback interface as offline.
+  if (isAlwaysOnline) Object.defineProperty(globalThis.navigator, 'onLine', { value: true });
   globalThis.previewOverrides = overrides;
   globalThis.localStorage['porchling.session'] ??= JSON.stringify({
     state: { hasSeenWelcome },
@@ -64,6 +66,7 @@ export async function openPreview(
     phone = PHONES.regular,
     colorScheme = 'light',
     hasSeenWelcome = true,
+    isAlwaysOnline = false,
     path = '/',
     overrides = {},
   } = {},
@@ -83,7 +86,7 @@ export async function openPreview(
   await emulatePhone(page, phone);
   // Keeps Metro from reloading the page when a source file changes.
   await page.routeWebSocket(/\/(hot|message)/, () => {});
-  await page.addInitScript(initializePage, { overrides, hasSeenWelcome });
+  await page.addInitScript(initializePage, { overrides, hasSeenWelcome, isAlwaysOnline });
   // A navigation waits for Metro to build the bundle.
   page.setDefaultNavigationTimeout(300_000);
   await page.goto(`${PREVIEW_URL}${path}`);
