@@ -13,7 +13,7 @@ const BACKEND_PROJECTS = jestConfig.projects
   .filter((projectName) => !BROWSER_PROJECTS.includes(projectName));
 
 /** Jest's default on two cores is one worker, which idles while the emulators respond. */
-const DEFAULT_WORKER_COUNT = 2;
+const DEFAULT_WORKER_OPTION = '--maxWorkers=2';
 const WORKER_OPTION_PATTERN = /^(-i|-w|--runInBand|--maxWorkers)/;
 
 /** Runs all functions in one process, one call at a time, instead of starting a process for each. */
@@ -41,12 +41,14 @@ async function hasTests({ ignoredProjects }) {
   return stdout.includes('.test.js');
 }
 
-async function runJest({ ignoredProjects, workerCount, cancelSignal }) {
+async function runJest({ ignoredProjects, workerOption, cancelSignal }) {
   const hasWorkerOption = USER_ARGUMENTS.some((argument) => WORKER_OPTION_PATTERN.test(argument));
-  const workerArguments = hasWorkerOption ? [] : [`--maxWorkers=${workerCount}`];
+  const workerArguments = hasWorkerOption ? [] : [workerOption];
   const { failed } = await spawnJest(ignoredProjects, workerArguments, {
     stdio: 'inherit',
     cancelSignal,
+    // A SIGKILL would keep the browser test from stopping `npm run dev`.
+    forceKillAfterDelay: false,
   });
   cancelSignal.throwIfAborted();
   if (failed) process.exitCode = 1;
@@ -65,7 +67,7 @@ async function runTests(shutdownSignal) {
     await runWithBackend({ shutdownSignal, emulatorArguments: EMULATOR_ARGUMENTS }, (abortSignal) =>
       runJest({
         ignoredProjects: BROWSER_PROJECTS,
-        workerCount: DEFAULT_WORKER_COUNT,
+        workerOption: DEFAULT_WORKER_OPTION,
         cancelSignal: abortSignal,
       }),
     );
@@ -73,7 +75,7 @@ async function runTests(shutdownSignal) {
   if (hasBrowserTests) {
     await runJest({
       ignoredProjects: BACKEND_PROJECTS,
-      workerCount: 1,
+      workerOption: '--runInBand',
       cancelSignal: shutdownSignal,
     });
   }
