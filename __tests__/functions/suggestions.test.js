@@ -115,7 +115,7 @@ describe('suggestListingDetails', () => {
 test('recognizeText recovers after a timeout', async () => {
   const imageBytes = await renderTagPhoto();
 
-  expect(await recognizeText(imageBytes, 0)).toEqual([]);
+  expect(await recognizeText(imageBytes, 1)).toEqual([]);
   expect((await recognizeText(imageBytes))[0][0].text).toBe('OshKosh');
 });
 
