@@ -58,11 +58,10 @@ async function startDevelopment(shutdownSignal) {
   await runWithBackend({ shutdownSignal, onEmail: printSignInCode }, async (abortSignal) => {
     console.log('Seeding sample data');
     await seedBackend(abortSignal);
+    console.log('Warming the functions');
+    await warmFunctions(abortSignal);
     printAccounts();
-    await Promise.all([
-      warmFunctions(abortSignal),
-      isBackendOnly ? aborted(abortSignal, process) : runExpo(abortSignal),
-    ]);
+    await (isBackendOnly ? aborted(abortSignal, process) : runExpo(abortSignal));
   });
 }
 

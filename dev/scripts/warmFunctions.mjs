@@ -1,3 +1,9 @@
+import { availableParallelism } from 'node:os';
+
+import pMap from 'p-map';
+
+import { CALLABLE_GROUPS } from '../../functions/src/callableGroups.js';
+import { connectAdminServices } from '../emulators/adminServices.mjs';
 import { getFunctionUrl } from '../emulators/emulatorSettings.mjs';
 import { SEED_CENTER } from '../seed/families.mjs';
 import { EMULATOR_LOG_PATH } from './emulatorProcess.mjs';
@@ -8,7 +14,7 @@ const HTTP_INSTANCE_COUNT = 6;
 
 const UNKNOWN_ID = '0'.repeat(32);
 
-/** Read-only calls that also load Firestore or the location table. */
+/** Read-only calls that also load Firestore or the location table. Other callables refuse `{}`. */
 const PAYLOADS_BY_CALLABLE = {
   browseItems: { ...SEED_CENTER, radiusMi: 5 },
   getItem: { itemId: UNKNOWN_ID },
@@ -31,7 +37,7 @@ function warmCallable(name, signal) {
   return requestFunction(getFunctionUrl(name), {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ data: PAYLOADS_BY_CALLABLE[name] }),
+    body: JSON.stringify({ data: PAYLOADS_BY_CALLABLE[name] ?? {} }),
     signal,
   });
 }
@@ -43,8 +49,18 @@ function warmHttpFunction(signal) {
   );
 }
 
-/** Starts the functions that a guest's first screens call. Each other one starts at its first call. */
+async function warmMessageTrigger() {
+  const { db } = connectAdminServices();
+  const messageRef = db.doc(`threads/${UNKNOWN_ID}/messages/${UNKNOWN_ID}`);
+  await messageRef.create({});
+  await messageRef.delete();
+  await db.terminate();
+}
+
+/** Invokes every function once, so that the app never waits for a cold start. */
 export async function warmFunctions(signal) {
-  await Promise.all(Object.keys(PAYLOADS_BY_CALLABLE).map((name) => warmCallable(name, signal)));
+  await warmMessageTrigger();
+  const names = CALLABLE_GROUPS.flatMap((group) => group.names);
+  await pMap(names, (name) => warmCallable(name, signal), { concurrency: availableParallelism() });
   await warmHttpFunction(signal);
 }

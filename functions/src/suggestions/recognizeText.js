@@ -1,3 +1,5 @@
+import { devNull } from 'node:os';
+
 import englishData from '@tesseract.js-data/eng';
 import * as logger from 'firebase-functions/logger';
 import pTimeout from 'p-timeout';
@@ -22,7 +24,7 @@ function createOcrWorker() {
     // With a local `langPath` and no cache, the worker neither downloads nor writes a file.
     // Without `errorHandler`, a failed job is an uncaught exception as well as a rejection.
     { langPath, gzip, cacheMethod: 'none', errorHandler: logger.error },
-    { debug_file: '/dev/null' },
+    { debug_file: devNull },
   );
 }
 
