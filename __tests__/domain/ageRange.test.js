@@ -30,6 +30,16 @@ describe('parseAgeRange', () => {
       [48, 84, ['YXS', 'youth extra small', 'girls x-small']],
       [72, 156, ['S/M', 'YS/YM']],
       [204, 216, ['size 18-20']],
+      [
+        96,
+        108,
+        ['M (8)', 'Medium (8)', 'M 8', 'm/8', '8 (M)', 'size M(8)', 'Skechers hoodie size 8'],
+      ],
+      [72, 84, ['S (6)', 'S (6/6X)', 'toddler size 6 dress']],
+      [0, 3, ['NB/0-3', 'newborn / 0-3', 'NB-3', '0-3/NB', 'NB/0-3m']],
+      [12, 18, ['toddler 18', 'infant size 18', '12 m - 18 m']],
+      [96, 108, ['M8', 'Med. 8', 'M 8 boys', '8 slim', '8 husky']],
+      [18, 24, ['size 24', '24']],
     ]),
   )('reads the clothing size "%s" as %i to %i months', (text, minAgeMonths, maxAgeMonths) => {
     expect(parseAgeRange(text, 'clothes')).toEqual({ minAgeMonths, maxAgeMonths });
@@ -56,6 +66,10 @@ describe('parseAgeRange', () => {
         108,
         ['2Y sneakers', 'cleats 2.5Y', 'youth 2 shoes', 'Crocs J2', 'boots, big kid size 2'],
       ],
+      [24, 36, ['toddler 8', 'toddler size 8', 'size 8 toddler', 'size 8.5', '8W', '8 wide']],
+      [48, 60, ['little kid 11', '11 little kid']],
+      [108, 132, ['big kid 4', '4 big kid']],
+      [9, 12, ['infant size 4']],
       [66, 96, ['shoes 13C-1Y']],
       [6, 12, ['booties 6-12 months']],
     ]),
@@ -100,6 +114,10 @@ describe('parseAgeRange', () => {
     ]),
   )('reads the age "%s" as %i to %i months', (text, minAgeMonths, maxAgeMonths) => {
     expect(parseAgeRange(text, 'toys')).toEqual({ minAgeMonths, maxAgeMonths });
+  });
+
+  test.each(['M (10-12)', 'YM 10/12', '10-12 (L)'])('reads "%s" without a category', (text) => {
+    expect(parseAgeRange(text, null)).toEqual({ minAgeMonths: 120, maxAgeMonths: 156 });
   });
 
   test.each([
@@ -162,6 +180,7 @@ describe('getListingAgeInterval', () => {
     ['Rain boots', 'clothes', '2Y', 84, 108],
     ['Rain coat', 'clothes', '2Y', 24, 36],
     ['Rain boots', 'clothes', '2 yrs', 24, 36],
+    ['See Kai Run', 'clothes', 'Size 8', 24, 36],
     ['Ice skates', 'toys', 'Size 11', 48, 60],
     ['My new shoes', 'books', '2Y', 24, 36],
     ['Red bike', 'bike', '16 inch wheels', 0, 216],

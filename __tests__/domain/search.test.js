@@ -16,6 +16,36 @@ function matchesListing(filters, overrides) {
   return matchesSearchCriteria(item, parseSearchCriteria(filters));
 }
 
+function getPermutations(words) {
+  if (words.length === 1) return [words];
+  return words.flatMap((word) =>
+    getPermutations(words.filter((otherWord) => otherWord !== word)).map((rest) => [word, ...rest]),
+  );
+}
+
+describe('word order', () => {
+  test.each([
+    [['girls', '3t', 'dress'], 'Summer dresses', '3T'],
+    [['girls', 'dress'], 'Summer dresses', '3T'],
+    [['girls', '3t'], 'Summer dresses', '3T'],
+    [['little girl', 'dress', '6'], 'Summer dresses', '6X'],
+    [['toddler', 'boots'], 'Rain boots', '3–4 yrs'],
+    [['toddler', 'boy', 'boots', 'size 8'], 'Rain boots', '8C'],
+    [['infant', 'girl', 'clothes', '0-3'], 'Bodysuits', 'NB'],
+    [['boys', 'large', 'jacket'], 'Winter coat', '10/12'],
+    [['youth', 'cleats', '2'], 'Soccer cleats', '2Y'],
+    [['gender neutral', 'hoodie', 'M (8)'], 'Sweatshirt', 'Size 8'],
+  ])('every permutation of %j has the same criteria and finds "%s"', (words, title, ageRange) => {
+    const queries = getPermutations(words).map((permutation) => permutation.join(' '));
+    const expectedCriteria = parseSearchCriteria({ query: queries[0] });
+
+    for (const query of queries) {
+      expect({ query, ...parseSearchCriteria({ query }) }).toEqual({ query, ...expectedCriteria });
+      expect(matchesListing({ query }, { title, ageRange, category: 'clothes' })).toBe(true);
+    }
+  });
+});
+
 describe('words', () => {
   test.each([
     ['  WINTER   Coat ', 'Warm winter coat'],
@@ -36,6 +66,12 @@ describe('words', () => {
     ['rain jacket', 'Yellow raincoat'],
     ['chair', 'High chair'],
     ['shoes', 'Summer sandals'],
+    ['shoes', 'Stride Rite size 8'],
+    ['shoes', 'Pink Nikes'],
+    ['footwear', 'Mary Janes'],
+    ['anyone have a double stroller near me?', 'Double stroller'],
+    ['childrens books', 'Picture books'],
+    ['big kid bike', 'Red bicycle'],
     ['looking for a kids bike', 'Red bicycle'],
     ['КОЛЯСКА', 'Детская коляска'],
     ['عربة', 'عربة أطفال'],
@@ -53,6 +89,8 @@ describe('words', () => {
     ['car', 'Cardigan'],
     ['car seat', 'Ride-on car with seat'],
     ['sandals', 'School shoes'],
+    ['shoes', 'Skechers backpack'],
+    ['girls', 'Red bicycle'],
     ['коляска', 'Детская кроватка'],
     ['婴儿车', '婴儿床'],
   ])('"%s" does not find "%s"', (query, title) => {
@@ -111,6 +149,9 @@ describe('sizes and filters', () => {
     ['0-3 onesies', 'Onesies', 'NB', true],
     ['18 months', 'Overalls', '12–18M', true],
     ['youth medium jacket', 'Jacket', '10/12', true],
+    ['large clothes bundle', 'Large bundle', '2T', true],
+    ['sleep sack medium', 'Medium sleep sack', '6–12M', true],
+    ['h&m dress', 'H&M dress', '2T', true],
     ['size 8 boots', 'Rain boots', '8C', true],
     ['2y shoes', 'Sneakers', '2Y', true],
     ['2y shoes', 'Sneakers', '8C', false],
@@ -121,6 +162,8 @@ describe('sizes and filters', () => {
   test.each([
     ['size 4 diapers', '4'],
     ['16" bike', '16'],
+    ['sleep sack 1.0 tog', '1'],
+    ['3/4 sleeve shirt', '3'],
     ['harry potter 1-7', '7'],
   ])('the number in "%s" stays a term', (query, term) => {
     expect(parseSearchCriteria({ query })).toMatchObject({

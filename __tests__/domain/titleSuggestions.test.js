@@ -9,6 +9,15 @@ describe('suggestFromTitle', () => {
     ['Bag of 4t things', 'clothes', '4T'],
     ['Leggings 7/8', 'clothes', 'Size 7–8'],
     ['Soccer cleats 2Y', 'clothes', 'Shoe 2Y'],
+    ['Stride Rite size 8', 'clothes', 'Shoe 8C'],
+    ['Nikes toddler size 8', 'clothes', 'Shoe 8C'],
+    ['Nikes 2Y', 'clothes', 'Shoe 2Y'],
+    ['Nike shorts size 8', 'clothes', 'Size 8'],
+    ['Converse hoodie M (8)', 'clothes', 'Size 8'],
+    ['Sandals, set of 2', 'clothes', null],
+    ['6 toddler plates', 'feeding', null],
+    ['Baby Shark pajamas size 6', 'clothes', 'Size 6'],
+    ['H&M 4 shirts', 'clothes', null],
     ['Hoodie, youth large', 'clothes', 'Youth L'],
     ['48 piece puzzle 4+', 'toys', '4+ yrs'],
     ['Bike 16"', 'bike', null],
@@ -36,7 +45,7 @@ describe('suggestFromTitle', () => {
     expect(suggestFromTitle(title).category).toBe(category);
   });
 
-  test.each(['', 'Barely used', 'Graco', 'Kids small table', 'Elmo 1-2-3'])(
+  test.each(['', 'Barely used', 'Graco', 'Kids small table', 'Elmo 1-2-3', 'Large 3 tier shelf'])(
     '"%s" suggests nothing',
     (title) => {
       expect(suggestFromTitle(title)).toEqual({ category: null, ageRange: null });

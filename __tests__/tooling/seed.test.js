@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 
 import { CATEGORY_IDS } from '@porchling/functions/domain/categories';
@@ -7,6 +8,8 @@ import { MINUTE_MS } from '@porchling/functions/domain/durations';
 import { PAGE_SIZE } from '@porchling/functions/domain/limits';
 
 import { MODERATOR_EMAIL, SEED_ACCOUNTS, SEED_CENTER } from '../../dev/seed/families.mjs';
+import { SAMPLE_LABEL_PATH } from '../../dev/seed/sampleLabel.mjs';
+import { terminateOcrWorker } from '../../functions/src/suggestions/recognizeText.js';
 import { backend, db, getDocument, guest } from '../support/serverBackend.js';
 
 const SEED_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -36,12 +39,36 @@ beforeAll(async () => {
   maya = backend.createClient(uid);
 }, SEED_TIMEOUT_MS);
 
+afterAll(terminateOcrWorker);
+
 test('a guest gets a full first page within the default radius', async () => {
   expect((await browseItems()).items).toHaveLength(PAGE_SIZE);
 });
 
 test.each(CATEGORY_IDS)('category %s has an item within the default radius', async (category) => {
   expect((await browseItems({ category })).items).not.toHaveLength(0);
+});
+
+test.each([
+  ['2t coats', 'Winter coat'],
+  ['coats', 'Winter coat'],
+  ['jacket', 'Winter coat'],
+  ['3t girls dress', 'Summer dresses'],
+  ['toddler boots', 'Yellow rain boots'],
+])('the query "%s" finds "%s" within the default radius', async (query, expectedTitle) => {
+  const { items } = await browseItems({ query });
+
+  expect(items.map(({ title }) => title)).toContain(expectedTitle);
+});
+
+test('the sample label yields a title, a category and a size', async () => {
+  const photoUrl = await maya.uploadPhoto(await readFile(SAMPLE_LABEL_PATH));
+
+  expect(await maya.callFunction('suggestListingDetails', { photoUrl })).toMatchObject({
+    title: 'OshKosh overalls',
+    category: 'clothes',
+    ageRange: '3T',
+  });
 });
 
 test('the newest item has a journey of three steps', async () => {
@@ -87,7 +114,7 @@ test.each(['requestReceived', 'requestDeclined', 'alertMatched', 'journeyContinu
 
 test.each([
   ['agreed', 'city-stroller', { isAccepted: true, isUpcoming: true }],
-  ['proposed', 'winter-coat', { isAccepted: false, isUpcoming: true }],
+  ['proposed', 'snow-boots', { isAccepted: false, isUpcoming: true }],
   ['overdue', 'toy-drum', { isAccepted: true, isUpcoming: false }],
 ])('one pickup time is %s', async (_state, itemId, expectedState) => {
   const { isAccepted, startsAt } = (await getThread(itemId)).pickupTime;

@@ -26,4 +26,4 @@ function clearOutbox() {
   fs.rmSync(OUTBOX_DIRECTORY, { recursive: true, force: true });
 }
 
-module.exports = { appendToOutbox, readOutbox, clearOutbox };
+module.exports = { OUTBOX_DIRECTORY, appendToOutbox, readOutbox, clearOutbox };

@@ -4,6 +4,7 @@ import { setUserRole } from '../../functions/src/moderation/moderatorRole.js';
 import { MODERATOR_EMAIL, SEED_ACCOUNTS, SEED_CENTER } from './families.mjs';
 import { SEED_LISTINGS } from './listings/index.mjs';
 import { renderPhoto } from './renderPhoto.mjs';
+import { writeSampleLabel } from './sampleLabel.mjs';
 import { JOURNEY_SCENARIOS } from './scenarios/journeys.mjs';
 import { PICKUP_SCENARIOS } from './scenarios/pickups.mjs';
 import { REPORT_SCENARIOS } from './scenarios/reports.mjs';
@@ -63,7 +64,10 @@ const SCENARIOS = [
   seedReadNotifications,
 ];
 
-/** Fills the empty project of `backend` with sample data whose history ends at `now`. */
+/**
+ * Fills the empty project of `backend` with sample data whose history ends at `now`, and writes
+ * the sample label.
+ */
 export async function seedProject(backend, now) {
   const members = await createMembers(backend);
   const createSession = () => createSeedSession({ backend, members, now });
@@ -74,4 +78,5 @@ export async function seedProject(backend, now) {
   for (const seedScenario of SCENARIOS) {
     await seedScenario(createSession());
   }
+  await writeSampleLabel();
 }

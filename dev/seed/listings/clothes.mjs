@@ -62,6 +62,18 @@ export const CLOTHES_LISTINGS = [
     photos: [{ emoji: 'coat' }],
   },
   {
+    itemId: 'snow-boots',
+    ownerName: 'Maya',
+    listedAgo: { days: 3 },
+    title: 'Snow boots',
+    description: 'Fleece inside, good grip outside. They met snow exactly twice.',
+    category: 'clothes',
+    ageRange: '8C',
+    condition: 'good',
+    background: 'blue',
+    photos: [{ emoji: 'hiking-boot' }],
+  },
+  {
     itemId: 'first-sneakers',
     ownerName: 'Sam',
     listedAgo: { hours: 30 },

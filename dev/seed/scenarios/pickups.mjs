@@ -39,13 +39,13 @@ async function seedAgreedPickup({ now, setTimeAgo, maya, jordan, priya }) {
 async function seedProposedPickup({ now, setTimeAgo, maya, ana }) {
   setTimeAgo({ days: 2 });
   const requestId = await ana.requestItem(
-    'winter-coat',
+    'snow-boots',
     'He grows faster than we can keep up. This would cover next winter.',
     ['weekend'],
   );
   setTimeAgo({ hours: 6 });
   const threadId = await maya.chooseRecipient(requestId);
-  await maya.sendMessage(threadId, 'Hi again, Ana! When would you like to get the coat?');
+  await maya.sendMessage(threadId, 'Hi again, Ana! When would you like to get the boots?');
 
   setTimeAgo({ minutes: 50 });
   const startsAt = getPickupTime(now, { dayOffset: 2, hours: 10 });

@@ -1,6 +1,6 @@
 import { findLetterSizes } from './letterSizes.js';
 import { findNumericSizes } from './numericSizes.js';
-import { hasFootwearWord } from './productMatching.js';
+import { hasFootwearWord, hasGarmentWord } from './productMatching.js';
 import { MAX_AGE_MONTHS } from './sizeCharts.js';
 import { normalizeSizeText } from './sizeSyntax.js';
 
@@ -23,12 +23,15 @@ const NAMED_AGE_RANGES = [
  * `label`, `scale`, `minAgeMonths` and `maxAgeMonths`; `remainingText` is normalized.
  *
  * "Size 5", "6X" and "M" are sizes only when `category` is "clothes" or null. A footwear word in
- * `text` or `contextText` makes "2Y" and "size 8" shoe sizes.
+ * `text` or `contextText` makes "2Y" and "size 8" shoe sizes. With `isQuery`, a bare number or
+ * letter beside clothes is a size at any position, because a query has no counts.
  */
-export function findSizeMentions(text, { category, contextText = '' }) {
+export function findSizeMentions(text, { category, contextText = '', isQuery = false }) {
   const normalizedText = normalizeSizeText(text);
   const context = {
     category,
+    isClothesQuery: isQuery && category === 'clothes',
+    isGarment: hasGarmentWord(`${text} ${contextText}`),
     isApparel: !category || category === 'clothes',
     isFootwear: category !== 'books' && hasFootwearWord(`${text} ${contextText}`),
   };

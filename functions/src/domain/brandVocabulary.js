@@ -1,9 +1,13 @@
+/** Comma-separated brands that mean shoes, unless the text names another product. */
+export const FOOTWEAR_BRANDS = `Stride Rite, StrideRite, See Kai Run, Skechers, Sketchers, Robeez,
+  Pediped, Converse, New Balance, Saucony, Merrell, Kamik, Sorel, Birkenstock, Air Jordan`;
+
 /** Comma-separated brands whose children's products are nearly all in one category. */
 export const SINGLE_CATEGORY_BRANDS = {
   clothes: `Carter's, OshKosh, Cat & Jack, Old Navy, Baby Gap, babyGap, Gap Kids, GapKids, Gymboree,
     Hanna Andersson, Children's Place, Janie and Jack, Tea Collection, Mini Boden, Garanimals,
     Jumping Beans, Wonder Nation, Kyte Baby, Little Sleepies, Zara, Uniqlo, Patagonia, North Face,
-    Nike, Adidas, Under Armour, Stride Rite, See Kai Run, Skechers, Robeez`,
+    Nike, Adidas, Under Armour, ${FOOTWEAR_BRANDS}`,
   toys: `LEGO, DUPLO, Mega Bloks, Playmobil, Melissa & Doug, VTech, LeapFrog, Little Tikes, Step2,
     Playskool, Hasbro, Mattel, Barbie, Hot Wheels, Tonka, Nerf, Play-Doh, BRIO, Hape, Green Toys,
     Magna-Tiles, Magnatiles, PicassoTiles, Lovevery, Ravensburger, KidKraft, Baby Einstein,

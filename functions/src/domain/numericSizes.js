@@ -1,4 +1,9 @@
-import { BABY_SIZE_BOUNDS, getSizeMonths, MAX_AGE_MONTHS } from './sizeCharts.js';
+import {
+  BABY_SIZE_BOUNDS,
+  getSizeMonths,
+  MAX_AGE_MONTHS,
+  MAX_CLOTHING_SIZE,
+} from './sizeCharts.js';
 import { findSizeExpressions } from './sizeSyntax.js';
 
 /** How each scale is written in a label. `text` replaces the number. */
@@ -15,10 +20,14 @@ const SCALE_NOTATIONS = {
 };
 
 const MAX_TODDLER_CLOTHING_SIZE = 5;
+const MAX_LITTLE_KID_CLOTHING_SIZE = 8;
+const MIN_BIG_KID_CLOTHING_SIZE = 7;
+const MAX_INFANT_SHOE_SIZE = 5.5;
+const MAX_CHILD_SHOE_SIZE = 13.5;
 const MAX_YOUTH_SHOE_SIZE = 7.5;
 const MIN_WHEEL_INCHES = 10;
 
-function getUnitScale(unit, value, { isFootwear, isApparel }) {
+function getUnitScale(unit, value, { isFootwear, isApparel, isGarment }) {
   switch (unit) {
     case 'birth':
       return 'months';
@@ -29,6 +38,8 @@ function getUnitScale(unit, value, { isFootwear, isApparel }) {
       return isApparel ? 'clothing' : null;
     case 't':
       return isFootwear && value > MAX_TODDLER_CLOTHING_SIZE ? 'childShoe' : 'toddler';
+    case 'toddler':
+      return getUnitScale('t', value, { isFootwear: isFootwear || (isApparel && !isGarment) });
     case 'c':
       return isApparel || isFootwear ? 'childShoe' : null;
     case 'x':
@@ -36,6 +47,31 @@ function getUnitScale(unit, value, { isFootwear, isApparel }) {
     default:
       return unit;
   }
+}
+
+/** Returns the scale of the unitless clothes or shoe size `value`, from the other words of `text`. */
+function inferApparelScale(value, text, context) {
+  const isInfant = /\binfants?\b/.test(text);
+  const isToddler = /\btoddlers?\b/.test(text);
+  const maxShoeSize = isInfant ? MAX_INFANT_SHOE_SIZE : MAX_CHILD_SHOE_SIZE;
+  const isHalfShoeSize = !Number.isInteger(value) && value <= MAX_CHILD_SHOE_SIZE;
+
+  if (context.isFootwear || (isHalfShoeSize && !context.isGarment)) {
+    const isYouth = /\b(?:youth|big kids?)\b/.test(text);
+    return isYouth && value <= MAX_YOUTH_SHOE_SIZE ? 'youthShoe' : 'childShoe';
+  }
+  // "Infant size 12", "toddler 18" and "size 24" are months.
+  const maxSize = isInfant || isToddler ? maxShoeSize : MAX_CLOTHING_SIZE;
+  if (value > maxSize && BABY_SIZE_BOUNDS.includes(value)) return 'months';
+
+  if (context.isGarment) return 'clothing';
+  if (/\bbig kids?\b/.test(text) && value < MIN_BIG_KID_CLOTHING_SIZE) return 'youthShoe';
+  const isShoeSize =
+    isInfant ||
+    /\d wide\b/.test(text) ||
+    (isToddler && value > MAX_TODDLER_CLOTHING_SIZE) ||
+    (/\blittle kids?\b/.test(text) && value > MAX_LITTLE_KID_CLOTHING_SIZE);
+  return isShoeSize ? 'childShoe' : 'clothing';
 }
 
 /** Returns the scale of an expression without units, or null if its numbers are not sizes. */
@@ -60,10 +96,8 @@ function inferScale(expression, text, context) {
   if (isBabyRange) return 'months';
   // "Leggings 7/8" and "Boots 9" have a size, and "Harry Potter 1-7" does not.
   const hasSizeContext = isRange ? context.category : context.isFootwear && !precedesWord;
-  if (!prefix && !isWholeText && !hasSizeContext) return null;
-  if (!context.isFootwear) return 'clothing';
-  const isYouth = /\b(?:youth|big kids?)\b/.test(text);
-  return isYouth ? getUnitScale('youth', sizes[0].value, context) : 'childShoe';
+  if (!prefix && !isWholeText && !hasSizeContext && !context.isClothesQuery) return null;
+  return inferApparelScale(sizes[0].value, text, context);
 }
 
 /** Adds `scale` to each size. A bare number takes the next unit ("3-6m"), else the last ("2T-4"). */
@@ -74,8 +108,11 @@ function assignScales(expression, text, context) {
   return expression.sizes.map((size, index) => {
     const unit = units.slice(index).find(Boolean) ?? units.filter(Boolean).at(-1);
     if (!unit) return { ...size, scale: inferScale(expression, text, context) };
+    // The numbers in "NB/0-3" are months.
+    if (!size.unit && ['newborn', 'preemie'].includes(unit)) return { ...size, scale: 'months' };
 
-    const scale = getUnitScale(unit, unit === 't' ? firstValue : size.value, context);
+    const isToddlerUnit = unit === 't' || unit === 'toddler';
+    const scale = getUnitScale(unit, isToddlerUnit ? firstValue : size.value, context);
     const isPlainSize =
       scale === 'extended' || (scale === 'toddler' && size.value > MAX_TODDLER_CLOTHING_SIZE);
     return { ...size, scale: !size.unit && isPlainSize ? 'clothing' : scale };

@@ -1,4 +1,5 @@
 import {
+  FOOTWEAR_BRANDS,
   MULTI_CATEGORY_BRANDS,
   PRODUCT_MODELS,
   SINGLE_CATEGORY_BRANDS,
@@ -20,6 +21,10 @@ const CLAUSE_SEPARATOR_PATTERN =
 const TOY_MODIFIERS = new Set(['toy', 'doll', 'baby doll', 'dollhouse', 'doll house']);
 
 const FOOTWEAR = new Set([...splitList(FOOTWEAR_NAMES), ...splitList(SKATE_NAMES)]);
+const FOOTWEAR_BRAND_NAMES = new Set(splitList(FOOTWEAR_BRANDS));
+
+/** Brands that mean shoes only in the plural, which word stems do not preserve. */
+const PLURAL_FOOTWEAR_BRAND_PATTERN = /\b(?:nikes|jordans)\b/i;
 
 function createEntries(names, properties) {
   return splitList(names).map((name) => [name, { name, ...properties }]);
@@ -53,8 +58,25 @@ export function findVocabularyEntries(text) {
   return findPhraseValues(VOCABULARY_INDEX, text);
 }
 
+function isGarment({ kind, category, name }) {
+  return kind === 'product' && category === 'clothes' && !FOOTWEAR.has(name);
+}
+
+export function hasGarmentWord(text) {
+  return findVocabularyEntries(text).some(isGarment);
+}
+
+/** A footwear brand counts only without another product: a "Skechers hoodie" is not footwear. */
 export function hasFootwearWord(text) {
-  return findVocabularyEntries(text).some((entry) => FOOTWEAR.has(entry.name));
+  const entries = findVocabularyEntries(text);
+  if (entries.some((entry) => FOOTWEAR.has(entry.name))) return true;
+  const hasOtherProduct = entries.some(
+    (entry) => isGarment(entry) || (entry.kind === 'product' && !entry.isTitleOnly),
+  );
+  const hasFootwearBrand =
+    PLURAL_FOOTWEAR_BRAND_PATTERN.test(text) ||
+    entries.some((entry) => FOOTWEAR_BRAND_NAMES.has(entry.name));
+  return hasFootwearBrand && !hasOtherProduct;
 }
 
 function findClauseCategory(clause) {

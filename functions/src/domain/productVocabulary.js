@@ -5,7 +5,7 @@
 
 export const FOOTWEAR_NAMES = `shoes, boots, rain boots, rainboots, snow boots, snowboots, booties,
   sneakers, sandals, slippers, cleats, moccasins, loafers, flats, clogs, flip-flops, wellies,
-  galoshes, high tops, Mary Janes, Crocs, Uggs, Keens, Converse, footwear`;
+  galoshes, high tops, Mary Janes, Crocs, Uggs, Keens, footwear`;
 
 export const SKATE_NAMES = 'skates, ice skates, roller skates, rollerblades';
 

@@ -1,7 +1,7 @@
 import { ALL_AGES, findSizeMentions, mergeAgeIntervals, parseAgeRange } from './ageRange.js';
 import { CATEGORIES } from './categories.js';
 import { createPhraseIndex, segmentStems, splitList } from './phraseIndex.js';
-import { findCategory } from './productMatching.js';
+import { findCategory, hasFootwearWord } from './productMatching.js';
 import {
   AUDIENCE_WORDS,
   COMPOUND_WORDS,
@@ -63,16 +63,18 @@ function compareSelectivity(firstTerm, secondTerm) {
   );
 }
 
-function getQueryTerms(text) {
+function getQueryTerms(text, { hasSize }) {
   const terms = [...new Set(getCanonicalTerms(getSearchStems(text)))];
   const specificTerms = terms.filter((term) => !AUDIENCE_TERMS.has(term));
-  return (specificTerms.length > 0 ? specificTerms : terms).sort(compareSelectivity);
+  return (hasSize || specificTerms.length > 0 ? specificTerms : terms).sort(compareSelectivity);
 }
 
 /** Returns the distinct terms under which a listing is found. */
 export function buildSearchTerms({ title, description, category }) {
   const categoryLabel = category === 'other' ? '' : CATEGORIES[category].label;
-  const terms = [title, categoryLabel, description ?? ''].flatMap(getListingTerms);
+  const isClothes = category === 'clothes' || findCategory(title) === 'clothes';
+  const footwearLabel = isClothes && hasFootwearWord(title) ? 'shoes' : '';
+  const terms = [title, categoryLabel, footwearLabel, description ?? ''].flatMap(getListingTerms);
   return [...new Set(terms)].slice(0, MAX_SEARCH_TERM_COUNT);
 }
 
@@ -87,11 +89,12 @@ export function parseSearchCriteria({ query, category, ageRange }) {
   const queryText = query ?? '';
   const { mentions, remainingText } = findSizeMentions(queryText, {
     category: category ?? findCategory(queryText),
+    isQuery: true,
   });
   const queryInterval = mergeAgeIntervals(mentions) ?? ALL_AGES;
   const filterInterval = parseAgeRange(ageRange, category) ?? ALL_AGES;
   return {
-    terms: getQueryTerms(remainingText),
+    terms: getQueryTerms(remainingText, { hasSize: mentions.length > 0 }),
     category: category ?? null,
     minAgeMonths: Math.max(queryInterval.minAgeMonths, filterInterval.minAgeMonths),
     maxAgeMonths: Math.min(queryInterval.maxAgeMonths, filterInterval.maxAgeMonths),

@@ -12,6 +12,7 @@ export const SYNONYM_GROUPS = [
   'tshirt, t-shirt, tee shirt, tee',
   'snowsuit, snow suit',
   'sleepsack, sleep sack, wearable blanket',
+  'shoes, footwear',
   'sneakers, tennis shoes, running shoes',
   'mittens, mitts, gloves',
   'stroller, pram, pushchair, push chair, buggy, baby carriage',
@@ -33,6 +34,10 @@ export const SYNONYM_GROUPS = [
   'playmat, play mat',
   'magnatiles, magna tiles, magnetic tiles',
   'gray, grey',
+  'boy, little boy, big boy',
+  'girl, little girl, big girl',
+  'kid, little kid, big kid, kiddo',
+  'unisex, gender neutral',
 ];
 
 /** Words that are searched as their parts, so that "coat" and "rain jacket" find a raincoat. */
@@ -41,6 +46,7 @@ export const COMPOUND_WORDS = {
   rainboots: 'rain boots',
   wellies: 'rain boots',
   galoshes: 'rain boots',
+  flipflops: 'flip flops',
   snowboots: 'snow boots',
   snowpants: 'snow pants',
   sweatpants: 'sweat pants',
@@ -67,10 +73,12 @@ export const NARROWER_WORDS = {
 };
 
 export const STOP_WORDS = `a an the or of for to in on at by with from is are was it this that my our
-  your i we me any some free size sz age looking need want please iso`;
+  your i we me any some free size sz age looking need want please iso anyone does have near nearby stuff
+  items things gently`;
 
-/** Dropped from a query that has other terms: "kids bike" finds every bike. */
-export const AUDIENCE_WORDS = 'baby kid child';
+/** Dropped from a query that has other terms or a size: "kids bike" finds every bike. */
+export const AUDIENCE_WORDS = `baby infant toddler kid child youth teen tween boy girl son daughter
+  childrens preschool preschooler unisex`;
 
 /** Words that many listings contain, and that therefore narrow a query least. */
 export const FREQUENT_WORDS = `clothes toys books feeding boy girl toddler infant new used good great

@@ -1,6 +1,8 @@
 /** Age 18, the exclusive upper bound of every interval. */
 export const MAX_AGE_MONTHS = 216;
 
+export const MAX_CLOTHING_SIZE = 20;
+
 /** A baby size names the upper end of its interval: 18M fits from 12 to 18 months. */
 export const BABY_SIZE_BOUNDS = [0, 3, 6, 9, 12, 18, 24, 36];
 
@@ -69,7 +71,7 @@ export function getSizeMonths({ scale, value }) {
     case 'extended':
       return value >= 6 ? getYearMonths(value, 7) : null;
     case 'clothing':
-      return value >= 1 ? getYearMonths(value, 20) : null;
+      return value >= 1 ? getYearMonths(value, MAX_CLOTHING_SIZE) : null;
     case 'years':
       return getYearMonths(value, 99);
     default:

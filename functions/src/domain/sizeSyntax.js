@@ -9,7 +9,8 @@ const UNIT_SOURCES = {
   years: 'years?|yrs?|y/o|y\\.o|yo|anos|ans',
   y: 'y',
   youth: 'youth',
-  t: 'toddler|t(?![- ]?shirt)|(?<=\\d)t',
+  toddler: 'toddler(?! [a-z])',
+  t: 't(?![- ]?shirt)|(?<=\\d)t',
   c: '(?<=\\d)[ck]|c(?! batter| cell)',
   x: '(?<=\\d)x',
 };
@@ -23,6 +24,8 @@ const PREFIX_SOURCES = {
 };
 const LIMIT_SOURCES = { upTo: 'up ?to|until', under: 'under|below', from: 'from|over' };
 
+export const LETTER_SIZE = '(?:(?:x|extra)[- ]?)?(?:small|sm|s|large|lg|l)|medium|med|m';
+
 function joinSources(sources) {
   return `(?:${Object.values(sources).join('|')})`;
 }
@@ -34,7 +37,7 @@ const RANGE_SEPARATOR = ' ?[-/] ?| ?(?:to|thru|through) ?';
 const SEPARATOR = `(?:${RANGE_SEPARATOR}|,? (?:and|or) | ?[,&] ?)`;
 const SIZE_WITH_UNIT = `(?:${NEWBORN}|${NUMBER}[ -]?${UNIT})`;
 const SIZE_LIST =
-  `(?:(?:${SIZE_WITH_UNIT}|${NUMBER})${SEPARATOR}){0,7}${SIZE_WITH_UNIT}(?:[-/]${NUMBER}\\b)?` +
+  `(?:(?:${SIZE_WITH_UNIT}|${NUMBER})${SEPARATOR}){0,7}${SIZE_WITH_UNIT}(?:[-/]${NUMBER}\\b){0,2}` +
   `|${NUMBER}(?:${SEPARATOR}${NUMBER}){0,7}\\b`;
 
 const EXPRESSION_PATTERN = new RegExp(
@@ -55,11 +58,21 @@ const NUMBER_WORD_PATTERN = new RegExp(
 );
 const PLUS_BEFORE_UNIT_PATTERN = new RegExp(`(\\d) ?\\+ ?(${UNIT})`, 'g');
 
+const CHILD_SIZE = '\\d\\d?x?(?: ?[-/] ?\\d\\d?x?)?';
+
+/** A letter with its number: "M (8)", "M 10-12" or "8 (M)", but not "12 m - 18" or "large 3 tier". */
+const LETTER_WITH_NUMBER_PATTERN = new RegExp(
+  `(?<![\\w&.]|\\d[ -])(?!(?:small|medium|large) ${CHILD_SIZE} )` +
+    `(?:[xy]?(?:${LETTER_SIZE})\\.? ?[-/:,(]? ?(${CHILD_SIZE})(?:\\)|(?=[ ,]|$))|` +
+    `(${CHILD_SIZE}) ?\\([xy]?(?:${LETTER_SIZE})\\))`,
+  'g',
+);
+
 /** Counts and measurements, such as "24 pieces", "3-in-1", '16"' and "lot of 5,". */
 const QUANTITY_PATTERN = new RegExp(
   `\\b(?:${NUMBER}(?:-| to ))?${NUMBER}\\+?[ -]?(?:["%]|''|in[ -]?(?:1|one)\\b|in\\b(?! [a-z])|` +
-    '(?:inch|inches|ft|feet|cm|mm|lbs?|pounds?|kg|oz|ml|pieces?|pcs?|packs?|pk|pairs?|ct|items?|wheel(?:s|er)?)\\b)' +
-    `|\\bof ${NUMBER}(?=,| - )`,
+    '(?:inch|inches|ft|feet|cm|mm|lbs?|pounds?|kg|oz|ml|pieces?|pcs?|packs?|pk|pairs?|ct|tog|items?|wheel(?:s|er)?)\\b)' +
+    `|\\b3/4[ -](?=sleeve|length)|(?<!age )\\bof ${NUMBER}(?=,| - |$)`,
   'g',
 );
 
@@ -80,7 +93,7 @@ function parseSizeList(sizeList) {
   }));
 }
 
-/** Folds `text` and gives halves, number words, "C8", "J2" and "3+ years" one spelling each. */
+/** Folds `text`; gives halves, number words, "C8", "M (8)", "5 slim" and "3+ years" one spelling. */
 export function normalizeSizeText(text) {
   return foldText(text.replace(/ ?½/g, '.5'))
     .toLowerCase()
@@ -91,6 +104,9 @@ export function normalizeSizeText(text) {
     .replace(/\b[jy]([1-7])\b/g, 'youth $1')
     .replace(/(\d) 1\/2\b/g, '$1.5')
     .replace(/(\dt)s\b/g, '$1')
+    .replace(/(\d)x?w\b/g, '$1 wide')
+    .replace(/^(?=[\d./-]+ (?:slim|husky|regular|wide|(?:little|big) kids?)$)/, 'size ')
+    .replace(LETTER_WITH_NUMBER_PATTERN, 'size $1$2')
     .replace(NUMBER_WORD_PATTERN, (word) => NUMBER_WORDS.indexOf(word))
     .replace(PLUS_BEFORE_UNIT_PATTERN, '$1 $2+');
 }
