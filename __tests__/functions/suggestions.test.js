@@ -204,3 +204,7 @@ describe('analyzeColors', () => {
     });
   });
 });
+
+test('a label with only a footwear brand is titled as shoes', () => {
+  expect(suggestFromLabel(buildOcrLines('Stride Rite')).title).toBe('Stride Rite shoes');
+});

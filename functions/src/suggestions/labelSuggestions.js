@@ -1,6 +1,6 @@
 import { findSizeMentions } from '../domain/ageRange.js';
 import { TEXT_LIMITS } from '../domain/limits.js';
-import { findCategory, findVocabularyEntries } from '../domain/productMatching.js';
+import { findCategory, findVocabularyEntries, hasFootwearWord } from '../domain/productMatching.js';
 import { getSizeCategory } from '../domain/titleSuggestions.js';
 
 /** OCR reads fabric and edges as short words, so those need a higher confidence. */
@@ -54,7 +54,9 @@ function buildTitle(entries, category) {
   );
   if (bookTitle) return bookTitle.name;
 
-  const productName = product?.name ?? model?.productName ?? GENERIC_PRODUCT_NAMES[category];
+  const genericName =
+    brand && hasFootwearWord(brand.name) ? 'shoes' : GENERIC_PRODUCT_NAMES[category];
+  const productName = product?.name ?? model?.productName ?? genericName;
   if (!productName) return null;
   const fullName = [brand?.name, model?.name, productName].filter(Boolean).join(' ');
   const title = fullName.length <= TEXT_LIMITS.title.max ? fullName : productName;
