@@ -3,6 +3,8 @@ import { hasPickupTimePassed } from '@porchling/functions/domain/pickupTime';
 import { formatDayAndTime } from './dateFormatting';
 import { formatFirstName } from './textFormatting';
 
+export const OVERDUE_PICKUP_PROMPT = 'How did the pickup go?';
+
 function getStage({ closed, handedOverAt, receivedAt }) {
   if (handedOverAt) return receivedAt ? 'completed' : 'handedOver';
   if (closed) return 'cancelled';

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import * as currentTime from '../../hooks/useCurrentTime';
+import { formatDay } from '../../utils/dateFormatting';
 import { createHandOver, createReservation } from '../support/appScenarios';
 import { renderChat } from '../support/chatActions';
 import { renderApp, setOnline } from '../support/renderApp';
@@ -169,6 +170,43 @@ describe('pickup arrangements', () => {
 
 describe('after the agreed time', () => {
   beforeEach(() => mockCurrentTime(new Date(Date.now() + DAY_MS + 10 * MINUTE_MS)));
+
+  test('the giver’s row in Chats asks about the pickup and keeps the last message', async () => {
+    const { giver, recipient, threadId } = await createAgreedPickup();
+    await recipient.sendMessage(threadId, 'Running late');
+    await renderApp({ member: giver });
+
+    await openTab('Chats');
+
+    const row = await screen.findByRole('button', { name: /^Jordan,.*How did the pickup go\?$/ });
+    expect(row).toHaveTextContent(/How did the pickup go\?/);
+    await expectText('Running late');
+  });
+
+  test('the recipient’s row in Chats does not ask about the pickup', async () => {
+    const { recipient } = await createAgreedPickup();
+    await renderApp({ member: recipient });
+
+    await openTab('Chats');
+
+    await expectText(/^Agreed:/);
+    expect(screen.queryByText('How did the pickup go?')).not.toBeOnTheScreen();
+  });
+
+  test('"Pick a new time" sends a proposal that replaces the prompt', async () => {
+    const { giver, recipient } = await createAgreedPickup();
+    await renderChat(giver, recipient);
+
+    await pressControl('Pick a new time');
+    await pressControl(formatDay(Date.now() + 3 * DAY_MS), 'radio');
+    await pressControl('5:30 PM', 'radio');
+    await pressControl(/^Suggest .*5:30 PM$/);
+
+    await expectText('Waiting for a reply');
+    expect(
+      screen.queryByText('How did the pickup go?', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
+  });
 
   test('the giver can choose another family from the earlier requests', async () => {
     const { giver, recipient } = await createAgreedPickup({ requestCount: 2 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useDisabledReason } from '../../hooks/useAvailability';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { isPickupOverdue } from '../../utils/threads';
+import { isPickupOverdue, OVERDUE_PICKUP_PROMPT } from '../../utils/threads';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Flex';
@@ -58,7 +58,7 @@ function GiverPrompt({ thread, reservationActions, onOpenSheet }) {
     <PromptCard
       icon="time"
       tone="warning"
-      title="How did the pickup go?"
+      title={OVERDUE_PICKUP_PROMPT}
       message="The time you agreed on has passed."
     >
       {handOverButton}

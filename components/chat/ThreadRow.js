@@ -5,10 +5,16 @@ import { SPACING } from '../../constants/theme';
 import { useReadMarker } from '../../hooks/useReadMarkers';
 import { joinLabelParts } from '../../utils/accessibility';
 import { formatClockTime, formatDay } from '../../utils/dateFormatting';
-import { describeLatestActivity, isThreadUnread } from '../../utils/threads';
+import {
+  describeLatestActivity,
+  isPickupOverdue,
+  isThreadUnread,
+  OVERDUE_PICKUP_PROMPT,
+} from '../../utils/threads';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Flex';
 import { PhotoThumbnail } from '../common/Photo';
+import { Tag } from '../common/Tag';
 import { ThemedText } from '../common/ThemedText';
 import { UnreadDot } from '../common/UnreadDot';
 import { STAGE_TAGS, StageTag } from './StageTag';
@@ -24,6 +30,7 @@ export function ThreadRow({ thread, now, onPress }) {
   };
   const isUnread = isThreadUnread(thread, useReadMarker(thread.id).readAt);
   const activity = describeLatestActivity(thread, now);
+  const hasOverduePrompt = thread.isGiver && isPickupOverdue(thread, now);
   const timeLabel = isSameDay(updatedAt, now)
     ? formatClockTime(updatedAt)
     : formatDay(updatedAt, now);
@@ -34,6 +41,7 @@ export function ThreadRow({ thread, now, onPress }) {
     STAGE_TAGS[stage].label,
     activity,
     timeLabel,
+    hasOverduePrompt && OVERDUE_PICKUP_PROMPT,
   );
 
   return (
@@ -70,6 +78,9 @@ export function ThreadRow({ thread, now, onPress }) {
           </ThemedText>
           {isUnread && <UnreadDot />}
         </Row>
+        {hasOverduePrompt && (
+          <Tag label={OVERDUE_PICKUP_PROMPT} icon="time" style={styles.prompt} />
+        )}
       </Column>
     </Card>
   );
@@ -78,4 +89,5 @@ export function ThreadRow({ thread, now, onPress }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
   text: { flex: 1 },
+  prompt: { marginTop: SPACING.xs },
 });
