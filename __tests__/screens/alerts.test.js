@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMember, getTestPoint } from '../support/appScenarios';
+import { createMember, getTestPoint, postItem } from '../support/appScenarios';
 import { postNearbyItems } from '../support/browseActions';
 import { renderApp } from '../support/renderApp';
 import { expectText, openTab, pressControl, typeText } from '../support/userActions';
@@ -70,4 +70,17 @@ test('an alert opens Browse with its own area, radius and filters', async () => 
   await expectText('Toy drum');
   expect(screen.getByLabelText('Search')).toHaveDisplayValue('drum');
   expect(screen.getByRole('radio', { name: 'Toys' })).toBeChecked();
+});
+
+test('an alert match appears in Updates and opens the item', async () => {
+  const member = await createMemberWithAlert({ query: 'rain boots' });
+  await postItem(await createMember(), { title: 'Yellow rain boots' });
+  await renderApp({ member });
+  await openTab('My loop');
+  await pressControl('Updates, 1 unread');
+
+  await pressControl(/^Just listed near you.*Yellow rain boots/);
+
+  expect(await screen.findByRole('button', { name: 'Request' })).toBeEnabled();
+  expect(screen.getByRole('heading', { name: 'Yellow rain boots' })).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { createCodedError } from '../../utils/errors';
+import { createShareLink } from '../support/appLinks';
 import { interceptCallable } from '../support/callableInterception';
 import {
   fillValidDraft,
@@ -157,6 +158,19 @@ describe('posting', () => {
     await postDraft(member);
 
     await waitFor(async () => expect(await pushService.getPermissionStatus()).toBe('granted'));
+  });
+
+  test('"Share link" after posting shares the URL of the new item', async () => {
+    const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+    const { member } = await renderGiveScreen();
+    await fillValidDraft();
+    const [item] = await postDraft(member);
+
+    await pressControl('Share link');
+
+    await waitFor(() => expect(shareSpy).toHaveBeenCalled());
+    const { url } = await createShareLink(item);
+    expect(shareSpy).toHaveBeenCalledWith({ message: expect.stringContaining(url) });
   });
 
   test('text changed after a lost response is saved to the same item', async () => {
