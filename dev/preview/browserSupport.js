@@ -1,6 +1,7 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
 
+import { denyCameraPermission } from './cameraPermission';
 import { enableFontScaling } from './fontScaling';
 
 /**
@@ -26,6 +27,7 @@ export function prepareBrowserPreview() {
   navigator.share ??= async ({ text }) => window.prompt('Copy the link', text);
 
   if (window.previewOverrides?.isFontScalable) enableFontScaling();
+  if (window.previewOverrides?.isCameraDenied) denyCameraPermission();
 
   const styleElement = document.createElement('style');
   styleElement.textContent = `

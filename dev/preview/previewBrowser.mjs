@@ -58,7 +58,8 @@ function initializePage({ overrides, hasSeenWelcome, isAlwaysOnline }) {
 /**
  * Opens the browser preview as a new installation. Returns `{ page, loggedProblems }`, the second
  * collecting console warnings, console errors and uncaught exceptions.
- * `overrides` is `{ account?, location?, push? }`, for the fakes in dev/index.js, and `isFontScalable`.
+ * `overrides` is `{ account?, location?, push? }`, for the fakes in dev/index.js, and the flags
+ * `isFontScalable` and `isCameraDenied`.
  */
 export async function openPreview(
   browser,

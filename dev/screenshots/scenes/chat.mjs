@@ -105,9 +105,13 @@ export async function captureConversation({ openApp, captureScreen }) {
   await captureScreen(page, 'conversation');
 
   await page.clock.setSystemTime(PICKUP_TIME + DAY_MS);
+  // A return to the foreground makes useCurrentTime read the clock.
+  await page.dispatchEvent('body', 'visibilitychange');
   await pressControl(page, 'Back');
-  await pressControl(page, /^Jordan,/);
   await waitForText(page, 'How did the pickup go?');
+  await captureScreen(page, 'list-overdue');
+  await pressControl(page, /^Jordan,/);
+  await waitForText(page, 'Pick a new time');
   await captureScreen(page, 'overdue');
 
   await recipient.callFunction('confirmItemReceived', { threadId });

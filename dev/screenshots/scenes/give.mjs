@@ -19,10 +19,13 @@ const TOY_PICTURES = [
   { emoji: 'yo-yo', background: 'lavender' },
 ];
 
-async function openGive(openApp) {
+async function openGive(openApp, overrides) {
   const { appOptions, createMember } = createSceneArea();
   const member = await createMember();
-  const page = await openApp({ email: member.email, ...appOptions });
+  const page = await openApp({
+    email: member.email,
+    overrides: { ...appOptions.overrides, ...overrides },
+  });
   await pressControl(page, 'Give');
   return { page, member };
 }
@@ -63,7 +66,11 @@ export async function capturePosting({ openApp, captureScreen }) {
 }
 
 export async function capturePhotosAndErrors({ openApp, captureScreen }) {
-  const { page } = await openGive(openApp);
+  const { page } = await openGive(openApp, { isCameraDenied: true });
+  await pressControl(page, 'Camera');
+  await page.getByText('Open Settings').waitFor();
+  await captureScreen(page, 'camera-denied');
+
   const photos = await Promise.all(TOY_PICTURES.map(renderPhoto));
   await pickPhotos(page, [Buffer.from('not an image')]);
   await page.getByText(/^We couldn’t read/).waitFor();

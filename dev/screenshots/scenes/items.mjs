@@ -104,9 +104,14 @@ export async function captureRequesterDetail({ openApp, captureScreen }) {
   await waitForText(page, 'This item went to another family');
   await captureScreen(page, 'declined');
   await giver.callFunction('cancelReservation', reservation);
-  await giver.callFunction('chooseRecipient', { requestId: `${item.id}_${member.id}` });
+  const { threadId } = await giver.callFunction('chooseRecipient', {
+    requestId: `${item.id}_${member.id}`,
+  });
   await waitForText(page, 'Your family was chosen');
   await captureScreen(page, 'chosen');
+  await giver.callFunction('markItemHandedOver', { threadId });
+  await waitForText(page, 'This one came to your family');
+  await captureScreen(page, 'received');
 }
 
 export async function captureOwnerDetail({ openApp, captureScreen }) {
@@ -262,7 +267,17 @@ export async function captureLongestDetail({ openApp, captureScreen }) {
   await pressControl(page, 'Back');
   await pressControl(page, /^My loop/, 'tab');
   await pressControl(page, /^Updates/);
+  const failRequests = await holdRequests(page, '**/getJourney');
   await pressControl(page, /another family|new home/);
+  await captureScreen(page, 'journey-loading');
+  await failRequests();
+  await waitForText(page, 'That didn’t load');
+  await captureScreen(page, 'journey-error');
+  await page.context().setOffline(true);
+  await waitForText(page, 'No connection');
+  await captureScreen(page, 'journey-offline');
+  await page.unroute('**/getJourney');
+  await page.context().setOffline(false);
   await waitForText(page, 'Loved by 10 families');
   await captureScreen(page, 'journey');
 }
