@@ -1,10 +1,8 @@
 import * as fc from 'fast-check';
 
 import { normalizeUserText } from '../../functions/src/domain/textNormalization.js';
-import {
-  createPublicTextSchema,
-  createTextSchema,
-} from '../../functions/src/domain/textSchemas.js';
+import { createPublicTextSchema } from '../../functions/src/domain/publicTextSchema.js';
+import { createTextSchema } from '../../functions/src/domain/textSchemas.js';
 
 describe('normalizeUserText', () => {
   test.each([

@@ -1,5 +1,6 @@
-import { defineSecret, defineString } from 'firebase-functions/params';
 import { z } from 'zod';
+
+import { PARAMETERS, SECRETS } from './parameters.js';
 
 const httpsUrlSchema = z.url({ protocol: /^https$/, error: 'expected an https URL' });
 const appleIdSchema = z.string().regex(/^[A-Z0-9]{10}$/, 'expected 10 capital letters or digits');
@@ -10,7 +11,6 @@ const fingerprintSchema = z
   .toUpperCase()
   .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'expected colon-separated SHA-256 fingerprints');
 
-/** functions/.env.example describes each variable. */
 const PARAMETER_SCHEMAS = {
   PUBLIC_BASE_URL: httpsUrlSchema.transform((url) => url.replace(/\/$/, '')),
   SUPPORT_EMAIL: z.email(),
@@ -32,10 +32,6 @@ const SECRET_SCHEMAS = {
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp or smtps URL' }),
   APNS_PRIVATE_KEY: z.string().includes('BEGIN PRIVATE KEY', 'expected the contents of a .p8 file'),
 };
-
-const PARAMETERS = Object.keys(PARAMETER_SCHEMAS).map((name) => defineString(name));
-
-export const SECRETS = Object.keys(SECRET_SCHEMAS).map((name) => defineSecret(name));
 
 /** Returns each variable by name. The error names every missing or invalid one, without values. */
 function readVariables() {

@@ -14,14 +14,14 @@ function getClientAddress(httpRequest) {
 
 /**
  * Returns every Cloud Function by name. `createAdapters` runs once per instance, when `secrets`
- * are readable, and returns `{ db, auth, settings, mailSender, pushSender }`.
+ * are readable, and resolves to `{ db, auth, settings, mailSender, pushSender }`.
  */
 export function createFunctions({ createAdapters, secrets = [] }) {
   const baseOptions = { region: FUNCTIONS_REGION, maxInstances: MAX_INSTANCE_COUNT, secrets };
   let adapters;
   let httpApp;
-  onInit(() => {
-    adapters = createAdapters();
+  onInit(async () => {
+    adapters = await createAdapters();
   });
 
   function createContext() {

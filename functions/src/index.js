@@ -1,10 +1,15 @@
 import { initializeApp } from 'firebase-admin/app';
 
-import { SECRETS } from './configuration.js';
 import { createFunctions } from './createFunctions.js';
-import { createProductionAdapters } from './productionAdapters.js';
+import { SECRETS } from './parameters.js';
 
 const app = initializeApp();
+
+/** Runs before an instance's first request. Deployment loads this module without the adapters. */
+async function createAdapters() {
+  const { createProductionAdapters } = await import('./productionAdapters.js');
+  return createProductionAdapters(app);
+}
 
 // The Firebase CLI deploys the named exports of an ES module, so each function is listed.
 export const {
@@ -49,4 +54,4 @@ export const {
   updateItem,
   verifySignInCode,
   withdrawItem,
-} = createFunctions({ createAdapters: () => createProductionAdapters(app), secrets: SECRETS });
+} = createFunctions({ createAdapters, secrets: SECRETS });

@@ -6,7 +6,7 @@ import { MAX_PHOTO_COUNT } from './limits.js';
 import { findPriceMention } from './priceCheck.js';
 import { findBannedProduct } from './productSafety.js';
 import { getRequiredChecklist } from './safetyGuidance.js';
-import { createPublicTextSchema } from './textSchemas.js';
+import { createPublicTextSchema } from './publicTextSchema.js';
 
 const PHOTO_REQUIRED_MESSAGE = 'Please add at least one photo.';
 const CHECKLIST_INPUT_FIELDS = ['category', 'title', 'description'];

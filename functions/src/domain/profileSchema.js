@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { latitudeSchema, longitudeSchema, radiusSchema } from './commonSchemas.js';
-import { createPublicTextSchema } from './textSchemas.js';
+import { createPublicTextSchema } from './publicTextSchema.js';
 
 /** Payload of `saveProfile`. */
 export const profileSchema = z.object({

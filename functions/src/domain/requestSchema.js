@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { documentIdSchema } from './commonSchemas.js';
-import { createPublicTextSchema } from './textSchemas.js';
+import { createPublicTextSchema } from './publicTextSchema.js';
 
 export const AVAILABILITY_LABELS = {
   today: 'Today',

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
-import { findContactInfo } from './contactCheck.js';
 import { TEXT_LIMITS } from './limits.js';
-import { findObscenity } from './obscenityCheck.js';
 import { normalizeUserText } from './textNormalization.js';
 
 /** Input longer than this multiple of its limit is refused without being normalized. */
@@ -20,20 +18,6 @@ const FIELD_DEFAULTS = {
   pickupNote: { isMultiline: true },
   reportComment: { isMultiline: true },
 };
-
-const CONTACT_LABELS = { address: 'addresses', email: 'emails', phone: 'phone numbers' };
-
-const PUBLIC_TEXT_CHECKS = [
-  {
-    findMatch: findContactInfo,
-    formatMessage: ({ kind, matchedText }) =>
-      `Save ${CONTACT_LABELS[kind]} for your private chat. Please remove “${matchedText}”.`,
-  },
-  {
-    findMatch: findObscenity,
-    formatMessage: ({ matchedText }) => `Let’s keep it friendly. Please remove “${matchedText}”.`,
-  },
-];
 
 function applyChecks(text, checks, refinementContext) {
   for (const { findMatch, formatMessage } of checks) {
@@ -72,9 +56,4 @@ export function createTextSchema(limitName, options = {}) {
     .transform((text) => normalizeUserText(text ?? '', { isMultiline }))
     .pipe(lengthSchema)
     .pipe(z.string().superRefine((text, context) => applyChecks(text, checks, context)));
-}
-
-/** Like `createTextSchema`, for text that strangers read: no contact details or obscenities. */
-export function createPublicTextSchema(limitName, { checks = [], ...options } = {}) {
-  return createTextSchema(limitName, { ...options, checks: [...checks, ...PUBLIC_TEXT_CHECKS] });
 }

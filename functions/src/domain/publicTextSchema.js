@@ -1,0 +1,22 @@
+import { findContactInfo } from './contactCheck.js';
+import { findObscenity } from './obscenityCheck.js';
+import { createTextSchema } from './textSchemas.js';
+
+const CONTACT_LABELS = { address: 'addresses', email: 'emails', phone: 'phone numbers' };
+
+const PUBLIC_TEXT_CHECKS = [
+  {
+    findMatch: findContactInfo,
+    formatMessage: ({ kind, matchedText }) =>
+      `Save ${CONTACT_LABELS[kind]} for your private chat. Please remove “${matchedText}”.`,
+  },
+  {
+    findMatch: findObscenity,
+    formatMessage: ({ matchedText }) => `Let’s keep it friendly. Please remove “${matchedText}”.`,
+  },
+];
+
+/** Like `createTextSchema`, for text that strangers read: no contact details or obscenities. */
+export function createPublicTextSchema(limitName, { checks = [], ...options } = {}) {
+  return createTextSchema(limitName, { ...options, checks: [...checks, ...PUBLIC_TEXT_CHECKS] });
+}
