@@ -51,7 +51,7 @@ async function unregisterDevice() {
 }
 
 /** Calls `handler({ data, wasTapped })` for each foreground delivery and each tap. */
-function subscribeToMessages(handler) {
+function subscribeToPushes(handler) {
   function reportDelivery(notification) {
     handler({ data: getNotificationData(notification), wasTapped: false });
   }
@@ -80,6 +80,6 @@ export function createDevicePushService() {
     getPermissionStatus,
     register: registerDevice,
     unregister: unregisterDevice,
-    onMessage: subscribeToMessages,
+    onMessage: subscribeToPushes,
   };
 }

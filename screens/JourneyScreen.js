@@ -11,7 +11,7 @@ import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { ScrollBody } from '../components/layout/ScrollBody';
 import { SPACING } from '../constants/theme';
 import { useJourney } from '../hooks/useJourney';
-import { formatCount } from '../utils/textFormatting';
+import { formatCount } from '../utils/labels';
 
 const PICTURE_SIZE = 132;
 

@@ -15,7 +15,7 @@ import { ScrollBody } from '../components/layout/ScrollBody';
 import { useDisabledReason } from '../hooks/useAvailability';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useEnablePush } from '../hooks/usePushNotifications';
-import { joinDetails } from '../utils/textFormatting';
+import { joinDetails } from '../utils/labels';
 
 export function PostedScreen({ navigation, route }) {
   const { itemId, title, category, ageRange, condition, photoUrls, previousItemId } =

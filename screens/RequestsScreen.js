@@ -11,7 +11,7 @@ import { RequesterCard } from '../components/requests/RequesterCard';
 import { useDisabledReason } from '../hooks/useAvailability';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useChooseRecipient, useItemRequests } from '../hooks/useRequests';
-import { formatCount } from '../utils/textFormatting';
+import { formatCount } from '../utils/labels';
 
 const INTRODUCTIONS = {
   available: 'No rush. Choose whoever feels right, and we’ll let the others know kindly.',

@@ -1,6 +1,6 @@
 import { CATEGORIES } from '@porchling/functions/domain/categories';
 
-import { joinDetails } from './textFormatting';
+import { joinDetails } from './labels';
 
 /** The fields of a search, which `browseItems` runs and an alert stores. An unset filter is null. */
 const SEARCH_FIELDS = ['lat', 'lng', 'radiusMi', 'query', 'category', 'ageRange'];

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
 import { formatElapsedTime } from './dateFormatting';
-import { formatCount, formatFirstName, formatOrdinal, joinDetails } from './textFormatting';
+import { formatCount, formatFirstName, formatOrdinal, joinDetails } from './labels';
 
 /*
  * Each `describe` function returns `{ tag?, caption?, route, threadId? }`: the props of a row's

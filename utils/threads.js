@@ -1,7 +1,7 @@
 import { hasPickupTimePassed } from '@porchling/functions/domain/pickupTime';
 
 import { formatDayAndTime } from './dateFormatting';
-import { formatFirstName } from './textFormatting';
+import { formatFirstName } from './labels';
 
 export const OVERDUE_PICKUP_PROMPT = 'How did the pickup go?';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { RADII, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../contexts/ThemeContext';
 import { joinLabelParts } from '../../utils/accessibility';
-import { formatOrdinal, joinDetails } from '../../utils/textFormatting';
+import { formatOrdinal, joinDetails } from '../../utils/labels';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Flex';
 import { Photo } from '../common/Photo';

@@ -4,7 +4,7 @@ import { SPACING } from '../../constants/theme';
 import { openReportSheet } from '../../stores/reportStore';
 import { formatDay } from '../../utils/dateFormatting';
 import { playSelectionHaptic } from '../../utils/haptics';
-import { joinDetails } from '../../utils/textFormatting';
+import { joinDetails } from '../../utils/labels';
 import { describeChoice } from '../../utils/threads';
 import { Card } from '../common/Card';
 import { ThemedText } from '../common/ThemedText';

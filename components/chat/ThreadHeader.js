@@ -1,7 +1,7 @@
 import { OFFLINE_MESSAGE } from '../../constants/errorMessages';
 import { useIsOnline } from '../../hooks/useAvailability';
 import { useSafetyActions } from '../../hooks/useSafetyActions';
-import { joinDetails } from '../../utils/textFormatting';
+import { joinDetails } from '../../utils/labels';
 import { GradientHeader } from '../layout/GradientHeader';
 import { ActionMenu } from '../overlays/ActionMenu';
 

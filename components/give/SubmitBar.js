@@ -1,5 +1,5 @@
 import { useDisabledReason } from '../../hooks/useAvailability';
-import { formatCount } from '../../utils/textFormatting';
+import { formatCount } from '../../utils/labels';
 import { Button } from '../common/Button';
 import { ErrorBanner } from '../feedback/Banner';
 import { FooterBar } from '../layout/FooterBar';

@@ -1,7 +1,7 @@
 import { CATEGORIES, CONDITION_LABELS } from '@porchling/functions/domain/categories';
 
 import { formatElapsedTime } from '../../utils/dateFormatting';
-import { joinDetails, preventLineBreaks } from '../../utils/textFormatting';
+import { joinDetails, preventLineBreaks } from '../../utils/labels';
 import { Column, Row } from '../common/Flex';
 import { Tag } from '../common/Tag';
 import { ThemedText } from '../common/ThemedText';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../contexts/ThemeContext';
 import { formatMonth } from '../../utils/dateFormatting';
-import { formatCount, formatFirstName } from '../../utils/textFormatting';
+import { formatCount, formatFirstName } from '../../utils/labels';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Flex';
 import { Icon } from '../common/Icon';

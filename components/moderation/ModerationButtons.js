@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useAvailability';
 import { useModerateReport } from '../../hooks/useReports';
+import { formatFirstName } from '../../utils/labels';
 import { describeModerationAction, getModerationActions } from '../../utils/moderationActions';
-import { formatFirstName } from '../../utils/textFormatting';
 import { Button } from '../common/Button';
 import { Row } from '../common/Flex';
 

@@ -1,7 +1,7 @@
 import { REPORT_REASON_LABELS } from '@porchling/functions/domain/reportSchema';
 
 import { formatElapsedTime } from '../../utils/dateFormatting';
-import { joinDetails } from '../../utils/textFormatting';
+import { joinDetails } from '../../utils/labels';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Flex';
 import { IconCircle } from '../common/IconCircle';

@@ -2,7 +2,7 @@ import { CATEGORIES } from '@porchling/functions/domain/categories';
 
 import { RADII, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../contexts/ThemeContext';
-import { joinDetails } from '../../utils/textFormatting';
+import { joinDetails } from '../../utils/labels';
 import { Column } from '../common/Flex';
 import { ThemedText } from '../common/ThemedText';
 import { EvidencePhotos } from './EvidencePhotos';

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { ILLUSTRATIONS } from '../../constants/illustrations';
 import { FIXED_HEIGHT_FONT_SCALE, RADII, SIZES, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../contexts/ThemeContext';
-import { formatCount, joinDetails } from '../../utils/textFormatting';
+import { formatCount, joinDetails } from '../../utils/labels';
 import { Column, Row } from '../common/Flex';
 import { ThemedText } from '../common/ThemedText';
 

@@ -6,7 +6,7 @@ import { SPACING } from '../../constants/theme';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useMyLoop } from '../../hooks/useMyLoop';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { joinDetails } from '../../utils/textFormatting';
+import { joinDetails } from '../../utils/labels';
 import { Card } from '../common/Card';
 import { MenuRow } from '../common/MenuRow';
 import { ThemedText } from '../common/ThemedText';

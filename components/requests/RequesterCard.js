@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useSafetyActions } from '../../hooks/useSafetyActions';
+import { joinDetails, preventLineBreaks } from '../../utils/labels';
 import { getAvailabilityLabels } from '../../utils/requestAvailability';
-import { joinDetails, preventLineBreaks } from '../../utils/textFormatting';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Flex';
 import { InitialAvatar } from '../common/InitialAvatar';

@@ -4,7 +4,7 @@ import { SPACING } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useAvailability';
 import { useUnblockUser } from '../../hooks/useBlocks';
 import { formatElapsedTime } from '../../utils/dateFormatting';
-import { formatFirstName } from '../../utils/textFormatting';
+import { formatFirstName } from '../../utils/labels';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Flex';
