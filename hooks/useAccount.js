@@ -10,8 +10,11 @@ import { useDisablePush } from './usePushNotifications';
 /** Returns the signed-in user's email, or null for a guest and until Auth has restored its user. */
 export function useAccountEmail() {
   const { auth } = useAdapters().firebase;
-  const subscribe = useCallback((listener) => onAuthStateChanged(auth, listener), [auth]);
-  return useSyncExternalStore(subscribe, () => auth.currentUser?.email ?? null);
+  const subscribeToAuthState = useCallback(
+    (listener) => onAuthStateChanged(auth, listener),
+    [auth],
+  );
+  return useSyncExternalStore(subscribeToAuthState, () => auth.currentUser?.email ?? null);
 }
 
 /** Cached queries and drafts are removed by the listeners of `subscribeToSignOut`. */
@@ -33,7 +36,7 @@ export function useSignOut() {
 /** Returns a mutation that resolves to false, having deleted nothing, if Apple's sheet is cancelled. */
 export function useDeleteAccount(options) {
   const { firebase, appleCredentialProvider } = useAdapters();
-  const call = useCallFunction();
+  const sendCall = useCallFunction();
   const endSession = useEndSession();
   // A retry must not revoke again: if only the response was lost, the Auth user no longer exists.
   const isRevokedRef = useRef(false);
@@ -44,7 +47,7 @@ export function useDeleteAccount(options) {
       isRevokedRef.current = await appleCredentialProvider.revokeAccess();
       if (!isRevokedRef.current) return false;
     }
-    await call('deleteAccount', {});
+    await sendCall('deleteAccount', {});
     await endSession();
     return true;
   }

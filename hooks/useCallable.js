@@ -5,7 +5,7 @@ import { useAdapters } from '../contexts/AdaptersContext';
 import { callFunction } from '../services/callables';
 import { useUserId } from './useSession';
 
-/** Returns a stable `callFunction(name, payload)`. */
+/** Returns a stable `sendCall(name, payload)`. */
 export function useCallFunction() {
   const { functions } = useAdapters().firebase;
   return useCallback((name, payload) => callFunction(functions, name, payload), [functions]);
@@ -13,20 +13,20 @@ export function useCallFunction() {
 
 /** Queries the callable `name` under the key `[name, payload, userId]`. */
 export function useCallableQuery(name, payload, options) {
-  const call = useCallFunction();
+  const sendCall = useCallFunction();
   return useQuery({
     queryKey: [name, payload, useUserId()],
-    queryFn: () => call(name, payload),
+    queryFn: () => sendCall(name, payload),
     ...options,
   });
 }
 
 /** Like `useCallableQuery`, for a callable that takes `cursor` and returns `nextCursor`. */
 export function usePagedCallableQuery(name, payload, options) {
-  const call = useCallFunction();
+  const sendCall = useCallFunction();
   return useInfiniteQuery({
     queryKey: [name, payload, useUserId()],
-    queryFn: ({ pageParam }) => call(name, { ...payload, cursor: pageParam }),
+    queryFn: ({ pageParam }) => sendCall(name, { ...payload, cursor: pageParam }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     ...options,
@@ -39,10 +39,10 @@ export function usePagedCallableQuery(name, payload, options) {
  * after a failure too, because a refusal usually means that they are out of date.
  */
 export function useCallableMutation(name, { invalidatedQueries = [], ...options } = {}) {
-  const call = useCallFunction();
+  const sendCall = useCallFunction();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (payload) => call(name, payload),
+    mutationFn: (payload) => sendCall(name, payload),
     onSettled() {
       for (const queryName of invalidatedQueries) {
         queryClient.invalidateQueries({ queryKey: [queryName] });

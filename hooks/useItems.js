@@ -43,9 +43,9 @@ function useCachedItemCard(itemId) {
  */
 export function useItemDetail({ itemId, slug }) {
   const userId = useUserId();
-  const placeholderData = (data, previousQuery) =>
+  const getPlaceholderData = (data, previousQuery) =>
     data && { ...data, isForOtherUser: previousQuery.queryKey.at(-1) !== userId };
-  const query = useItem({ itemId, slug }, { placeholderData });
+  const query = useItem({ itemId, slug }, { placeholderData: getPlaceholderData });
   const cachedCard = useCachedItemCard(itemId);
   const isNotFound = getErrorCode(query.error) === 'item-not-found';
   const isLoaded = query.isSuccess && !query.isPlaceholderData;
@@ -76,10 +76,13 @@ function useItemTransition(callableName, { nextStatus, successMessage }) {
       showToast(successMessage);
     },
   });
-  return { run: (item) => mutate({ itemId: item.id }), isPending };
+  return { runMutation: (item) => mutate({ itemId: item.id }), isPending };
 }
 
-/** Returns `{ run({ id, status }), isPending }`. `run` asks for confirmation and shows a toast. */
+/**
+ * Returns `{ runMutation({ id, status }), isPending }`.
+ * `runMutation` asks for confirmation and shows a toast.
+ */
 export function useWithdrawItem() {
   const withdrawal = useItemTransition('withdrawItem', {
     nextStatus: 'withdrawn',
@@ -99,13 +102,13 @@ export function useWithdrawItem() {
       icon: 'archive-outline',
       isDestructive: true,
     });
-    if (isConfirmed) withdrawal.run(item);
+    if (isConfirmed) withdrawal.runMutation(item);
   }
 
-  return { ...withdrawal, run: confirmWithdrawal };
+  return { ...withdrawal, runMutation: confirmWithdrawal };
 }
 
-/** Returns `{ run({ id }), isPending }`. `run` shows a toast. */
+/** Returns `{ runMutation({ id }), isPending }`. `runMutation` shows a toast. */
 export function useRelistItem() {
   return useItemTransition('relistItem', {
     nextStatus: 'available',
@@ -113,7 +116,7 @@ export function useRelistItem() {
   });
 }
 
-/** Returns `{ run({ id }), isPending }`. `run` shows a toast. */
+/** Returns `{ runMutation({ id }), isPending }`. `runMutation` shows a toast. */
 export function useRenewItem() {
   return useItemTransition('renewItem', {
     nextStatus: 'available',

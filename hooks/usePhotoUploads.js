@@ -41,7 +41,7 @@ export function useDeleteUpload() {
 
 /**
  * Converts and uploads each photo of the draft that has no `url`. Returns `waitForPhotoUrls()`, and
- * `uploads`: the `{ progress, error, isRetryable, retry() }` of each such photo, by its id.
+ * `uploads`: the `{ progress, error, isRetryable, retryUpload() }` of each such photo, by its id.
  */
 export function usePhotoUploads({ draftKey, photos }) {
   const { mediaStore } = useAdapters();
@@ -84,7 +84,10 @@ export function usePhotoUploads({ draftKey, photos }) {
   const uploadEntries = pendingPhotos.map(({ id }, index) => {
     const { error, refetch } = queries[index];
     const isRetryable = isRetryableUploadError(error);
-    return [id, { progress: progressById[id] ?? 0, error, isRetryable, retry: () => refetch() }];
+    return [
+      id,
+      { progress: progressById[id] ?? 0, error, isRetryable, retryUpload: () => refetch() },
+    ];
   });
 
   return { uploads: Object.fromEntries(uploadEntries), waitForPhotoUrls };

@@ -32,13 +32,13 @@ export function usePushPermission() {
 /** Saves the token once per launch and account. A failure is retried on reconnect or foreground. */
 function useTokenRegistration() {
   const { pushService } = useAdapters();
-  const call = useCallFunction();
+  const sendCall = useCallFunction();
   const hasProfile = Boolean(useProfile().data);
   const isPermitted = usePushPermission() === 'granted';
 
   async function registerToken() {
     const token = await pushService.register();
-    if (token) await call('registerDeviceToken', { token, platform: pushService.platform });
+    if (token) await sendCall('registerDeviceToken', { token, platform: pushService.platform });
     return token;
   }
 
@@ -83,7 +83,7 @@ export function useEnablePush() {
  */
 export function useDisablePush() {
   const { pushService, crashReporter } = useAdapters();
-  const call = useCallFunction();
+  const sendCall = useCallFunction();
   const queryClient = useQueryClient();
   const userId = useUserId();
   const reportFailure = (error) => reportUnexpectedError(crashReporter, error);
@@ -91,7 +91,7 @@ export function useDisablePush() {
   return async function disablePush() {
     const token = queryClient.getQueryData(getTokenQueryKey(userId));
     const removals = Promise.all([
-      token && call('unregisterDeviceToken', { token }).catch(reportFailure),
+      token && sendCall('unregisterDeviceToken', { token }).catch(reportFailure),
       pushService.unregister().catch(reportFailure),
     ]);
     await pTimeout(removals, { milliseconds: UNREGISTER_TIMEOUT_MS, fallback: () => null });

@@ -19,7 +19,10 @@ export function useReports(status) {
   return { query, reports: query.data?.pages.flatMap((page) => page.reports) };
 }
 
-/** Returns `{ run(action), pendingAction }` for `report`. `run` asks for confirmation. */
+/**
+ * Returns `{ runMutation(action), pendingAction }` for `report`.
+ * `runMutation` asks for confirmation.
+ */
 export function useModerateReport(report) {
   const { mutate, isPending, variables } = useCallableMutation('moderateReport', {
     invalidatedQueries: ['listReports', ...ITEM_QUERIES],
@@ -34,5 +37,5 @@ export function useModerateReport(report) {
     if (isConfirmed) mutate({ reportId: report.id, action });
   }
 
-  return { run: confirmAction, pendingAction: isPending ? variables.action : null };
+  return { runMutation: confirmAction, pendingAction: isPending ? variables.action : null };
 }

@@ -26,7 +26,10 @@ export function useCreateRequest({ onSuccess }) {
   });
 }
 
-/** Returns `{ run({ id }), isPending }`. `run` asks for confirmation and shows a toast. */
+/**
+ * Returns `{ runMutation({ id }), isPending }`.
+ * `runMutation` asks for confirmation and shows a toast.
+ */
 export function useCancelRequest() {
   const updateCachedItem = useUpdateCachedItem();
   const { mutate, isPending } = useCallableMutation('cancelRequest', {
@@ -52,10 +55,13 @@ export function useCancelRequest() {
     if (isConfirmed) mutate({ requestId: request.id });
   }
 
-  return { run: confirmCancellation, isPending };
+  return { runMutation: confirmCancellation, isPending };
 }
 
-/** Returns `{ run(request), pendingRequestId }`. `run` confirms, then calls `onChosen({ threadId })`. */
+/**
+ * Returns `{ runMutation(request), pendingRequestId }`.
+ * `runMutation` confirms, then calls `onChosen({ threadId })`.
+ */
 export function useChooseRecipient({ onChosen }) {
   const { mutate, isPending, variables } = useCallableMutation('chooseRecipient', {
     invalidatedQueries: ITEM_QUERIES,
@@ -72,5 +78,5 @@ export function useChooseRecipient({ onChosen }) {
     if (isConfirmed) mutate({ requestId: id }, { onSuccess: onChosen });
   }
 
-  return { run: confirmChoice, pendingRequestId: isPending ? variables.requestId : null };
+  return { runMutation: confirmChoice, pendingRequestId: isPending ? variables.requestId : null };
 }

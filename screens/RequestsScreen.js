@@ -69,7 +69,7 @@ export function RequestsScreen({ navigation, route }) {
             label={`Choose ${request.firstName}`}
             disabled={Boolean(disabledReason || choice.pendingRequestId)}
             isBusy={choice.pendingRequestId === request.id}
-            onPress={() => choice.run(request)}
+            onPress={() => choice.runMutation(request)}
           />
         )}
       </RequesterCard>

@@ -26,7 +26,7 @@ beforeAll(async () => {
 
 afterAll(async () => {
   await browser?.close();
-  await devCommand?.stop();
+  await devCommand?.stopCommand();
 });
 
 /** Opens a new installation and signs up by emailed code. */

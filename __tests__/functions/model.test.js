@@ -40,7 +40,7 @@ test(
         }
         for (const name of session.succeededNames) unreachedMutationNames.delete(name);
       } finally {
-        await backend.close();
+        await backend.closeConnections();
       }
     }
     const lengthLimits = { minLength: SEQUENCE_LENGTH, maxLength: SEQUENCE_LENGTH };

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 
 const METRO_READY_MESSAGE = 'Waiting on http';
 
-/** Spawns `npm run dev`. `readyPromise` resolves once Metro listens, and `stop()` ends the command. */
+/** Spawns `npm run dev`. `readyPromise` resolves once Metro listens, and `stopCommand()` ends the command. */
 export function spawnDevCommand() {
   const devProcess = spawn('npm', ['run', 'dev'], { stdio: ['ignore', 'pipe', 'pipe'] });
   const exitPromise = once(devProcess, 'exit');
@@ -21,10 +21,10 @@ export function spawnDevCommand() {
     );
   });
 
-  async function stop() {
+  async function stopCommand() {
     devProcess.kill('SIGTERM');
     await exitPromise;
   }
 
-  return { readyPromise, stop };
+  return { readyPromise, stopCommand };
 }

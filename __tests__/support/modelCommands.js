@@ -184,7 +184,7 @@ function createReportCommand(targetType, authorField) {
   return {
     weight: 1,
     collectionId: `${targetType}s`,
-    run: (target, step) =>
+    runOnTarget: (target, step) =>
       step.fileReport(step.selectOtherUserId(target[authorField]), {
         targetType,
         targetId: target.id,
@@ -198,25 +198,25 @@ function createModerationCommand(targetType, action, options) {
   return {
     ...options,
     collectionId: `${targetType}s`,
-    async run({ id: targetId }, step) {
+    async runOnTarget({ id: targetId }, step) {
       const { reportId } = await step.fileReport(step.moderatorId, { targetType, targetId });
       await step.callFunction(step.moderatorId, 'moderateReport', { reportId, action });
     },
   };
 }
 
-/** Like `CALLABLE_COMMANDS`, with `run(document, step)` in place of `buildCall`. */
+/** Like `CALLABLE_COMMANDS`, with `runOnTarget(document, step)` in place of `buildCall`. */
 export const COMPOUND_COMMANDS = {
   signIn: {
     weight: 3,
     collectionId: 'users',
-    run: (_user, step) => step.signIn(step.select(FIRST_NAMES)),
+    runOnTarget: (_user, step) => step.signIn(step.select(FIRST_NAMES)),
   },
   sendMessage: {
     weight: 2,
     collectionId: 'threads',
     isApplicable: isOpenThread,
-    run: (thread, step) => step.sendMessage(thread, step.select(thread.participantIds)),
+    runOnTarget: (thread, step) => step.sendMessage(thread, step.select(thread.participantIds)),
   },
   reportItem: createReportCommand('item', 'ownerId'),
   reportUser: createReportCommand('user', 'id'),

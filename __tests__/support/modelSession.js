@@ -138,7 +138,12 @@ export async function createSession(backend) {
 
 /** Runs a value of `commandArbitrary`, and returns whether it had a target document. */
 export async function runCommand(session, { name, isStale, prefersSuccessor, ...stepOptions }) {
-  const { collectionId, isApplicable = () => true, buildCall, run = runCall } = COMMANDS[name];
+  const {
+    collectionId,
+    isApplicable = () => true,
+    buildCall,
+    runOnTarget = runCall,
+  } = COMMANDS[name];
   async function runCall(target, step) {
     const [callerId, payload] = await buildCall(target, step);
     await step.callFunction(callerId, name, payload);
@@ -153,7 +158,7 @@ export async function runCommand(session, { name, isStale, prefersSuccessor, ...
   const target = step.selectDocument(
     preferredCandidates.length > 0 ? preferredCandidates : candidates,
   );
-  if (target) await ignoreRefusal(run(target, step));
+  if (target) await ignoreRefusal(runOnTarget(target, step));
   return Boolean(target);
 }
 

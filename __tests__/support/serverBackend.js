@@ -24,4 +24,4 @@ export async function expectErrorCode(promise, errorCode) {
 
 enforceIndexes();
 
-afterAll(() => backend.close());
+afterAll(() => backend.closeConnections());

@@ -48,20 +48,20 @@ describe('assertPortsFree', () => {
   async function startListener() {
     const server = createServer().listen(0, '127.0.0.1');
     await once(server, 'listening');
-    return { port: server.address().port, stop: () => once(server.close(), 'close') };
+    return { port: server.address().port, stopServer: () => once(server.close(), 'close') };
   }
 
   test('names a port that is in use and its service', async () => {
-    const { port, stop } = await startListener();
+    const { port, stopServer } = await startListener();
 
-    await expect(assertPortsFree({ auth: port }).finally(stop)).rejects.toThrow(
+    await expect(assertPortsFree({ auth: port }).finally(stopServer)).rejects.toThrow(
       `Port ${port} (auth) is in use`,
     );
   });
 
   test('accepts a port whose listener has stopped', async () => {
-    const { port, stop } = await startListener();
-    await stop();
+    const { port, stopServer } = await startListener();
+    await stopServer();
 
     await expect(assertPortsFree({ auth: port })).resolves.toBeUndefined();
   });

@@ -15,7 +15,7 @@ async function deliverEmail(message) {
     await mailSender.send(message);
     return receivedEmails;
   } finally {
-    await server.stop();
+    await server.stopServer();
   }
 }
 

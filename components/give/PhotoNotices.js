@@ -13,7 +13,7 @@ export function UploadFailureNotice({ failedUploads, onRemove }) {
 
   function retryUploads() {
     for (const upload of failedUploads) {
-      if (upload.isRetryable) upload.retry();
+      if (upload.isRetryable) upload.retryUpload();
     }
   }
 

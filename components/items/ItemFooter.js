@@ -42,7 +42,7 @@ function CancelRequestAction({ ownRequest }) {
       variant="tinted"
       disabled={!isOnline}
       isBusy={cancellation.isPending}
-      onPress={() => cancellation.run(ownRequest)}
+      onPress={() => cancellation.runMutation(ownRequest)}
       style={styles.primary}
     />
   );
@@ -76,7 +76,7 @@ function RelistAction({ item }) {
       label="List again"
       disabled={disabled}
       isBusy={relisting.isPending}
-      onPress={() => relisting.run(item)}
+      onPress={() => relisting.runMutation(item)}
       style={styles.primary}
     />
   );

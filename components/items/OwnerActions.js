@@ -35,7 +35,7 @@ export function OwnerActions({ item }) {
         variant="surface"
         disabled={!isOnline}
         isBusy={withdrawal.isPending}
-        onPress={() => withdrawal.run(item)}
+        onPress={() => withdrawal.runMutation(item)}
         style={styles.button}
       />
     </Row>

@@ -10,7 +10,7 @@ import { Row } from '../common/Flex';
 
 export function ModerationButtons({ report }) {
   const isOnline = useIsOnline();
-  const { run, pendingAction } = useModerateReport(report);
+  const { runMutation, pendingAction } = useModerateReport(report);
   const actions = getModerationActions(report);
   if (actions.length === 0) return null;
 
@@ -28,7 +28,7 @@ export function ModerationButtons({ report }) {
             accessibilityLabel={`${label}, report about ${subjectName}`}
             disabled={!isOnline || pendingAction !== null}
             isBusy={action === pendingAction}
-            onPress={() => run(action)}
+            onPress={() => runMutation(action)}
             style={styles.button}
           />
         );

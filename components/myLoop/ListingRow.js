@@ -31,7 +31,7 @@ function RelistButton({ item }) {
       accessibilityHint={disabledReason}
       disabled={Boolean(disabledReason)}
       isBusy={relisting.isPending}
-      onPress={() => relisting.run(item)}
+      onPress={() => relisting.runMutation(item)}
     />
   );
 }

@@ -15,7 +15,7 @@ function CancelButton({ request }) {
       accessibilityLabel={`Cancel request: ${request.itemTitle}`}
       disabled={!isOnline}
       isBusy={cancellation.isPending}
-      onPress={() => cancellation.run(request)}
+      onPress={() => cancellation.runMutation(request)}
     />
   );
 }

@@ -27,7 +27,7 @@ export function RenewalPrompt({ item }) {
           accessibilityLabel={`Withdraw: ${item.title}`}
           disabled={!isOnline || renewal.isPending}
           isBusy={withdrawal.isPending}
-          onPress={() => withdrawal.run(item)}
+          onPress={() => withdrawal.runMutation(item)}
           style={styles.button}
         />
         <Button
@@ -37,7 +37,7 @@ export function RenewalPrompt({ item }) {
           accessibilityHint={disabledReason}
           disabled={Boolean(disabledReason) || withdrawal.isPending}
           isBusy={renewal.isPending}
-          onPress={() => renewal.run(item)}
+          onPress={() => renewal.runMutation(item)}
           style={styles.button}
         />
       </Row>

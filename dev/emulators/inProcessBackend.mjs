@@ -72,7 +72,7 @@ export function createInProcessBackend(
     createAccount,
     createMember,
     getDocument: async (path) => readSnapshot(await db.doc(path).get()),
-    async close() {
+    async closeConnections() {
       await db.terminate();
       await deleteApp(app);
     },

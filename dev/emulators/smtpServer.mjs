@@ -14,7 +14,7 @@ async function parseEmail(messageStream) {
 
 /**
  * Listens on loopback `port` and passes each `{ to, subject, text, html, code }` to `onEmail`.
- * `code` comes from the sign-in link, and is null without one. Returns `{ port, stop }`.
+ * `code` comes from the sign-in link, and is null without one. Returns `{ port, stopServer }`.
  */
 export async function startSmtpServer({ port, onEmail }) {
   const smtpServer = new SMTPServer({
@@ -32,6 +32,6 @@ export async function startSmtpServer({ port, onEmail }) {
   await once(listener, 'listening');
   return {
     port: listener.address().port,
-    stop: () => new Promise((resolve) => smtpServer.close(resolve)),
+    stopServer: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }

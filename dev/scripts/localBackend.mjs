@@ -29,6 +29,6 @@ export async function runWithBackend({ onEmail, ...emulatorOptions }, task) {
     console.log(`Starting the Firebase emulators (log: ${EMULATOR_LOG_PATH})`);
     return await runWithEmulators(emulatorOptions, task);
   } finally {
-    await smtpServer.stop();
+    await smtpServer.stopServer();
   }
 }

@@ -8,4 +8,4 @@ import { seedProject } from '../seed/seedProject.mjs';
 const [projectId = PROJECT_ID] = process.argv.slice(2);
 const backend = createInProcessBackend(projectId);
 await seedProject(backend, new Date());
-await backend.close();
+await backend.closeConnections();
