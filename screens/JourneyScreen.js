@@ -13,15 +13,15 @@ import { SPACING } from '../constants/theme';
 import { useJourney } from '../hooks/useJourney';
 import { formatCount } from '../utils/labels';
 
-const PICTURE_SIZE = 132;
+const IMAGE_SIZE = 132;
 
 function JourneySummary({ homeCount, photoUrl }) {
   return (
     <Column gap="lg" style={styles.summary}>
       {photoUrl ? (
-        <PhotoThumbnail photoUrl={photoUrl} size={PICTURE_SIZE} />
+        <PhotoThumbnail photoUrl={photoUrl} size={IMAGE_SIZE} />
       ) : (
-        <Illustration name="houseWithGarden" maxSize={PICTURE_SIZE} />
+        <Illustration name="houseWithGarden" maxSize={IMAGE_SIZE} />
       )}
       <CenteredMessage
         title={`Loved by ${formatCount(homeCount, 'family', 'families')}`}

@@ -35,7 +35,7 @@ async function selectItemAction(member, actionLabel) {
 }
 
 /** Dismisses the open reports about `user`, so that the shared queue stays short, and returns them. */
-async function drainReports(user) {
+async function dismissOpenReports(user) {
   const moderator = await createModerator();
   const reports = [];
   let cursor = null;
@@ -130,7 +130,7 @@ describe('Report sheet', () => {
     await pressControl('Send report');
 
     await expectText(/^Report sent/);
-    expect(await drainReports(giver)).toMatchObject([
+    expect(await dismissOpenReports(giver)).toMatchObject([
       { targetId: item.id, reason: 'unsafe_item', comment: 'The label says recalled.' },
     ]);
   });
@@ -150,7 +150,9 @@ describe('Report sheet', () => {
 
     await expectText('Report sent, and Jordan is blocked');
     await expectTextRemoved('Mark handed over');
-    expect(await drainReports(recipient)).toMatchObject([{ targetType: 'user', reason: 'unkind' }]);
+    expect(await dismissOpenReports(recipient)).toMatchObject([
+      { targetType: 'user', reason: 'unkind' },
+    ]);
   });
 });
 

@@ -1,5 +1,5 @@
 import { CATEGORY_IDS } from '../../functions/src/domain/categories.js';
-import { getTitleIdeas, suggestFromTitle } from '../../functions/src/domain/titleSuggestions.js';
+import { getTitlePresets, suggestFromTitle } from '../../functions/src/domain/titleSuggestions.js';
 
 describe('suggestFromTitle', () => {
   test.each([
@@ -53,24 +53,24 @@ describe('suggestFromTitle', () => {
   );
 });
 
-describe('getTitleIdeas', () => {
-  test.each(CATEGORY_IDS)('every idea for %s suggests that category', (category) => {
-    const titles = [...getTitleIdeas(category), ...getTitleIdeas(category, 'brown')];
+describe('getTitlePresets', () => {
+  test.each(CATEGORY_IDS)('every preset for %s suggests that category', (category) => {
+    const titles = [...getTitlePresets(category), ...getTitlePresets(category, 'brown')];
 
     const categories = titles.map((title) => suggestFromTitle(title).category);
 
     expect(new Set(categories)).toEqual(new Set([category]));
   });
 
-  test('ideas start with the color of the photo', () => {
-    expect(getTitleIdeas('bike', 'red')).toContain('Red balance bike');
+  test('presets start with the color of the photo', () => {
+    expect(getTitlePresets('bike', 'red')).toContain('Red balance bike');
   });
 
-  test('book ideas have no color', () => {
-    expect(getTitleIdeas('books', 'red')).toContain('Board books');
+  test('book presets have no color', () => {
+    expect(getTitlePresets('books', 'red')).toContain('Board books');
   });
 
-  test('there are no ideas without a category', () => {
-    expect(getTitleIdeas(null)).toEqual([]);
+  test('there are no presets without a category', () => {
+    expect(getTitlePresets(null)).toEqual([]);
   });
 });

@@ -199,8 +199,11 @@ describe('getJourney', () => {
   test('refuses a user outside the journey', async () => {
     const { item } = await createListedItem();
     const { journeyId } = await getStoredItem(item);
-    const stranger = await createMember();
+    const unrelatedMember = await createMember();
 
-    await expectErrorCode(stranger.callFunction('getJourney', { journeyId }), 'journey-not-found');
+    await expectErrorCode(
+      unrelatedMember.callFunction('getJourney', { journeyId }),
+      'journey-not-found',
+    );
   });
 });

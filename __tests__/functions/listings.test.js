@@ -233,9 +233,9 @@ describe('authorization', () => {
     '%s refuses a user who is not the owner',
     async (name) => {
       const { item } = await createListedItem();
-      const stranger = await createMember();
+      const unrelatedMember = await createMember();
 
-      await expectErrorCode(stranger.callFunction(name, item), 'item-not-found');
+      await expectErrorCode(unrelatedMember.callFunction(name, item), 'item-not-found');
     },
   );
 

@@ -220,10 +220,10 @@ describe('hand-over', () => {
 describe('authorization', () => {
   test('a user outside the thread is refused', async () => {
     const { threadId } = await createReservation();
-    const stranger = await createMember();
+    const unrelatedMember = await createMember();
 
     await expectErrorCode(
-      stranger.callFunction('cancelReservation', { threadId }),
+      unrelatedMember.callFunction('cancelReservation', { threadId }),
       'thread-not-found',
     );
   });

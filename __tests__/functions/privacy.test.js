@@ -31,7 +31,7 @@ const MEMBER_ROLES = [
   'recipient',
   'formerRecipient',
   'declinedRequester',
-  'stranger',
+  'unrelatedMember',
   'moderator',
 ];
 const PICKUP_WORDS = ['Quillwort', 'zinnia'];
@@ -66,7 +66,7 @@ async function arrangePickup(request) {
 
 /** Creates a hand-over whose thread still holds the spot, after one cancelled reservation. */
 async function createGiveaway() {
-  const { giver, recipient, formerRecipient, declinedRequester, stranger } = members;
+  const { giver, recipient, formerRecipient, declinedRequester, unrelatedMember } = members;
   const item = await postItem(giver);
   const availableItem = await postItem(giver);
   const formerRequest = await requestItem(formerRecipient, item);
@@ -78,8 +78,8 @@ async function createGiveaway() {
   await giver.callFunction('cancelReservation', formerThread);
   const threadId = await arrangePickup(request);
   await giver.callFunction('markItemHandedOver', { threadId });
-  await fileReport(stranger, 'item', item);
-  await fileReport(stranger, 'user', giver);
+  await fileReport(unrelatedMember, 'item', item);
+  await fileReport(unrelatedMember, 'user', giver);
 
   const links = await Promise.all(
     [item, availableItem].map((listing) => guest.callFunction('createShareLink', listing)),
@@ -175,8 +175,8 @@ beforeAll(async () => {
 
 afterAll(() => rulesEnvironment.cleanup());
 
-test.each(['guest', 'stranger', 'declinedRequester', 'formerRecipient', 'moderator'])(
-  "a %s gets no other user's coordinates, email or pickup spot",
+test.each(['guest', 'unrelatedMember', 'declinedRequester', 'formerRecipient', 'moderator'])(
+  "the %s gets no other user's coordinates, email or pickup spot",
   async (role) => {
     const visibleData = await readVisibleData(role);
 

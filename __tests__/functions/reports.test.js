@@ -89,12 +89,12 @@ describe('createReport', () => {
     await requestItem(requester, item, { note: 'Deliver it to me tonight.' });
 
     const giverReport = await getReport(await fileReport(giver, 'user', requester));
-    const strangerReport = await getReport(
+    const unrelatedMemberReport = await getReport(
       await fileReport(await createMember(), 'user', requester),
     );
 
     expect(giverReport.content.requestNote).toBe('Deliver it to me tonight.');
-    expect(strangerReport.content.requestNote).toBeNull();
+    expect(unrelatedMemberReport.content.requestNote).toBeNull();
   });
 
   test('only a participant can report a message', async () => {

@@ -35,7 +35,7 @@ async function verifyCode(email, code, clock = buildClock(0)) {
   return JSON.parse(Buffer.from(customToken.split('.')[1], 'base64url')).uid;
 }
 
-function buildWrongCode(code) {
+function buildIncorrectCode(code) {
   return code === '00000000' ? '11111111' : '00000000';
 }
 
@@ -127,7 +127,7 @@ describe('codes', () => {
 
   async function failFourAttempts(email, code) {
     for (const remainingAttemptCount of [4, 3, 2, 1]) {
-      await expect(verifyCode(email, buildWrongCode(code))).rejects.toMatchObject({
+      await expect(verifyCode(email, buildIncorrectCode(code))).rejects.toMatchObject({
         details: { errorCode: 'sign-in-code-incorrect', remainingAttemptCount },
       });
     }
@@ -146,7 +146,7 @@ describe('codes', () => {
     const code = await receiveCode(email);
     await failFourAttempts(email, code);
 
-    await expectErrorCode(verifyCode(email, buildWrongCode(code)), 'sign-in-attempts-exceeded');
+    await expectErrorCode(verifyCode(email, buildIncorrectCode(code)), 'sign-in-attempts-exceeded');
     await expectErrorCode(verifyCode(email, code), 'sign-in-attempts-exceeded');
   });
 

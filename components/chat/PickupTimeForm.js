@@ -41,7 +41,7 @@ export function PickupTimeForm({ thread, onDone }) {
   const [selectedDate, setSelectedDate] = useState(null);
   const [selectedTime, setSelectedTime] = useState(null);
   const day = days.find(({ date }) => date === selectedDate) ?? days[0];
-  // The selection lapses when the day changes or the time passes.
+  // The selection becomes invalid when the day changes or the time passes.
   const startsAt = day.periods.flatMap(({ times }) => times).find((time) => time === selectedTime);
 
   return (

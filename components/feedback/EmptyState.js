@@ -19,7 +19,7 @@ export function CenteredMessage({ title, message }) {
   );
 }
 
-/** `children` are the actions that help. */
+/** `children` are the action buttons below the message. */
 export function EmptyState({ illustration, title, message, children }) {
   const paddingVertical = useIsShortWindow() ? SPACING.sm : SPACING.xl;
   return (

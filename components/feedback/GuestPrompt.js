@@ -3,7 +3,7 @@ import { useUserId } from '../../hooks/useSession';
 import { Button } from '../common/Button';
 import { EmptyState } from './EmptyState';
 
-/** Tells someone without an account or profile what a tab is for. Takes the props of `EmptyState`. */
+/** Explains a tab to a user without an account or profile. Takes the props of `EmptyState`. */
 export function GuestPrompt(emptyStateProps) {
   const requireMember = useRequireMember();
   const label = useUserId() ? 'Finish your profile' : 'Sign in';

@@ -1,6 +1,6 @@
 import { CONDITION_LABELS } from '@porchling/functions/domain/categories';
 import { TEXT_LIMITS } from '@porchling/functions/domain/limits';
-import { getTitleIdeas } from '@porchling/functions/domain/titleSuggestions';
+import { getTitlePresets } from '@porchling/functions/domain/titleSuggestions';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -24,11 +24,11 @@ const CONDITION_OPTIONS = Object.entries(CONDITION_LABELS).map(([value, label]) 
   label,
 }));
 
-function TitleIdeas({ category, photos, onSelect }) {
+function TitlePresets({ category, photos, onSelect }) {
   return (
     <FieldFrame label="Tap a title, or type your own">
       <ChipScroller key={category}>
-        {getTitleIdeas(category, photos[0]?.analysis?.colorName).map((title) => (
+        {getTitlePresets(category, photos[0]?.analysis?.colorName).map((title) => (
           <Chip key={title} icon="sparkles-outline" label={title} onPress={() => onSelect(title)} />
         ))}
       </ChipScroller>
@@ -71,7 +71,7 @@ export function ListingFields({ draft, form }) {
       />
       <CategoryField {...getFieldProps('category')} onChange={createChangeHandler('category')} />
       {values.category && !values.title && (
-        <TitleIdeas
+        <TitlePresets
           category={values.category}
           photos={photos}
           onSelect={createChangeHandler('title')}

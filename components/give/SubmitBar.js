@@ -19,7 +19,7 @@ function getRequiredStep({ photos, uncheckedCount }, uploads) {
   return uncheckedCount > 0 ? `Tick ${formatCount(uncheckedCount, 'more safety check')}` : null;
 }
 
-/** The button that posts or saves the listing, with whatever is holding it up. */
+/** The button that posts or saves the listing, with the reason when it is disabled. */
 export function SubmitBar({ isEdit, draft, uploads, errors, submission }) {
   const unavailableReason = useDisabledReason();
   const verb = isEdit ? 'save' : 'post';

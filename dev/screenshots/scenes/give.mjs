@@ -10,7 +10,7 @@ import {
 import { renderPhoto } from '../../seed/renderPhoto.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
 
-const TOY_PICTURES = [
+const TOY_PHOTO_OPTIONS = [
   { emoji: 'teddy-bear', background: 'peach' },
   { emoji: 'locomotive', background: 'green' },
   { emoji: 'kite', background: 'blue' },
@@ -71,7 +71,7 @@ export async function capturePhotosAndErrors({ openApp, captureScreen }) {
   await page.getByText('Open Settings').waitFor();
   await captureScreen(page, 'camera-denied');
 
-  const photos = await Promise.all(TOY_PICTURES.map(renderPhoto));
+  const photos = await Promise.all(TOY_PHOTO_OPTIONS.map(renderPhoto));
   await pickPhotos(page, [Buffer.from('not an image')]);
   await page.getByText(/^We couldn’t read/).waitFor();
   await captureScreen(page, 'unreadable');

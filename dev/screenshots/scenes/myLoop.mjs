@@ -10,7 +10,7 @@ import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mj
 const SCROLL_STEP_PX = 800;
 const SCROLL_WAIT_MS = 500;
 
-async function postPicturedItem(owner, title, emoji, background) {
+async function postItemWithPhoto(owner, title, emoji, background) {
   const photoUrl = await owner.uploadPhoto(await renderPhoto({ emoji, background }));
   return postItem(owner, { title, photoUrls: [photoUrl] });
 }
@@ -36,23 +36,27 @@ async function createMemberWithHistory({ createMember }) {
   const tom = await createMember({ firstName: 'Tom' });
   const sakura = await createMember({ firstName: NON_LATIN_TEXTS.firstName });
 
-  const drum = await postPicturedItem(tom, 'Toy drum', 'drum', 'pink');
+  const drum = await postItemWithPhoto(tom, 'Toy drum', 'drum', 'pink');
   await handOverItem(tom, member, drum);
   await handOverItem(member, sakura, await passOnItem(member, drum));
-  const blocks = await postPicturedItem(sakura, NON_LATIN_TEXTS.title, 'abacus', 'yellow');
+  const blocks = await postItemWithPhoto(sakura, NON_LATIN_TEXTS.title, 'abacus', 'yellow');
   await handOverItem(sakura, member, blocks);
   await reserveItem(member, tom, await passOnItem(member, blocks));
-  await handOverItem(tom, member, await postPicturedItem(tom, LONGEST_TEXTS.title, 'kite', 'blue'));
+  await handOverItem(
+    tom,
+    member,
+    await postItemWithPhoto(tom, LONGEST_TEXTS.title, 'kite', 'blue'),
+  );
 
-  const tent = await postPicturedItem(tom, 'Play tent', 'circus-tent', 'green');
+  const tent = await postItemWithPhoto(tom, 'Play tent', 'circus-tent', 'green');
   await requestItem(member, tent);
   await reserveItem(tom, sakura, tent);
-  await reserveItem(tom, member, await postPicturedItem(tom, 'Rocket', 'rocket', 'lavender'));
-  await requestItem(member, await postPicturedItem(sakura, 'Bath duck', 'duck', 'blue'));
+  await reserveItem(tom, member, await postItemWithPhoto(tom, 'Rocket', 'rocket', 'lavender'));
+  await requestItem(member, await postItemWithPhoto(sakura, 'Bath duck', 'duck', 'blue'));
 
   const staleItem = await postItem(member, { title: LONGEST_TEXTS.title });
   await setDocumentTimes(`items/${staleItem.id}`, { listedAt: new Date(Date.now() - 19 * DAY_MS) });
-  const paintSet = await postPicturedItem(member, 'Paint set', 'artist-palette', 'peach');
+  const paintSet = await postItemWithPhoto(member, 'Paint set', 'artist-palette', 'peach');
   await member.callFunction('withdrawItem', { itemId: paintSet.id });
   return member;
 }

@@ -16,7 +16,7 @@ const PUBLIC_TEXT_CHECKS = [
   },
 ];
 
-/** Like `createTextSchema`, for text that strangers read: no contact details or obscenities. */
+/** Like `createTextSchema`, for publicly visible text: no contact details or obscenities. */
 export function createPublicTextSchema(limitName, { checks = [], ...options } = {}) {
   return createTextSchema(limitName, { ...options, checks: [...checks, ...PUBLIC_TEXT_CHECKS] });
 }

@@ -4,7 +4,7 @@ import { findCategory } from './productMatching.js';
 /** Size scales that only clothes and shoes use. Months, years and "size 4" also describe gear. */
 const CLOTHING_SCALES = new Set(['toddler', 'extended', 'childShoe', 'youthShoe']);
 
-const TITLE_IDEAS = {
+const TITLE_PRESETS = {
   clothes: ['Clothes bundle', 'Coat', 'Pajamas', 'Dress', 'Shirts', 'Pants', 'Onesies', 'Shoes'],
   toys: ['Stuffed animal', 'Puzzle', 'Building blocks', 'Toy cars', 'Doll', 'Toy bundle'],
   books: ['Board books', 'Picture books', 'Early readers', 'Chapter books'],
@@ -29,8 +29,8 @@ export function suggestFromTitle(title) {
 }
 
 /** Returns one-tap titles for `category`. They start with `colorName`, if given, except for books. */
-export function getTitleIdeas(category, colorName) {
-  const titles = TITLE_IDEAS[category] ?? [];
+export function getTitlePresets(category, colorName) {
+  const titles = TITLE_PRESETS[category] ?? [];
   if (!colorName || category === 'books') return titles;
   const capitalizedColorName = colorName[0].toUpperCase() + colorName.slice(1);
   return titles.map((title) => `${capitalizedColorName} ${title.toLowerCase()}`);
