@@ -11,7 +11,7 @@ import {
   passOnItem,
   setUserStatus,
 } from '../support/giveawayState.js';
-import { fileReport, sendMessage } from '../support/moderationActions.js';
+import { fileReport } from '../support/moderationActions.js';
 import {
   backend,
   buildListing,
@@ -27,6 +27,7 @@ import {
   guest,
   requestItem,
 } from '../support/serverBackend.js';
+import { sendMessage } from '../support/threadActions.js';
 
 jest.mock('firebase-functions/logger');
 

@@ -1,5 +1,5 @@
+import { browseItemIds, createIsolatedPoint } from '../support/browseQueries.js';
 import { getRequest, getStoredItem, getThread, setUserStatus } from '../support/giveawayState.js';
-import { browseItemIds, createIsolatedPoint } from '../support/moderationActions.js';
 import {
   createItemWithRequests,
   createMember,

@@ -1,16 +1,13 @@
+import { browseItemIds, createIsolatedPoint } from '../support/browseQueries.js';
 import {
   getRequest,
   getStoredItem,
   getThread,
   listNotifications,
 } from '../support/giveawayState.js';
-import {
-  browseItemIds,
-  createIsolatedPoint,
-  createReservationWithSpot,
-  moderateTarget,
-} from '../support/moderationActions.js';
+import { moderateTarget } from '../support/moderationActions.js';
 import { createItemWithRequests, db, guest } from '../support/serverBackend.js';
+import { createReservationWithSpot } from '../support/threadActions.js';
 
 const CLOSED_THREAD = { closed: true, pickupSpot: null, pickupNote: null, pickupTime: null };
 

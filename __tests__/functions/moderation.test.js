@@ -1,5 +1,6 @@
 import { readVariant } from '../../functions/src/media/photoDocuments.js';
 import { setUserRole } from '../../functions/src/moderation/moderatorRole.js';
+import { browseItemIds, createIsolatedPoint } from '../support/browseQueries.js';
 import {
   createListedItem,
   getRequest,
@@ -10,11 +11,7 @@ import {
   passOnItem,
   setUserStatus,
 } from '../support/giveawayState.js';
-import {
-  browseItemIds,
-  createIsolatedPoint,
-  moderateTarget,
-} from '../support/moderationActions.js';
+import { moderateTarget } from '../support/moderationActions.js';
 import {
   backend,
   buildListing,

@@ -9,12 +9,7 @@ import { LOOPBACK_HOST, PORTS } from '../../dev/emulators/emulatorSettings.mjs';
 import { CALLABLES } from '../../dev/emulators/callables.mjs';
 import { findOccurrences, readAllDocuments } from '../support/databaseScan.js';
 import { getStoredItem } from '../support/giveawayState.js';
-import {
-  createModerator,
-  fileReport,
-  PICKUP_SPOT,
-  sendMessage,
-} from '../support/moderationActions.js';
+import { createModerator, fileReport } from '../support/moderationActions.js';
 import { startPageServer } from '../support/pageServer.js';
 import {
   backend,
@@ -24,6 +19,7 @@ import {
   postItem,
   requestItem,
 } from '../support/serverBackend.js';
+import { PICKUP_SPOT, sendMessage } from '../support/threadActions.js';
 
 const SEARCH = { lat: 44.3, lng: -121.5, radiusMi: 50 };
 const MEMBER_ROLES = [

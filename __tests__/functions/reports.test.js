@@ -12,14 +12,7 @@ import {
   getThread,
   setUserStatus,
 } from '../support/giveawayState.js';
-import {
-  createModerator,
-  createReservationWithSpot,
-  fileReport,
-  moderateTarget,
-  PICKUP_SPOT,
-  sendMessage,
-} from '../support/moderationActions.js';
+import { createModerator, fileReport, moderateTarget } from '../support/moderationActions.js';
 import {
   backend,
   createMember,
@@ -29,6 +22,7 @@ import {
   getDocument,
   requestItem,
 } from '../support/serverBackend.js';
+import { createReservationWithSpot, PICKUP_SPOT, sendMessage } from '../support/threadActions.js';
 
 const getReport = (reportId) => getDocument(`reports/${reportId}`);
 const readPhoto = (photoUrl, overrides) =>

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { parsePhotoId } from '../../functions/src/media/photoDocuments.js';
 import { passOnItem } from './giveawayState.js';
-import { fileReport, moderateTarget, sendMessage } from './moderationActions.js';
+import { fileReport, moderateTarget } from './moderationActions.js';
 import { createMember, getDocument, postItem, requestItem } from './serverBackend.js';
+import { sendMessage } from './threadActions.js';
 
 async function reserveItem({ giver, item, recipient, note = 'We would love this one.' }) {
   const request = await requestItem(recipient, item, { note });

@@ -4,7 +4,7 @@ import { DAY_MS } from '../../functions/src/domain/durations.js';
 import { RENEWAL_AGE_DAYS } from '../../functions/src/domain/renewal.js';
 import { getLatestSignInCode } from './callOutcomes.js';
 import { createListedItem, getStoredItem } from './giveawayState.js';
-import { createModerator, createReservationWithSpot, fileReport } from './moderationActions.js';
+import { createModerator, fileReport } from './moderationActions.js';
 import {
   backend,
   buildListing,
@@ -14,6 +14,7 @@ import {
   createMember,
   guest,
 } from './serverBackend.js';
+import { createReservationWithSpot } from './threadActions.js';
 
 const POINT = { lat: 45.46, lng: -122.65 };
 const SEARCH = { ...POINT, radiusMi: 5, category: 'bike', ageRange: '1–3 yrs', query: 'red' };
