@@ -93,6 +93,15 @@ describe('POST /media', () => {
     expect(await sharp(bytes).metadata()).toMatchObject({ format: 'jpeg', width: 16 });
   });
 
+  test('an upload that was cut short stores no photo', async () => {
+    const member = await createMember();
+
+    await postPhoto(buildAuthorization(member), await createTruncatedImage('jpeg'));
+
+    const { size } = await db.collection('media').where('ownerId', '==', member.id).get();
+    expect(size).toBe(0);
+  });
+
   test.each([
     ['an empty body', 'photo-format-unsupported', () => ''],
     ['a PDF', 'photo-format-unsupported', () => '%PDF-1.7'],

@@ -163,6 +163,21 @@ describe('search and filters', () => {
     expect(browseItems.mock.calls.map(([{ radiusMi }]) => radiusMi)).toEqual([5, 12]);
   });
 
+  test('dragging the radius does not render the existing cards again', async () => {
+    const getRenderCount = spyOnFirstCardRenders();
+    const browseItems = spyOnCallable('browseItems', ({ radiusMi }) =>
+      radiusMi === 12 ? new Promise(() => {}) : buildPage(1),
+    );
+    await renderApp();
+    await expectText('Item 0');
+    const initialRenderCount = getRenderCount();
+
+    await dragRadius(6, 9, 14, 12);
+
+    await waitFor(() => expect(browseItems).toHaveBeenCalledTimes(2));
+    expect(getRenderCount()).toBe(initialRenderCount);
+  });
+
   test('a screen reader’s slider adjustment, which has no drag, changes the radius', async () => {
     spyOnCallable('browseItems', () => buildPage(0));
     await renderApp();

@@ -18,10 +18,13 @@ function getClientAddress(httpRequest) {
  */
 export function createFunctions({ createAdapters, secrets = [] }) {
   const baseOptions = { region: FUNCTIONS_REGION, maxInstances: MAX_INSTANCE_COUNT, secrets };
+  let adaptersPromise;
   let adapters;
   let httpApp;
   onInit(async () => {
-    adapters = await createAdapters();
+    // Each of several concurrent first requests runs this callback.
+    adaptersPromise ??= createAdapters();
+    adapters = await adaptersPromise;
   });
 
   function createContext() {
