@@ -24,7 +24,7 @@ function getPermutations(words) {
 }
 
 describe('word order', () => {
-  test.each([
+  const CASES = [
     [['girls', '3t', 'dress'], 'Summer dresses', '3T'],
     [['girls', 'dress'], 'Summer dresses', '3T'],
     [['girls', '3t'], 'Summer dresses', '3T'],
@@ -35,14 +35,27 @@ describe('word order', () => {
     [['boys', 'large', 'jacket'], 'Winter coat', '10/12'],
     [['youth', 'cleats', '2'], 'Soccer cleats', '2Y'],
     [['gender neutral', 'hoodie', 'M (8)'], 'Sweatshirt', 'Size 8'],
-  ])('every permutation of %j has the same criteria and finds "%s"', (words, title, ageRange) => {
-    const queries = getPermutations(words).map((permutation) => permutation.join(' '));
+  ];
+
+  function buildQueries(words) {
+    return getPermutations(words).map((permutation) => permutation.join(' '));
+  }
+
+  test.each(CASES)('every permutation of %j has the same criteria', (words) => {
+    const queries = buildQueries(words);
     const expectedCriteria = parseSearchCriteria({ query: queries[0] });
 
     for (const query of queries) {
       expect({ query, ...parseSearchCriteria({ query }) }).toEqual({ query, ...expectedCriteria });
-      expect(matchesListing({ query }, { title, ageRange, category: 'clothes' })).toBe(true);
     }
+  });
+
+  test.each(CASES)('every permutation of %j finds "%s"', (words, title, ageRange) => {
+    const unmatchedQueries = buildQueries(words).filter(
+      (query) => !matchesListing({ query }, { title, ageRange, category: 'clothes' }),
+    );
+
+    expect(unmatchedQueries).toEqual([]);
   });
 });
 
