@@ -18,8 +18,8 @@ async function loadScenes(filters) {
   const scenes = [];
   for (const fileName of await readdir(SCENE_DIRECTORY)) {
     const area = path.parse(fileName).name;
-    for (const [name, run] of Object.entries(await import(`./scenes/${fileName}`))) {
-      scenes.push({ id: `${area}/${name}`, area, run });
+    for (const [name, captureScreens] of Object.entries(await import(`./scenes/${fileName}`))) {
+      scenes.push({ id: `${area}/${name}`, area, captureScreens });
     }
   }
   return scenes.filter(
@@ -55,7 +55,7 @@ async function runScene(browser, scene, variants) {
 
   console.log(scene.id);
   try {
-    await scene.run({ browser, openApp, captureScreen });
+    await scene.captureScreens({ browser, openApp, captureScreen });
   } catch (error) {
     reportFailure(error.stack);
     await previews
