@@ -1,13 +1,13 @@
 import * as ImagePicker from 'expo-image-picker';
 
-import { createCodedError } from '../utils/errors';
+import { createNativeError } from '../utils/errors';
 
 async function readPickedUris(resultPromise, failureCode) {
   try {
     const result = await resultPromise;
     return result?.assets?.map((asset) => asset.uri) ?? [];
   } catch (error) {
-    throw createCodedError(failureCode, `image picker failed: ${error.message}`);
+    throw createNativeError(failureCode, `image picker failed: ${error.message}`);
   }
 }
 

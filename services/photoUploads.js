@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { createCodedError, getErrorCode } from '../utils/errors';
+import { createCodedError, createNativeError, getErrorCode } from '../utils/errors';
 
 const MAX_SIDE_PX = 1600;
 const JPEG_QUALITY = 0.85;
@@ -21,7 +21,7 @@ async function encodeJpeg(uri) {
     }
     return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
   } catch (error) {
-    throw createCodedError('photo-unreadable', `JPEG conversion failed: ${error.message}`);
+    throw createNativeError('photo-unreadable', `JPEG conversion failed: ${error.message}`);
   } finally {
     image?.release();
     context.release();

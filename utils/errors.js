@@ -21,6 +21,11 @@ export function createCodedError(errorCode, message) {
   return Object.assign(new Error(message), { details: { errorCode } });
 }
 
+/** Like `createCodedError`, for a native module's failure, which the crash reporter also receives. */
+export function createNativeError(errorCode, message) {
+  return Object.assign(createCodedError(errorCode, message), { isNativeFailure: true });
+}
+
 export function getErrorCode(error) {
   return error?.details?.errorCode ?? null;
 }
@@ -35,7 +40,8 @@ export function isPermissionError(error) {
 
 /** Reports `error` unless it is a refusal or a network failure, neither of which is a defect. */
 export function reportUnexpectedError(crashReporter, error) {
-  if (getErrorMessage(error) === UNEXPECTED_MESSAGE) crashReporter.captureException(error);
+  const isExpected = getErrorCode(error) || isNetworkError(error) || isPermissionError(error);
+  if (error.isNativeFailure || !isExpected) crashReporter.captureException(error);
 }
 
 /** Returns the user-facing text for `error`. */

@@ -28,6 +28,15 @@ function createOcrWorker() {
   );
 }
 
+/** Returns the shared worker. After a failed start, the next call starts another. */
+function getOcrWorker() {
+  workerPromise ??= createOcrWorker().catch((error) => {
+    workerPromise = undefined;
+    throw error;
+  });
+  return workerPromise;
+}
+
 /** Ends the worker thread, which otherwise keeps the process alive. */
 export async function terminateOcrWorker() {
   const worker = await workerPromise;
@@ -44,8 +53,7 @@ async function recognizeLines(imageBytes, { rotationDegrees, timeoutMs }) {
     .png({ compressionLevel: 1 })
     .toBuffer();
 
-  workerPromise ??= createOcrWorker();
-  const worker = await workerPromise;
+  const worker = await getOcrWorker();
   const options = { tessedit_pageseg_mode: PSM.SPARSE_TEXT };
   const recognition = worker.recognize(ocrImage, options, { text: false, blocks: true });
   const result = await pTimeout(recognition, { milliseconds: timeoutMs, fallback: () => null });
