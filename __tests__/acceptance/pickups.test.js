@@ -164,7 +164,7 @@ describe('pickup arrangements', () => {
 
     await recipient.callFunction('confirmItemReceived', { threadId });
 
-    await expectText('Mark it handed over to add it to your landfill total.');
+    await expectText('Mark it handed over to count it as kept out of landfill.');
   });
 });
 

@@ -86,5 +86,5 @@ export function Conversation({ thread, isNew, reservationActions, onOpenSheet })
 }
 
 const styles = StyleSheet.create({
-  entries: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  entries: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
 });

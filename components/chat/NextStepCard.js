@@ -47,7 +47,7 @@ function GiverPrompt({ thread, reservationActions, onOpenSheet }) {
       <PromptCard
         icon="gift"
         title={`${firstName} picked it up`}
-        message="Mark it handed over to add it to your landfill total."
+        message="Mark it handed over to count it as kept out of landfill."
       >
         {handOverButton}
       </PromptCard>

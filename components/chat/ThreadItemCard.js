@@ -66,7 +66,7 @@ export function ThreadItemCard({ thread, reservationActions }) {
 const styles = StyleSheet.create({
   card: {
     gap: SPACING.sm,
-    marginHorizontal: SPACING.lg,
+    marginHorizontal: SPACING.gutter,
     marginTop: SPACING.md,
     marginBottom: SPACING.sm,
     padding: SPACING.md,

@@ -31,6 +31,14 @@ function areVisibleImagesLoaded() {
   });
 }
 
+/** Runs in the page. To reach a control, Playwright can scroll a clipped view, which a phone cannot. */
+function resetClippedViews() {
+  for (const element of document.querySelectorAll('div')) {
+    if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden')
+      element.scrollTop = 0;
+  }
+}
+
 /** Runs in the page. Describes each control that has no name or a side under 44 points. */
 function findInaccessibleControls() {
   const selector =
@@ -56,6 +64,7 @@ export async function captureVariants(page, basePath, variants) {
     await applyVariant(page, variant);
     await page.waitForFunction(areVisibleImagesLoaded);
     await page.waitForTimeout(ANIMATION_WAIT_MS);
+    await page.evaluate(resetClippedViews);
     images.push(await page.screenshot({ path: `${basePath}.${variant.name}.png` }));
   }
   const problems = await page.evaluate(findInaccessibleControls);

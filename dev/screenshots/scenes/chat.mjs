@@ -115,7 +115,7 @@ export async function captureConversation({ openApp, captureScreen }) {
   await captureScreen(page, 'overdue');
 
   await recipient.callFunction('confirmItemReceived', { threadId });
-  await waitForText(page, 'add it to your landfill total');
+  await waitForText(page, 'count it as kept out of landfill');
   await captureScreen(page, 'received-first');
 
   await page.getByLabel('Message', { exact: true }).fill('Did you find the blue bin?');

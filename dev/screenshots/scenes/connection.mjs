@@ -43,6 +43,15 @@ export async function captureWithoutProfile({ openApp, captureScreen }) {
   await captureFailures(page, captureScreen, 'updates');
 }
 
+export async function captureAlertList({ openApp, captureScreen }) {
+  const { email } = await createSceneArea().createMember();
+  const page = await openApp({ email });
+  await stallFirestore(page);
+  await pressControl(page, 'Alerts');
+  await captureScreen(page, 'alerts-loading');
+  await captureFailures(page, captureScreen, 'alerts');
+}
+
 export async function captureSafetyLists({ openApp, captureScreen }) {
   const moderator = await createSceneArea().createMember();
   await setUserFields(moderator, { role: 'moderator' });

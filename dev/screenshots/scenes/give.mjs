@@ -52,6 +52,10 @@ export async function capturePosting({ openApp, captureScreen }) {
   await scrollToText(page, /^Cover$/);
   await captureScreen(page, 'checklist');
 
+  await pressControl(page, /^Discard/);
+  await captureScreen(page, 'discard-draft');
+  await pressControl(page, /^Keep/);
+
   await pressControl(page, /manual/, 'checkbox');
   await pressControl(page, /recalls/, 'checkbox');
   await page.route('**/createItem', (route) => route.abort(), { times: 1 });

@@ -153,6 +153,9 @@ export async function captureOwnerDetail({ openApp, captureScreen }) {
   }
   await waitForText(page, '3 families asked');
   await captureScreen(page, 'requests');
+  await pressControl(page, 'More options');
+  await captureScreen(page, 'request-menu');
+  await pressControl(page, 'Close');
   await page.context().setOffline(true);
   await captureScreen(page, 'requests-offline');
   await page.context().setOffline(false);

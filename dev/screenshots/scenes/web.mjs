@@ -7,6 +7,7 @@ const STATIC_PAGE_PATHS = {
   terms: '/terms',
   privacy: '/privacy',
   support: '/support',
+  credits: '/credits',
   'delete-account': '/delete-account',
   'not-found': '/s/00000000',
 };

@@ -22,7 +22,7 @@ const CHECKLISTS = {
     checks: [
       { id: 'crashHistory', label: 'It has never been in a crash' },
       { id: 'expiryDate', label: 'It isn’t past its expiry date' },
-      { id: 'parts', label: 'The label, manual and all parts are there' },
+      { id: 'parts', label: 'It has its label, manual and parts' },
       { id: 'recalls', label: 'I checked it for recalls' },
     ],
     recallUrl: NHTSA_RECALL_URL,
