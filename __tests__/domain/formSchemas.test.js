@@ -1,3 +1,4 @@
+import { buildProfile } from '../../dev/emulators/scenarios.mjs';
 import { listingSchema, passOnListingSchema } from '../../functions/src/domain/listingSchema.js';
 import { pickupSpotSchema } from '../../functions/src/domain/pickupSchema.js';
 import { profileSchema } from '../../functions/src/domain/profileSchema.js';
@@ -17,17 +18,6 @@ function buildListing(overrides) {
     condition: 'good',
     photoUrls: buildPhotoUrls(1),
     safetyAck: false,
-    ...overrides,
-  };
-}
-
-function buildProfile(overrides) {
-  return {
-    firstName: 'Maya',
-    neighborhoodName: 'Sellwood',
-    lat: 45.46,
-    lng: -122.65,
-    radiusMi: 5,
     ...overrides,
   };
 }
