@@ -43,10 +43,8 @@ service cloud.firestore {
 
       allow get: if isCaller(userId);
       allow update: if isCaller(userId)
-        && (
-          (resource.data.status == 'active' && changesOnly(['radiusMi', 'notificationSettings']))
-          || (resource.data.status == 'suspended' && changesOnly(['notificationSettings']))
-        )
+        && resource.data.status in ['active', 'suspended']
+        && changesOnly(['radiusMi', 'notificationSettings'])
         && isValidRadius(request.resource.data.radiusMi)
         && isValidNotificationSettings(request.resource.data.notificationSettings);
 

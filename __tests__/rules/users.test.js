@@ -115,15 +115,16 @@ describe('profile writes', () => {
     await assertFails(updateProfile(client, { radiusMi: 10 }, owner.id));
   });
 
-  test('a suspended owner can change a notification setting', async () => {
-    const user = await createUser({ status: 'suspended' });
-
-    await assertSucceeds(updateProfile(user, { 'notificationSettings.alerts': false }));
-  });
+  test.each([{ radiusMi: 10 }, { 'notificationSettings.alerts': false }])(
+    'a suspended owner can write %j',
+    async (changes) => {
+      await assertSucceeds(updateProfile(await createUser({ status: 'suspended' }), changes));
+    },
+  );
 
   test.each([
     ['suspended', { status: 'active' }],
-    ['suspended', { radiusMi: 10 }],
+    ['suspended', { radiusMi: MAX_RADIUS_MI + 1 }],
     ['deleting', { status: 'active' }],
     ['deleting', { radiusMi: 10 }],
     ['deleting', { 'notificationSettings.alerts': false }],
