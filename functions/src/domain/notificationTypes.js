@@ -1,3 +1,5 @@
+import { ANONYMOUS_NAME } from './anonymousName.js';
+
 export const DEFAULT_NOTIFICATION_SETTINGS = {
   requests: true,
   messages: true,
@@ -14,7 +16,7 @@ export const ANDROID_CHANNEL_ID = 'default';
 
 /**
  * The toggle and the wording of each notification type. `formatBody` must start its sentence with
- * `actorName` if it uses it, because the substitute for a missing name is capitalized.
+ * `actorName` if it uses it, because `ANONYMOUS_NAME` is capitalized.
  * A type with `isPushOnly` has no in-app record.
  */
 export const NOTIFICATION_TYPES = {
@@ -97,7 +99,7 @@ export const NOTIFICATION_TYPES = {
 export function describeNotification({ type, itemTitle, actorFirstName }) {
   const { title, formatBody } = NOTIFICATION_TYPES[type];
   const body = formatBody({
-    actorName: actorFirstName ?? 'A neighbor',
+    actorName: actorFirstName ?? ANONYMOUS_NAME,
     itemName: `“${itemTitle}”`,
   });
   return { title, body };
