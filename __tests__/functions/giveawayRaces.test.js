@@ -1,5 +1,9 @@
+import { Transaction } from 'firebase-admin/firestore';
+
 import {
+  createListedItem,
   getQuotaUseCount,
+  getRequest,
   getStoredItem,
   getStoredJourney,
   getThread,
@@ -14,6 +18,7 @@ import {
   createMember,
   createReservation,
   db,
+  requestItem,
 } from '../support/serverBackend.js';
 
 /** Awaits the concurrent `calls`, and returns the errorCode or the error of each rejected one. */
@@ -30,6 +35,49 @@ async function countReservationDocuments(item) {
     chosenRequestCount: (await buildQuery('requests').where('status', '==', 'chosen').get()).size,
   };
 }
+
+afterEach(() => jest.restoreAllMocks());
+
+test('concurrent requests for one item each commit on the first attempt', async () => {
+  const { item } = await createListedItem();
+  const requesters = await Promise.all(Array.from({ length: 8 }, () => createMember()));
+  const commitSpy = jest.spyOn(Transaction.prototype, 'commit');
+
+  await Promise.all(requesters.map((requester) => requestItem(requester, item)));
+
+  expect((await getStoredItem(item)).pendingRequestCount).toBe(requesters.length);
+  expect(commitSpy).toHaveBeenCalledTimes(requesters.length);
+});
+
+test("a request completes while an earlier request's push is pending", async () => {
+  const { giver, item } = await createListedItem();
+  await giver.callFunction('registerDeviceToken', { token: 'token', platform: 'ios' });
+  const [firstRequester, secondRequester] = await Promise.all([createMember(), createMember()]);
+  const pushSender = {
+    send: () => requestItem(secondRequester, item).then(() => ({ isTokenValid: true })),
+  };
+
+  const payload = { itemId: item.id, note: 'We would love it.' };
+  await firstRequester.callFunction('createRequest', payload, { pushSender });
+
+  expect((await getStoredItem(item)).pendingRequestCount).toBe(2);
+});
+
+test('a request concurrent with a choice is not left pending', async () => {
+  const { giver, item, requests } = await createItemWithRequests();
+  const requester = await createMember();
+
+  const errorCodes = await collectErrorCodes([
+    giver.callFunction('chooseRecipient', { requestId: requests[0].id }),
+    requestItem(requester, item),
+  ]);
+
+  const request = await getRequest({ id: `${item.id}_${requester.id}` });
+  expect([
+    { errorCodes: [], status: 'declined' },
+    { errorCodes: ['item-unavailable'], status: undefined },
+  ]).toContainEqual({ errorCodes, status: request?.status });
+});
 
 test('two concurrent choices reserve the item for one family', async () => {
   const { giver, item, requests } = await createItemWithRequests({ requestCount: 2 });

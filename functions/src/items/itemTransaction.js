@@ -6,15 +6,20 @@ import { readSnapshot } from '../runtime/documents.js';
  * serializes all changes to that item, its requests and its threads. `item` is null if absent.
  *
  * `applyChange` may run more than once. It returns `{ result?, notifications? }`, or nothing when
- * there is nothing to change. `notifications` are sent after the commit, and `result` is returned.
+ * there is nothing to change. Returns `{ result, notifications }`, and sends no notification.
  */
-export async function runItemTransaction(context, itemId, applyChange) {
-  const { db } = context;
-  const { result, notifications = [] } = await db.runTransaction(async (transaction) => {
+export function commitItemChange({ db }, itemId, applyChange) {
+  return db.runTransaction(async (transaction) => {
     const item = readSnapshot(await transaction.get(db.doc(`items/${itemId}`)));
-    return (await applyChange(transaction, item)) ?? {};
+    const { result, notifications = [] } = (await applyChange(transaction, item)) ?? {};
+    return { result, notifications };
   });
-  if (notifications.length > 0) await notifyUsers(context, notifications);
+}
+
+/** Runs `commitItemChange`, sends its `notifications` and returns its `result`. */
+export async function runItemTransaction(context, itemId, applyChange) {
+  const { result, notifications } = await commitItemChange(context, itemId, applyChange);
+  await notifyUsers(context, notifications);
   return result;
 }
 

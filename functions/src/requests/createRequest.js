@@ -1,14 +1,23 @@
+import AsyncLock from 'async-lock';
 import { HttpsError } from 'firebase-functions/https';
 
 import { getActiveCaller } from '../accounts/users.js';
 import { createItemNotFoundError, writeItem } from '../items/itemDocuments.js';
 import { buildItemSummary } from '../items/itemSummary.js';
-import { buildItemNotification, runItemTransaction } from '../items/itemTransaction.js';
+import { buildItemNotification, commitItemChange } from '../items/itemTransaction.js';
 import { isItemPublic } from '../items/itemVisibility.js';
 import { getBlockedUserIds } from '../moderation/blockLists.js';
+import { notifyUsers } from '../notifications/notifyUsers.js';
 import { readSnapshot } from '../runtime/documents.js';
 import { consumeDailyQuota } from '../runtime/quotas.js';
 import { getRequestRef, OPEN_REQUEST_STATUSES } from './requestDocuments.js';
+
+/**
+ * Runs this instance's transactions on one item one at a time. An alert brings many requests at once,
+ * and concurrent transactions that read and then write the item abort each other, with a backoff of
+ * seconds. Correctness does not depend on this lock, which other instances do not share.
+ */
+const itemLock = new AsyncLock();
 
 async function assertCallerMayRequest(transaction, context, item) {
   if (!item) throw createItemNotFoundError();
@@ -24,46 +33,52 @@ async function assertCallerMayRequest(transaction, context, item) {
   if (!isPublic || blockedUserIds.has(item.ownerId)) throw createItemNotFoundError();
 }
 
+async function storeRequest(transaction, context, { item, requestRef, note, availability }) {
+  const requester = await getActiveCaller(transaction, context);
+  await assertCallerMayRequest(transaction, context, item);
+  const existingRequest = readSnapshot(await transaction.get(requestRef));
+  if (OPEN_REQUEST_STATUSES.includes(existingRequest?.status)) return;
+  if (item.status !== 'available') {
+    throw new HttpsError(
+      'failed-precondition',
+      `item ${item.id} has status "${item.status}", expected "available"`,
+      { errorCode: 'item-unavailable' },
+    );
+  }
+  await consumeDailyQuota(transaction, context, 'requests');
+
+  transaction.set(requestRef, {
+    itemId: item.id,
+    requesterId: requester.id,
+    ownerId: item.ownerId,
+    ownerFirstName: item.ownerFirstName,
+    ...buildItemSummary(item),
+    note,
+    availability,
+    status: 'pending',
+    threadId: null,
+    closeReason: null,
+    declinedByReservation: null,
+    createdAt: context.now,
+    updatedAt: context.now,
+  });
+  writeItem(transaction, context, { ...item, pendingRequestCount: item.pendingRequestCount + 1 });
+  const notification = buildItemNotification(item, {
+    userId: item.ownerId,
+    type: 'requestReceived',
+    actorFirstName: requester.firstName,
+  });
+  return { notifications: [notification] };
+}
+
 /** Requests an available item. A closed request of the same user is replaced; an open one is kept. */
 export async function createRequest(context, { itemId, note, availability }) {
   const requestRef = getRequestRef(context, itemId, context.userId);
-
-  await runItemTransaction(context, itemId, async (transaction, item) => {
-    const requester = await getActiveCaller(transaction, context);
-    await assertCallerMayRequest(transaction, context, item);
-    const existingRequest = readSnapshot(await transaction.get(requestRef));
-    if (OPEN_REQUEST_STATUSES.includes(existingRequest?.status)) return;
-    if (item.status !== 'available') {
-      throw new HttpsError(
-        'failed-precondition',
-        `item ${itemId} has status "${item.status}", expected "available"`,
-        { errorCode: 'item-unavailable' },
-      );
-    }
-    await consumeDailyQuota(transaction, context, 'requests');
-
-    transaction.set(requestRef, {
-      itemId,
-      requesterId: requester.id,
-      ownerId: item.ownerId,
-      ownerFirstName: item.ownerFirstName,
-      ...buildItemSummary(item),
-      note,
-      availability,
-      status: 'pending',
-      threadId: null,
-      closeReason: null,
-      declinedByReservation: null,
-      createdAt: context.now,
-      updatedAt: context.now,
-    });
-    writeItem(transaction, context, { ...item, pendingRequestCount: item.pendingRequestCount + 1 });
-    const notification = buildItemNotification(item, {
-      userId: item.ownerId,
-      type: 'requestReceived',
-      actorFirstName: requester.firstName,
-    });
-    return { notifications: [notification] };
-  });
+  const { notifications } = await itemLock.acquire(itemId, () =>
+    commitItemChange(context, itemId, (transaction, item) =>
+      storeRequest(transaction, context, { item, requestRef, note, availability }),
+    ),
+  );
+  await notifyUsers(context, notifications);
   return { requestId: requestRef.id };
 }
