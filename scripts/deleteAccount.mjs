@@ -1,9 +1,9 @@
 import { parseArgs } from 'node:util';
 
-import { findAuthUser } from '../functions/src/accounts/authUsers.js';
 import { deleteAccount } from '../functions/src/deletion/deleteAccount.js';
 import { createProductionAdapters } from '../functions/src/productionAdapters.js';
 import {
+  getAccount,
   initializeOperatorApp,
   parseEmailArgument,
   runOperatorCommand,
@@ -21,10 +21,7 @@ await runOperatorCommand(async () => {
 
   const app = initializeOperatorApp();
   const adapters = createProductionAdapters(app);
-  const authUser = await findAuthUser(adapters.auth, { email });
-  if (!authUser) throw new Error(`${email} has no account in ${app.options.projectId}`);
-
-  const accountLabel = `${email} (uid ${authUser.uid}) in ${app.options.projectId}`;
+  const { authUser, accountLabel } = await getAccount(app, email);
   if (!values.confirm) return `found ${accountLabel}; add --confirm to delete it permanently`;
   await deleteAccount({ ...adapters, now: new Date(), userId: authUser.uid });
   return `deleted ${accountLabel}`;

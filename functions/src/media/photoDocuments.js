@@ -5,6 +5,7 @@ import { HttpsError } from 'firebase-functions/https';
 import { getActiveCaller } from '../accounts/users.js';
 import { PHOTO_URL_PATTERN } from '../domain/commonSchemas.js';
 import { DAY_MS } from '../domain/durations.js';
+import { visitDocuments } from '../runtime/pagination.js';
 import { consumeDailyQuota } from '../runtime/quotas.js';
 
 /**
@@ -70,6 +71,19 @@ export async function readPhotoMetadata(transaction, { db, now }, photoUrls) {
   const refs = photoUrls.map((photoUrl) => getVariantRef(db, photoUrl, 'thumbnail'));
   const snapshots = await transaction.getAll(...refs, { fieldMask: METADATA_FIELDS });
   return snapshots.map((snapshot) => readUnexpiredData(snapshot, now));
+}
+
+/**
+ * Awaits `visitPhoto({ photoId, bytes })` with the large variant of each photo of the caller that is
+ * neither hidden nor expired.
+ */
+export function visitOwnPhotos({ db, now, userId }, visitPhoto) {
+  return visitDocuments(db.collection('media').where('ownerId', '==', userId), async (snapshot) => {
+    const [photoId, variantName] = snapshot.id.split('_');
+    const variant = readUnexpiredData(snapshot, now);
+    if (variantName !== 'large' || !variant || variant.isHidden) return;
+    await visitPhoto({ photoId, bytes: variant.bytes });
+  });
 }
 
 /** Counts one new photo against the caller's quota. Throws unless the caller is active. */

@@ -23,6 +23,6 @@ export async function setUserRole(context, { email, role }) {
   const { auth, db } = context;
   const authUser = await findAuthUser(auth, { email });
   const user = authUser?.emailVerified && (await findMember(db, context, authUser.uid));
-  if (!user) throw new Error('email belongs to no verified account with a profile');
+  if (!user) throw new Error(`${email} has no verified account with a profile`);
   await db.doc(`users/${user.id}`).update({ role });
 }
