@@ -17,6 +17,9 @@ const APP_PATHS = [
   './utils',
 ];
 
+/** Only these files may import a package from `devDependencies`. */
+const DEVELOPMENT_FILES = ['{dev,scripts,benchmarks,__tests__}/**', '*.config.js'];
+
 const IMPORT_ZONES = [
   { target: './components', from: './screens' },
   { target: './hooks', from: UI_DIRECTORIES },
@@ -38,6 +41,7 @@ module.exports = defineConfig([
   {
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
+      'import/no-extraneous-dependencies': ['error', { devDependencies: DEVELOPMENT_FILES }],
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       'no-empty': 'error',
       'no-nested-ternary': 'error',
@@ -58,7 +62,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { paths: ['react'] }] },
   },
   {
-    files: ['{functions,dev,scripts,benchmarks,__tests__}/**', '*.config.js'],
+    files: ['functions/**', ...DEVELOPMENT_FILES],
     languageOptions: { globals: globals.node },
   },
   {
