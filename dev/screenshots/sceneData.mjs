@@ -20,6 +20,10 @@ export const NON_LATIN_TEXTS = {
   requestNote: '你好！我们的女儿一定会很喜欢这个玩具，谢谢你。',
 };
 
+export function selectNames({ firstName, neighborhoodName }) {
+  return { firstName, neighborhoodName };
+}
+
 /**
  * Returns an area of its own for one scene: a random `point` in the central US, `createMember` for
  * families there whose photos are pictures of `emoji`, and the builders of `createScenarios`.

@@ -1,6 +1,7 @@
 import { setUserFields } from '../../emulators/httpBackend.mjs';
 import { postItem } from '../../emulators/scenarios.mjs';
 import { fillField, pressControl, PREVIEW_URL } from '../../preview/previewBrowser.mjs';
+import { scrollToText, waitForText } from '../sceneActions.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
 
 function buildEmail() {
@@ -17,14 +18,14 @@ export async function captureSignIn({ openApp, captureScreen }) {
   await fillField(page, 'Email', buildEmail());
   await page.route('**/sendSignInCode', (route) => route.abort(), { times: 1 });
   await pressControl(page, 'Email me a sign-in link');
-  await page.getByText(/couldn’t reach/).waitFor();
+  await waitForText(page, /couldn’t reach/);
   await captureScreen(page, 'sign-in-unreachable');
 
   await pressControl(page, 'Email me a sign-in link');
   await fillField(page, 'Sign-in code', '4821');
   await captureScreen(page, 'code');
   await fillField(page, 'Sign-in code', '4821 0937');
-  await page.getByText(/That code isn’t right/).waitFor();
+  await waitForText(page, /That code isn’t right/);
   await captureScreen(page, 'code-incorrect');
 }
 
@@ -38,7 +39,7 @@ export async function captureProfileSetup({ openApp, captureScreen }) {
   await pressControl(page, 'Request');
   await captureScreen(page, 'sign-in-to-request');
   await pressControl(page, 'Continue with Apple');
-  await page.getByText('Set up your profile').waitFor();
+  await waitForText(page, 'Set up your profile');
   await captureScreen(page, 'profile-setup');
 
   await fillField(page, 'First name', '');
@@ -69,6 +70,7 @@ export async function captureSettings({ openApp, captureScreen }) {
   await pressControl(page, 'Sign out');
   await captureScreen(page, 'sign-out');
   await pressControl(page, 'Not now');
+  await scrollToText(page, 'Delete account');
   await captureScreen(page, 'profile-end');
   await pressControl(page, 'Delete account');
   await captureScreen(page, 'delete-account');
@@ -79,7 +81,7 @@ export async function captureSettings({ openApp, captureScreen }) {
   await captureScreen(page, 'delete-account-failed');
 
   await page.goto(`${PREVIEW_URL}/sign-in?email=jordan%40example.com&code=12345678`);
-  await page.getByText('This link is for another account').waitFor();
+  await waitForText(page, 'This link is for another account');
   await captureScreen(page, 'link-for-another-account');
 }
 
@@ -120,6 +122,6 @@ export async function captureCrash({ openApp, captureScreen }) {
   // An item without fields makes Item detail throw while rendering.
   await page.route('**/getItem', (route) => route.fulfill({ json: { result: { item: {} } } }));
   await pressControl(page, /^Big cuddly bear/);
-  await page.getByText('Porchling took a tumble').waitFor();
+  await waitForText(page, 'Porchling took a tumble');
   await captureScreen(page, 'crash');
 }

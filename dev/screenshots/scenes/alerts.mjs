@@ -1,5 +1,6 @@
 import { postItem } from '../../emulators/scenarios.mjs';
 import { pressControl } from '../../preview/previewBrowser.mjs';
+import { waitForText, waitForToastToHide } from '../sceneActions.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
 
 const OTHER_ALERTS = [
@@ -18,23 +19,23 @@ export async function captureAlerts({ openApp, captureScreen }) {
   await pressControl(page, 'Browse', 'tab');
   await page.getByRole('textbox', { name: 'Search' }).fill('rain boots');
   await pressControl(page, 'Tell me when one is listed');
-  await page.getByText(/^Alert is on/).waitFor();
+  await waitForText(page, /^Alert is on/);
   await captureScreen(page, 'saved');
 
   await pressControl(page, /^Alert is on/);
   await pressControl(page, /^Remove alert/);
   await captureScreen(page, 'remove-dialog');
   await pressControl(page, 'Remove');
-  await page.getByText('Be the first to know').waitFor();
+  await waitForToastToHide(page, 'Alert removed');
   await captureScreen(page, 'empty');
 
   for (const alert of OTHER_ALERTS)
     await member.callFunction('createAlert', { ...point, ...alert });
   await postItem(await createMember({ firstName: 'Tom' }));
-  await page.getByText(/^Matched/).waitFor();
+  await waitForText(page, /^Matched/);
   await captureScreen(page, 'list');
 
   await page.context().setOffline(true);
-  await page.getByText(/Reconnect to change your alerts/).waitFor();
+  await waitForText(page, /Reconnect to change your alerts/);
   await captureScreen(page, 'offline');
 }

@@ -1,6 +1,7 @@
 import { setUserFields } from '../../emulators/httpBackend.mjs';
 import { postItem } from '../../emulators/scenarios.mjs';
 import { holdRequests, pressControl } from '../../preview/previewBrowser.mjs';
+import { waitForText } from '../sceneActions.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
 
 const BROWSE_ITEMS_URL = '**/browseItems';
@@ -15,7 +16,7 @@ async function waitForCards(page) {
 
 export async function captureFirstLaunch({ openApp, captureScreen }) {
   const page = await openApp({ hasSeenWelcome: false });
-  await page.getByText('Always free').waitFor();
+  await waitForText(page, 'Always free');
   await captureScreen(page, 'welcome');
 
   const failRequests = await holdRequests(page, BROWSE_ITEMS_URL);
@@ -23,7 +24,7 @@ export async function captureFirstLaunch({ openApp, captureScreen }) {
   await captureScreen(page, 'loading');
 
   await failRequests();
-  await page.getByText('That didn’t load').waitFor();
+  await waitForText(page, 'That didn’t load');
   await captureScreen(page, 'error');
 }
 
@@ -42,12 +43,12 @@ export async function captureGrid({ openApp, captureScreen }) {
   await captureScreen(page, 'filtered');
 
   await searchField.fill('unicycle');
-  await page.getByText('No matches yet').waitFor();
+  await waitForText(page, 'No matches yet');
   await captureScreen(page, 'no-match');
   await pressControl(page, 'Clear filters');
 
   await searchField.fill('stroler');
-  await page.getByText(/^Did you mean/).waitFor();
+  await waitForText(page, /^Did you mean/);
   await captureScreen(page, 'misspelled');
   await pressControl(page, /^Did you mean/);
   await waitForCards(page);
@@ -56,18 +57,18 @@ export async function captureGrid({ openApp, captureScreen }) {
 
   await page.route(BROWSE_ITEMS_URL, (route) => route.abort());
   await page.reload();
-  await page.getByText(/^We can’t reach Porchling/).waitFor();
+  await waitForText(page, /^We can’t reach Porchling/);
   await captureScreen(page, 'unreachable');
 
   await page.context().setOffline(true);
-  await page.getByText(/^You’re offline/).waitFor();
+  await waitForText(page, /^You’re offline/);
   await captureScreen(page, 'offline');
 }
 
 export async function captureLocation({ openApp, captureScreen }) {
   const page = await openApp({ overrides: { location: { permissionStatus: 'denied' } } });
   const placeField = page.getByRole('textbox', { name: 'ZIP or neighborhood' });
-  await page.getByText('Where should we look?').waitFor();
+  await waitForText(page, 'Where should we look?');
   await captureScreen(page, 'location-denied');
 
   await pressControl(page, 'Enter a ZIP or neighborhood');
@@ -75,15 +76,15 @@ export async function captureLocation({ openApp, captureScreen }) {
   await captureScreen(page, 'location-sheet-denied');
 
   await placeField.fill('qqqq');
-  await page.getByText(/^We don’t know that place/).waitFor();
+  await waitForText(page, /^We don’t know that place/);
   await captureScreen(page, 'location-unknown');
 
   await placeField.fill('springfield');
-  await page.getByText('Springfield, IL').waitFor();
+  await waitForText(page, 'Springfield, IL');
   await captureScreen(page, 'location-results');
 
   await pressControl(page, 'Springfield, IL');
-  await page.getByText('Nothing nearby yet.').waitFor();
+  await waitForText(page, 'Nothing nearby yet.');
   await captureScreen(page, 'empty');
 }
 
@@ -107,6 +108,6 @@ export async function captureLongTexts({ openApp, captureScreen }) {
   await pressControl(page, 'Close');
 
   await setUserFields(member, { status: 'suspended' });
-  await page.getByText(/^Your account is suspended/).waitFor();
+  await waitForText(page, /^Your account is suspended/);
   await captureScreen(page, 'suspended');
 }

@@ -4,6 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import { PORTS } from '../../emulators/emulatorSettings.mjs';
 import { setUserFields } from '../../emulators/httpBackend.mjs';
 import { pressControl } from '../../preview/previewBrowser.mjs';
+import { waitForText } from '../sceneActions.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
 
 const LONG_PRESS_MS = 1000;
@@ -15,10 +16,6 @@ async function openChat(openApp, member, otherMember) {
   await pressControl(page, /^Chats/, 'tab');
   await pressControl(page, new RegExp(`^${otherMember.firstName},`));
   return page;
-}
-
-function waitForText(page, text) {
-  return page.getByText(text).filter({ visible: true }).last().waitFor();
 }
 
 export async function captureList({ openApp, captureScreen }) {

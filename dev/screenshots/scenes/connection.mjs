@@ -1,7 +1,8 @@
 // The loading, error and offline states of screens that have no data yet.
 import { PORTS } from '../../emulators/emulatorSettings.mjs';
 import { setUserFields } from '../../emulators/httpBackend.mjs';
-import { pressControl } from '../../preview/previewBrowser.mjs';
+import { holdRequests, pressControl } from '../../preview/previewBrowser.mjs';
+import { waitForText } from '../sceneActions.mjs';
 import { createSceneArea } from '../sceneData.mjs';
 
 function stallFirestore(page) {
@@ -24,7 +25,7 @@ export async function captureWithoutProfile({ openApp, captureScreen }) {
   await pressControl(page, 'Profile', 'tab');
   await pressControl(page, 'Sign in');
   await pressControl(page, 'Continue with Google');
-  await page.getByText('Signing you in…').waitFor();
+  await waitForText(page, 'Signing you in…');
   await captureScreen(page, 'sign-in-loading');
   await captureFailures(page, captureScreen, 'sign-in');
 
@@ -62,11 +63,9 @@ export async function captureSafetyLists({ openApp, captureScreen }) {
   await captureFailures(page, captureScreen, 'blocked-families');
   await pressControl(page, 'Back');
 
-  const pendingRoutes = [];
-  await page.route('**/listReports', (route) => pendingRoutes.push(route));
+  const failRequests = await holdRequests(page, '**/listReports');
   await pressControl(page, 'Reports');
   await captureScreen(page, 'reports-loading');
-  await page.route('**/listReports', (route) => route.abort());
-  await Promise.all(pendingRoutes.map((route) => route.abort()));
+  await failRequests();
   await captureFailures(page, captureScreen, 'reports');
 }

@@ -8,6 +8,7 @@ import {
   pressControl,
 } from '../../preview/previewBrowser.mjs';
 import { renderPhoto } from '../../seed/renderPhoto.mjs';
+import { scrollToText, waitForText } from '../sceneActions.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
 
 const TOY_PHOTO_OPTIONS = [
@@ -28,13 +29,6 @@ async function openGive(openApp, overrides) {
   });
   await pressControl(page, 'Give');
   return { page, member };
-}
-
-function scrollToText(page, text) {
-  return page
-    .getByText(text)
-    .last()
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
 export async function capturePosting({ openApp, captureScreen }) {
@@ -60,24 +54,24 @@ export async function capturePosting({ openApp, captureScreen }) {
   await pressControl(page, /recalls/, 'checkbox');
   await page.route('**/createItem', (route) => route.abort(), { times: 1 });
   await pressControl(page, 'Post for free');
-  await page.getByText(/^We couldn’t reach/).waitFor();
+  await waitForText(page, /^We couldn’t reach/);
   await scrollToText(page, /^Description/);
   await captureScreen(page, 'post-failed');
 
   await pressControl(page, 'Post for free');
-  await page.getByText('It’s posted').waitFor();
+  await waitForText(page, 'It’s posted');
   await captureScreen(page, 'posted');
 }
 
 export async function capturePhotosAndErrors({ openApp, captureScreen }) {
   const { page } = await openGive(openApp, { isCameraDenied: true });
   await pressControl(page, 'Camera');
-  await page.getByText('Open Settings').waitFor();
+  await waitForText(page, 'Open Settings');
   await captureScreen(page, 'camera-denied');
 
   const photos = await Promise.all(TOY_PHOTO_OPTIONS.map(renderPhoto));
   await pickPhotos(page, [Buffer.from('not an image')]);
-  await page.getByText(/^We couldn’t read/).waitFor();
+  await waitForText(page, /^We couldn’t read/);
   await captureScreen(page, 'unreadable');
   await pressControl(page, 'Remove photo');
 
@@ -91,7 +85,7 @@ export async function capturePhotosAndErrors({ openApp, captureScreen }) {
   await captureScreen(page, 'waiting-for-upload');
 
   await failRequests();
-  await page.getByText('Upload failed, try again').waitFor();
+  await waitForText(page, 'Upload failed, try again');
   await captureScreen(page, 'upload-failed');
 
   await page.unroute('**/media');
@@ -99,7 +93,7 @@ export async function capturePhotosAndErrors({ openApp, captureScreen }) {
   const darkPhoto = await sharp(photos[1]).linear(0.12).toBuffer();
   await pickPhotos(page, [darkPhoto, ...photos.slice(2)]);
   await fillField(page, 'Title', LONGEST_TEXTS.title);
-  await page.getByText(/looks dark/).waitFor();
+  await waitForText(page, /looks dark/);
   await captureScreen(page, 'six-photos');
 
   await pressControl(page, 'Photo 3');
@@ -124,16 +118,16 @@ export async function capturePassOnAndEdit({ openApp, captureScreen }) {
   await captureScreen(page, 'loading');
 
   await failRequests();
-  await page.getByText('That didn’t load').waitFor();
+  await waitForText(page, 'That didn’t load');
   await captureScreen(page, 'load-failed');
 
   await page.unroute('**/preparePassOn');
   await pressControl(page, 'Try again');
-  await page.getByText(/^Add a fresh photo/).waitFor();
+  await waitForText(page, /^Add a fresh photo/);
   await captureScreen(page, 'pass-on');
 
   await pressControl(page, 'Post for free');
-  await page.getByText('It’s posted').waitFor();
+  await waitForText(page, 'It’s posted');
   await pressControl(page, /^Big cuddly bear/);
   await pressControl(page, 'Edit');
   await fillField(page, 'Title', NON_LATIN_TEXTS.title);
@@ -142,17 +136,11 @@ export async function capturePassOnAndEdit({ openApp, captureScreen }) {
   await pressControl(page, 'Keep editing');
 
   await page.context().setOffline(true);
-  await page
-    .getByText(/^You’re offline/)
-    .last()
-    .waitFor();
+  await waitForText(page, /^You’re offline/);
   await captureScreen(page, 'edit-offline');
   await page.context().setOffline(false);
 
   await setUserFields(recipient, { status: 'suspended' });
-  await page
-    .getByText(/^Your account is suspended/)
-    .last()
-    .waitFor();
+  await waitForText(page, /^Your account is suspended/);
   await captureScreen(page, 'suspended');
 }

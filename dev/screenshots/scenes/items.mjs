@@ -2,16 +2,12 @@ import { setUserFields } from '../../emulators/httpBackend.mjs';
 import { buildListing, postItem, requestItem } from '../../emulators/scenarios.mjs';
 import { holdRequests, pressControl, PREVIEW_URL } from '../../preview/previewBrowser.mjs';
 import { renderPhoto } from '../../seed/renderPhoto.mjs';
-import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
+import { scrollToText, waitForText, waitForToastToHide } from '../sceneActions.mjs';
+import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS, selectNames } from '../sceneData.mjs';
 
 const SEED_BEAR = { id: 'cuddly-bear-3' };
 const GALLERY_EMOJIS = ['teddy-bear', 'kite', 'drum', 'bicycle', 'dress', 'locomotive'];
 const JOURNEY_STEP_COUNT = 10;
-const TOAST_WAIT_MS = 4000;
-
-function selectNames({ firstName, neighborhoodName }) {
-  return { firstName, neighborhoodName };
-}
 
 async function getSharePath(member, item) {
   const { slug } = await member.callFunction('createShareLink', { itemId: item.id });
@@ -21,14 +17,6 @@ async function getSharePath(member, item) {
 async function openItem(page, member, item) {
   await page.goto(`${PREVIEW_URL}${await getSharePath(member, item)}`);
   await waitForText(page, 'Its journey');
-}
-
-function waitForText(page, text) {
-  return page.getByText(text).filter({ visible: true }).first().waitFor();
-}
-
-function scrollToText(page, text) {
-  return page.getByText(text).last().scrollIntoViewIfNeeded();
 }
 
 /** Passes `firstItem` from `families[0]` through the others. Returns the last family's listing. */
@@ -127,7 +115,7 @@ export async function captureOwnerDetail({ openApp, captureScreen }) {
   await waitForText(page, 'You withdrew this listing');
   await captureScreen(page, 'owner-withdrawn');
   await pressControl(page, 'List again');
-  await page.waitForTimeout(TOAST_WAIT_MS);
+  await waitForToastToHide(page, 'It’s back in Browse');
   const failRequests = await holdRequests(page, '**/listItemRequests');
   await pressControl(page, /^Requests/);
   await captureScreen(page, 'requests-loading');
@@ -153,7 +141,7 @@ export async function captureOwnerDetail({ openApp, captureScreen }) {
   }
   await waitForText(page, '3 families asked');
   await captureScreen(page, 'requests');
-  await pressControl(page, 'More options');
+  await pressControl(page, 'More options for Jordan');
   await captureScreen(page, 'request-menu');
   await pressControl(page, 'Close');
   await page.context().setOffline(true);
@@ -262,7 +250,7 @@ export async function captureLongestDetail({ openApp, captureScreen }) {
   await page.mouse.dblclick(195, 400, { delay: 40 });
   await captureScreen(page, 'viewer-zoomed');
   await pressControl(page, 'Close');
-  await page.getByRole('button', { name: 'Photo 2 of 6' }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: /^Photo didn’t load/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'failed-photo');
   await scrollToText(page, 'Your family could be next');
   await captureScreen(page, 'ten-step-journey');

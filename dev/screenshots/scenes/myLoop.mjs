@@ -3,8 +3,9 @@ import { PAGE_SIZE } from '@porchling/functions/domain/limits';
 
 import { setDocumentTimes, setUserFields } from '../../emulators/httpBackend.mjs';
 import { buildListing, postItem, requestItem } from '../../emulators/scenarios.mjs';
-import { pressControl } from '../../preview/previewBrowser.mjs';
+import { holdRequests, pressControl } from '../../preview/previewBrowser.mjs';
 import { renderPhoto } from '../../seed/renderPhoto.mjs';
+import { waitForText } from '../sceneActions.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
 
 const SCROLL_STEP_PX = 800;
@@ -83,7 +84,7 @@ export async function captureRowStates({ openApp, captureScreen }) {
   await captureSegments(page, captureScreen, '-long-texts');
 
   await pressControl(page, /^Updates/);
-  await page.getByText('You were chosen!').first().waitFor();
+  await waitForText(page, 'You were chosen!');
   await captureScreen(page, 'updates');
   await pressControl(page, 'Back');
 
@@ -135,15 +136,13 @@ export async function captureEmptyStates({ openApp, captureScreen }) {
   await pressControl(page, 'My loop', 'tab');
   await captureScreen(page, 'guest');
 
-  const pendingRoutes = [];
-  await page.route('**/listOwnItems', (route) => pendingRoutes.push(route));
+  const failRequests = await holdRequests(page, '**/listOwnItems');
   await pressControl(page, 'Sign in');
   await pressControl(page, 'Continue with Google');
   await page.getByRole('radio', { name: 'Giving' }).waitFor();
   await captureScreen(page, 'loading');
 
-  await page.route('**/listOwnItems', (route) => route.abort());
-  await Promise.all(pendingRoutes.map((route) => route.abort()));
+  await failRequests();
   await page.getByRole('button', { name: 'Try again' }).waitFor();
   await captureScreen(page, 'error');
 

@@ -1,19 +1,16 @@
 import { setUserFields } from '../../emulators/httpBackend.mjs';
 import { postItem } from '../../emulators/scenarios.mjs';
 import { pressControl } from '../../preview/previewBrowser.mjs';
-import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
-
-function createNamedMember(area, { firstName, neighborhoodName }) {
-  return area.createMember({ firstName, neighborhoodName });
-}
+import { waitForText, waitForToastToHide } from '../sceneActions.mjs';
+import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS, selectNames } from '../sceneData.mjs';
 
 export async function captureReportingAndBlocking({ openApp, captureScreen }) {
   const area = createSceneArea();
   const member = await area.createMember();
-  await postItem(await createNamedMember(area, LONGEST_TEXTS));
+  await postItem(await area.createMember(selectNames(LONGEST_TEXTS)));
   const page = await openApp({ email: member.email, ...area.appOptions });
   await pressControl(page, 'Blocked families');
-  await page.getByText('You haven’t blocked anyone').waitFor();
+  await waitForText(page, 'You haven’t blocked anyone');
   await captureScreen(page, 'blocked-empty');
   await pressControl(page, 'Back');
 
@@ -41,7 +38,9 @@ export async function captureReportingAndBlocking({ openApp, captureScreen }) {
   await pressControl(page, /^Block /);
   await pressControl(page, 'Block');
   for (const texts of [NON_LATIN_TEXTS, { firstName: 'Tom', neighborhoodName: 'Woodstock' }]) {
-    await member.callFunction('blockUser', { userId: (await createNamedMember(area, texts)).id });
+    await member.callFunction('blockUser', {
+      userId: (await area.createMember(selectNames(texts))).id,
+    });
   }
   await pressControl(page, 'Profile', 'tab');
   await pressControl(page, 'Blocked families');
@@ -54,7 +53,7 @@ export async function captureReportingAndBlocking({ openApp, captureScreen }) {
 /** Files a report about an item with six photos, a message and a user. Returns the report ids. */
 async function createReports(area) {
   const { giver, recipient, threadId } = await area.createReservation();
-  const owner = await createNamedMember(area, LONGEST_TEXTS);
+  const owner = await area.createMember(selectNames(LONGEST_TEXTS));
   const photoUrls = await Promise.all(Array.from({ length: 6 }, () => owner.uploadPhoto()));
   const item = await postItem(owner, { title: LONGEST_TEXTS.title, photoUrls });
   const messageId = await recipient.sendMessage(threadId, 'Send me the code that I texted you.');
@@ -90,7 +89,7 @@ export async function captureModeration({ openApp, captureScreen }) {
   const page = await openApp({ email: moderator.email, ...area.appOptions });
   await filterQueue(page, reportIds);
   await pressControl(page, 'Reports');
-  await page.getByText('It was recalled.').waitFor();
+  await waitForText(page, 'It was recalled.');
   await captureScreen(page, 'reports-open');
   await pressControl(page, 'Photo 1 of 6');
   await captureScreen(page, 'reports-enlarged-photo');
@@ -106,9 +105,9 @@ export async function captureModeration({ openApp, captureScreen }) {
   await pressControl(page, /^Suspend,/);
   await captureScreen(page, 'suspend-dialog');
   await pressControl(page, 'Suspend account');
-  await page.getByText('No reports are waiting').waitFor();
+  await waitForToastToHide(page, 'Jordan is suspended');
   await captureScreen(page, 'reports-empty');
   await pressControl(page, 'Resolved', 'radio');
-  await page.getByText('Dismissed').waitFor();
+  await waitForText(page, 'Dismissed');
   await captureScreen(page, 'reports-resolved');
 }
