@@ -5,6 +5,7 @@ import {
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
 } from 'expo-notifications';
+import pLimit from 'p-limit';
 
 import { ensureNotificationChannel } from './notificationChannel';
 
@@ -36,13 +37,10 @@ async function applyReminders(reminders) {
 
 /** Returns the reminder scheduler, which uses local notifications. */
 export function createDeviceReminderScheduler() {
-  let lastReplacement = Promise.resolve();
+  const enqueueReplacement = pLimit(1);
 
   return {
     /** Schedules exactly the future entries of `reminders`. Overlapping calls run in order. */
-    replaceReminders(reminders) {
-      lastReplacement = Promise.allSettled([lastReplacement]).then(() => applyReminders(reminders));
-      return lastReplacement;
-    },
+    replaceReminders: (reminders) => enqueueReplacement(applyReminders, reminders),
   };
 }

@@ -1,11 +1,12 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import pLimit from 'p-limit';
 
 import { createCodedError, createNativeError, getErrorCode } from '../utils/errors';
 
 const MAX_SIDE_PX = 1600;
 const JPEG_QUALITY = 0.85;
 
-let latestConversion = null;
+const enqueueConversion = pLimit(1);
 
 async function encodeJpeg(uri) {
   const context = ImageManipulator.manipulate(uri);
@@ -33,8 +34,7 @@ async function encodeJpeg(uri) {
  * Conversions run one at a time, because a decoded 48-megapixel photo takes 192 MB.
  */
 export function convertToJpeg(uri) {
-  latestConversion = Promise.allSettled([latestConversion]).then(() => encodeJpeg(uri));
-  return latestConversion;
+  return enqueueConversion(encodeJpeg, uri);
 }
 
 /** Makes one attempt and resolves to the photo's URL. Any failure but a refusal is `upload-failed`. */
