@@ -51,7 +51,13 @@ export const CONFETTI_COLORS = ['#6C4DF4', '#FF9A62', '#43C586', '#FF7DA0', '#FF
 
 export const LIGHT_THEME = {
   isDark: false,
-  colors: { ...LIGHT_COLORS, ...OVERLAY_COLORS },
+  colors: {
+    ...LIGHT_COLORS,
+    ...OVERLAY_COLORS,
+    controlBorder: '#DAD2FB',
+    selectedSegment: LIGHT_COLORS.surface,
+    onSelectedSegment: LIGHT_COLORS.accent,
+  },
   shadows: {
     card: '0 6px 16px rgba(31, 24, 69, 0.07)',
     floating: '0 8px 24px rgba(31, 24, 69, 0.18)',
@@ -61,7 +67,13 @@ export const LIGHT_THEME = {
 
 export const DARK_THEME = {
   isDark: true,
-  colors: { ...DARK_COLORS, ...OVERLAY_COLORS },
+  colors: {
+    ...DARK_COLORS,
+    ...OVERLAY_COLORS,
+    controlBorder: '#4D4585',
+    selectedSegment: DARK_COLORS.primary,
+    onSelectedSegment: DARK_COLORS.onPrimary,
+  },
   shadows: {
     card: '0 6px 16px rgba(0, 0, 0, 0.2)',
     floating: '0 8px 24px rgba(0, 0, 0, 0.55)',

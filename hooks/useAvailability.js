@@ -12,9 +12,13 @@ export function useIsSuspended() {
   return useProfile().data?.status === 'suspended';
 }
 
-/** Returns the user-facing reason why giving, requesting and chatting are disabled, or null. */
+/** Returns the user-facing reason why an action that needs the server is disabled, or null. */
+export function useOfflineReason() {
+  return useIsOnline() ? null : OFFLINE_MESSAGE;
+}
+
+/** Like `useOfflineReason`, for giving, requesting and chatting, which a suspension also disables. */
 export function useDisabledReason() {
-  const isOnline = useIsOnline();
-  if (useIsSuspended()) return ERROR_MESSAGES['account-suspended'];
-  return isOnline ? null : OFFLINE_MESSAGE;
+  const offlineReason = useOfflineReason();
+  return useIsSuspended() ? ERROR_MESSAGES['account-suspended'] : offlineReason;
 }

@@ -1,6 +1,5 @@
-import { OFFLINE_MESSAGE } from '../constants/errorMessages';
 import { openReportSheet } from '../stores/reportStore';
-import { useIsOnline } from './useAvailability';
+import { useOfflineReason } from './useAvailability';
 import { useBlockUser } from './useBlocks';
 import { useRequireMember } from './useRequireMember';
 
@@ -11,7 +10,7 @@ const SIGN_IN_PROMPT = { text: 'Sign in to report or block' };
  * `itemId`. A deleted user, whose `firstName` is null, has none.
  */
 export function useSafetyActions({ userId, firstName, itemId, threadId, onBlocked }) {
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const requireMember = useRequireMember();
   const blockUser = useBlockUser();
   if (!userId || !firstName) return [];
@@ -41,7 +40,7 @@ export function useSafetyActions({ userId, firstName, itemId, threadId, onBlocke
 
   return actions.filter(Boolean).map((action) => ({
     ...action,
-    ...(!isOnline && { disabled: true, description: OFFLINE_MESSAGE }),
+    disabledReason: offlineReason,
     onPress() {
       if (requireMember(signInTarget)) action.onPress();
     },

@@ -73,8 +73,7 @@ function GiveButton() {
       <View style={styles.centerRing} />
       <Touchable
         label="Give"
-        accessibilityHint={disabledReason}
-        disabled={Boolean(disabledReason)}
+        disabledReason={disabledReason}
         onPress={() => openGive()}
         style={styles.centerTarget}
       >

@@ -2,10 +2,10 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { ThreadRow } from '../components/chat/ThreadRow';
-import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/feedback/EmptyState';
 import { GuestPrompt } from '../components/feedback/GuestPrompt';
 import { StatusBanner } from '../components/feedback/StatusBanner';
+import { BrowseNearbyButton } from '../components/items/BrowseNearbyButton';
 import { GradientHeader } from '../components/layout/GradientHeader';
 import { PagedList } from '../components/layout/PagedList';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
@@ -41,7 +41,7 @@ function ThreadList({ navigation }) {
           title="No chats yet"
           message="A chat opens when you choose a family, or a family chooses you."
         >
-          <Button label="See what’s nearby" onPress={() => navigation.navigate('Browse')} />
+          <BrowseNearbyButton />
         </EmptyState>
       }
     />

@@ -7,9 +7,8 @@ import { GradientHeader } from '../components/layout/GradientHeader';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { ScrollBody } from '../components/layout/ScrollBody';
 import { TitledCard } from '../components/profile/TitledCard';
-import { OFFLINE_MESSAGE } from '../constants/errorMessages';
 import { useAccountEmail, useDeleteAccount } from '../hooks/useAccount';
-import { useIsOnline } from '../hooks/useAvailability';
+import { useOfflineReason } from '../hooks/useAvailability';
 import { requestConfirmation } from '../stores/dialogStore';
 import { getErrorMessage } from '../utils/errors';
 import { showToast } from '../utils/toasts';
@@ -42,7 +41,7 @@ const CONFIRMATION_DIALOG = {
 };
 
 export function DeleteAccountScreen({ navigation }) {
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const email = useAccountEmail();
   const deletion = useDeleteAccount({
     onSuccess(isDeleted) {
@@ -55,12 +54,12 @@ export function DeleteAccountScreen({ navigation }) {
   }
 
   const footer = (
-    <FooterBar hint={!isOnline && OFFLINE_MESSAGE}>
+    <FooterBar hint={offlineReason}>
       <FieldError message={deletion.error && getErrorMessage(deletion.error)} />
       <Button
         label="Delete my account"
         variant="danger"
-        disabled={!isOnline}
+        disabledReason={offlineReason}
         isBusy={deletion.isPending}
         onPress={confirmDeletion}
       />

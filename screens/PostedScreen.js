@@ -44,7 +44,7 @@ export function PostedScreen({ navigation, route }) {
               <ShareLinkButton item={{ id: itemId, title }} style={styles.action} />
               <Button
                 label="List another"
-                disabled={Boolean(disabledReason)}
+                disabledReason={disabledReason}
                 onPress={listAnotherItem}
                 style={styles.action}
               />

@@ -67,7 +67,8 @@ export function RequestsScreen({ navigation, route }) {
           <Button
             isCompact
             label={`Choose ${request.firstName}`}
-            disabled={Boolean(disabledReason || choice.pendingRequestId)}
+            disabledReason={disabledReason}
+            disabled={Boolean(choice.pendingRequestId)}
             isBusy={choice.pendingRequestId === request.id}
             onPress={() => choice.runMutation(request)}
           />

@@ -1,3 +1,5 @@
+import { ANONYMOUS_NAME } from '@porchling/functions/domain/anonymousName';
+
 const ORDINAL_SUFFIXES = { 1: 'st', 2: 'nd', 3: 'rd' };
 
 /** Joins the truthy `parts` with a middle dot. */
@@ -23,5 +25,10 @@ export function formatOrdinal(number) {
 
 /** Returns `firstName`, or the anonymous name when it is null because the account was deleted. */
 export function formatFirstName(firstName) {
-  return firstName ?? 'A neighbor';
+  return firstName ?? ANONYMOUS_NAME;
+}
+
+/** Like `formatFirstName`, for a name that does not start a sentence. */
+export function formatInlineFirstName(firstName) {
+  return firstName ?? ANONYMOUS_NAME.toLowerCase();
 }

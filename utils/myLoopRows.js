@@ -2,7 +2,13 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
 import { formatElapsedTime } from './dateFormatting';
-import { formatCount, formatFirstName, formatOrdinal, joinDetails } from './labels';
+import {
+  formatCount,
+  formatFirstName,
+  formatInlineFirstName,
+  formatOrdinal,
+  joinDetails,
+} from './labels';
 
 /*
  * Each `describe` function returns `{ tag?, caption?, route, threadId? }`: the props of a row's
@@ -83,5 +89,5 @@ export function describeReceivedItem(receivedItem, now = Date.now()) {
     return { tag: { label, icon: 'sync', tone: 'success' }, route };
   }
   const month = format(receivedAt, isSameYear(receivedAt, now) ? 'MMMM' : 'MMM yyyy');
-  return { caption: joinDetails(`From ${giverFirstName ?? 'a neighbor'}`, month), route };
+  return { caption: joinDetails(`From ${formatInlineFirstName(giverFirstName)}`, month), route };
 }

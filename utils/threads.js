@@ -1,7 +1,7 @@
 import { hasPickupTimePassed } from '@porchling/functions/domain/pickupTime';
 
 import { formatDayAndTime } from './dateFormatting';
-import { formatFirstName } from './labels';
+import { formatFirstName, formatInlineFirstName } from './labels';
 
 export const OVERDUE_PICKUP_PROMPT = 'How did the pickup go?';
 
@@ -52,9 +52,9 @@ export function isPickupOverdue({ stage, pickupTime }, now) {
   return hasPickupTimePassed(pickupTime.startsAt, now);
 }
 
-export function describeChoice({ isGiver, otherFamily }) {
+export function describeChoice({ isGiver, otherFamily, recipient }) {
   if (!isGiver) return `${otherFamily.firstName} chose you`;
-  return `You chose ${otherFamily.isDeleted ? 'a neighbor' : otherFamily.firstName}`;
+  return `You chose ${formatInlineFirstName(recipient?.firstName)}`;
 }
 
 function describePickupChange({ pickupSpot, pickupTime, updatedBy }, now) {

@@ -4,7 +4,7 @@ import { DARK_THEME, LIGHT_THEME, PASTEL_COLORS, TONES } from '../../constants/t
 
 const MIN_CONTRAST_RATIO = 4.5;
 const PAGE_BACKGROUNDS = ['background', 'surface'];
-const TOKENS_WITHOUT_TEXT = ['border', 'headerControlBorder', 'transparent'];
+const TOKENS_WITHOUT_TEXT = ['border', 'headerControlBorder', 'transparent', 'controlBorder'];
 
 function buildPairs(foreground, backgrounds) {
   return backgrounds.map((background) => ({ foreground, layers: [background].flat() }));
@@ -17,6 +17,9 @@ const TEXT_PAIRS = [
     // The message of a `Banner` that has a title.
     ...buildPairs('text', [background]),
   ]),
+  ...buildPairs('onSelectedSegment', ['selectedSegment']),
+  // A toast inverts the page's colors.
+  ...buildPairs('background', ['text']),
   ...buildPairs('onPastel', PASTEL_COLORS),
   ...buildPairs('onPrimary', [
     'primary',

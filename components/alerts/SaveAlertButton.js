@@ -47,8 +47,7 @@ export function SaveAlertButton(buttonProps) {
       {...buttonProps}
       label="Tell me when one is listed"
       icon="notifications-outline"
-      accessibilityHint={disabledReason}
-      disabled={Boolean(disabledReason)}
+      disabledReason={disabledReason}
       isBusy={isPending}
       onPress={saveAlert}
     />

@@ -49,8 +49,7 @@ function EmptyAreaState({ search, isCompact }) {
         <Button
           label="Give the first item"
           variant="outlined"
-          accessibilityHint={disabledReason}
-          disabled={Boolean(disabledReason)}
+          disabledReason={disabledReason}
           onPress={() => openGive()}
         />
       )}

@@ -24,7 +24,7 @@ export function ChatComposer({ thread, onOpenSheet, onSend }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const draft = useMessageDraft(thread.id);
-  const isSendDisabled = Boolean(useDisabledReason());
+  const disabledReason = useDisabledReason();
   const { error } = messageSchema.safeParse(draft.text);
   const { firstName } = thread.otherFamily;
   const isTooLong = draft.text.length > TEXT_LIMITS.message.max;
@@ -39,7 +39,7 @@ export function ChatComposer({ thread, onOpenSheet, onSend }) {
       <StatusBanner offlineMessage="You’re offline. Reconnect to send." />
       <ShortcutChips
         thread={thread}
-        isSendDisabled={isSendDisabled}
+        disabledReason={disabledReason}
         onOpenSheet={onOpenSheet}
         onSend={onSend}
       />
@@ -60,7 +60,8 @@ export function ChatComposer({ thread, onOpenSheet, onSend }) {
           icon="arrow-up"
           label="Send"
           variant="filled"
-          disabled={isSendDisabled || Boolean(error)}
+          disabledReason={disabledReason}
+          disabled={Boolean(error)}
           onPress={sendDraft}
         />
       </Row>
@@ -79,7 +80,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingVertical: SPACING.md,
     borderRadius: RADII.card,
     borderWidth: SIZES.border,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.background,
     color: colors.text,
     fontSize: TYPOGRAPHY.body.fontSize,

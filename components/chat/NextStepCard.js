@@ -34,7 +34,7 @@ function GiverPrompt({ thread, reservationActions, onOpenSheet }) {
   const now = useCurrentTime();
   const { firstName } = thread.otherFamily;
   const { markHandedOver, chooseAnotherFamily, isPending } = reservationActions;
-  const buttonProps = { isCompact: true, disabled: Boolean(useDisabledReason()) || isPending };
+  const buttonProps = { isCompact: true, disabled: isPending, disabledReason: useDisabledReason() };
   const handOverButton = (
     <Button label="It’s handed over" onPress={markHandedOver} {...buttonProps} />
   );

@@ -13,10 +13,10 @@ import { Divider } from '../common/Card';
 import { Column, Row } from '../common/Flex';
 import { IconButton } from '../common/IconButton';
 import { IconCircle } from '../common/IconCircle';
+import { PrivacyNote } from '../common/PrivacyNote';
 import { Tag } from '../common/Tag';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
-import { PrivacyNote } from './PrivacyNote';
 
 const TIME_STATUS_TAGS = {
   agreed: { label: 'Agreed', tone: 'success', icon: 'checkmark' },
@@ -63,7 +63,7 @@ function SpotRow({ thread: { pickupSpot, pickupNote, isGiver }, onEdit }) {
 function TimeRow({ thread, onEdit }) {
   const now = useCurrentTime();
   const acceptance = useAcceptPickupTime();
-  const isDisabled = Boolean(useDisabledReason());
+  const disabledReason = useDisabledReason();
   const status = getPickupTimeStatus(thread, now);
   const { startsAt } = thread.pickupTime;
 
@@ -83,7 +83,7 @@ function TimeRow({ thread, onEdit }) {
           isCompact
           label="Accept this time"
           isBusy={acceptance.isPending}
-          disabled={isDisabled}
+          disabledReason={disabledReason}
           onPress={() => acceptance.mutate({ threadId: thread.id, startsAt })}
         />
       )}
@@ -98,7 +98,7 @@ export function PickupDetails({ thread, onOpenSheet }) {
       {Boolean(thread.pickupSpot) && <SpotRow thread={thread} onEdit={() => onOpenSheet('spot')} />}
       {thread.pickupTime && <TimeRow thread={thread} onEdit={() => onOpenSheet('time')} />}
       <Divider />
-      <PrivacyNote firstName={thread.otherFamily.firstName} />
+      <PrivacyNote>Only you and {thread.otherFamily.firstName} can see this</PrivacyNote>
     </Column>
   );
 }

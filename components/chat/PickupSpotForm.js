@@ -3,22 +3,22 @@ import { TEXT_LIMITS } from '@porchling/functions/domain/limits';
 import { pickupSpotSchema } from '@porchling/functions/domain/pickupSchema';
 import { useForm } from 'react-hook-form';
 
-import { useDisabledReason, useIsOnline } from '../../hooks/useAvailability';
+import { useDisabledReason, useOfflineReason } from '../../hooks/useAvailability';
 import { useRemovePickupSpot, useSharePickupSpot } from '../../hooks/usePickups';
 import { getTextDraft, saveTextDraft } from '../../stores/textDraftStore';
 import { setSubmissionError } from '../../utils/formErrors';
 import { Button } from '../common/Button';
+import { PrivacyNote } from '../common/PrivacyNote';
 import { ErrorBanner } from '../feedback/Banner';
 import { StatusBanner } from '../feedback/StatusBanner';
 import { FormTextField } from '../forms/FormTextField';
-import { PrivacyNote } from './PrivacyNote';
 
 export function PickupSpotForm({ thread, onDone }) {
   const { firstName } = thread.otherFamily;
   const addressKey = `pickupAddress.${thread.id}`;
   const noteKey = `pickupNote.${thread.id}`;
-  const isOnline = useIsOnline();
-  const isDisabled = Boolean(useDisabledReason());
+  const offlineReason = useOfflineReason();
+  const disabledReason = useDisabledReason();
   const sharing = useSharePickupSpot();
   const removal = useRemovePickupSpot();
   const form = useForm({
@@ -68,13 +68,13 @@ export function PickupSpotForm({ thread, onDone }) {
         characterLimit={TEXT_LIMITS.pickupNote.max}
         onChangeText={(text) => saveTextDraft(noteKey, text)}
       />
-      <PrivacyNote firstName={firstName} />
+      <PrivacyNote>Only you and {firstName} can see this</PrivacyNote>
       <StatusBanner offlineMessage="You’re offline. Reconnect to share the pickup spot." />
       <ErrorBanner message={form.formState.errors.root?.message} />
       <Button
         label={`Share with ${firstName}`}
         isBusy={sharing.isPending}
-        disabled={isDisabled}
+        disabledReason={disabledReason}
         onPress={shareSpot}
       />
       {Boolean(thread.pickupSpot) && (
@@ -82,7 +82,7 @@ export function PickupSpotForm({ thread, onDone }) {
           label="Remove pickup spot"
           variant="danger"
           isBusy={removal.isPending}
-          disabled={!isOnline}
+          disabledReason={offlineReason}
           onPress={() => removal.mutate({ threadId: thread.id }, { onSuccess: finishEditing })}
         />
       )}

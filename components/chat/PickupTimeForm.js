@@ -36,7 +36,7 @@ function TimeChips({ label, times, selectedTime, formatTime, onSelect }) {
 
 export function PickupTimeForm({ thread, onDone }) {
   const days = buildPickupDays(useCurrentTime());
-  const isDisabled = Boolean(useDisabledReason());
+  const disabledReason = useDisabledReason();
   const proposal = useProposePickupTime();
   const [selectedDate, setSelectedDate] = useState(null);
   const [selectedTime, setSelectedTime] = useState(null);
@@ -69,7 +69,8 @@ export function PickupTimeForm({ thread, onDone }) {
       <Button
         label={startsAt ? `Suggest ${formatDayAndTime(startsAt)}` : 'Choose a time'}
         isBusy={proposal.isPending}
-        disabled={isDisabled || !startsAt}
+        disabledReason={disabledReason}
+        disabled={!startsAt}
         onPress={() => proposal.mutate({ threadId: thread.id, startsAt }, { onSuccess: onDone })}
       />
     </>

@@ -11,7 +11,7 @@ function getQuickReplies({ isGiver, isPickupPending }) {
 }
 
 /** A double tap sends `reply` once. */
-function QuickReplyChip({ reply, disabled, onSend }) {
+function QuickReplyChip({ reply, disabledReason, onSend }) {
   const sendReply = useDebouncedCallback(() => onSend(reply), SECOND_MS, {
     leading: true,
     trailing: false,
@@ -20,14 +20,14 @@ function QuickReplyChip({ reply, disabled, onSend }) {
     <Chip
       label={reply}
       accessibilityHint="Sends this reply"
-      disabled={disabled}
+      disabledReason={disabledReason}
       onPress={sendReply}
     />
   );
 }
 
 /** The pickup actions and quick replies above the composer. */
-export function ShortcutChips({ thread, isSendDisabled, onOpenSheet, onSend }) {
+export function ShortcutChips({ thread, disabledReason, onOpenSheet, onSend }) {
   const { isGiver, isPickupPending, hasPickupDetails, pickupSpot, pickupTime } = thread;
 
   return (
@@ -36,17 +36,23 @@ export function ShortcutChips({ thread, isSendDisabled, onOpenSheet, onSend }) {
         <Chip
           icon="location-outline"
           label="Share pickup spot"
+          disabledReason={disabledReason}
           onPress={() => onOpenSheet('spot')}
         />
       )}
       {isPickupPending && !pickupTime && (
-        <Chip icon="time-outline" label="Suggest a time" onPress={() => onOpenSheet('time')} />
+        <Chip
+          icon="time-outline"
+          label="Suggest a time"
+          disabledReason={disabledReason}
+          onPress={() => onOpenSheet('time')}
+        />
       )}
       {hasPickupDetails && (
         <Chip icon="home-outline" label="Pickup details" onPress={() => onOpenSheet('details')} />
       )}
       {getQuickReplies(thread).map((reply) => (
-        <QuickReplyChip key={reply} reply={reply} disabled={isSendDisabled} onSend={onSend} />
+        <QuickReplyChip key={reply} reply={reply} disabledReason={disabledReason} onSend={onSend} />
       ))}
     </ChipScroller>
   );

@@ -1,5 +1,4 @@
-import { OFFLINE_MESSAGE } from '../../constants/errorMessages';
-import { useIsOnline } from '../../hooks/useAvailability';
+import { useOfflineReason } from '../../hooks/useAvailability';
 import { useSafetyActions } from '../../hooks/useSafetyActions';
 import { joinDetails } from '../../utils/labels';
 import { GradientHeader } from '../layout/GradientHeader';
@@ -7,7 +6,7 @@ import { ActionMenu } from '../overlays/ActionMenu';
 
 export function ThreadHeader({ thread, onCancelPickup }) {
   const { id: userId, firstName, neighborhoodName, isDeleted } = thread.otherFamily;
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const safetyActions = useSafetyActions({ userId, firstName, threadId: thread.id });
   if (isDeleted) return <GradientHeader exitType="back" title={firstName} />;
 
@@ -15,7 +14,7 @@ export function ThreadHeader({ thread, onCancelPickup }) {
     icon: 'close-circle-outline',
     label: 'Cancel pickup',
     onPress: onCancelPickup,
-    ...(!isOnline && { disabled: true, description: OFFLINE_MESSAGE }),
+    disabledReason: offlineReason,
   };
   const canCancel = !thread.closed && !thread.handedOverAt;
   const actions = canCancel ? [cancelAction, ...safetyActions] : safetyActions;

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SIZES, SPACING } from '../../constants/theme';
-import { useDisabledReason, useIsOnline } from '../../hooks/useAvailability';
+import { useDisabledReason, useOfflineReason } from '../../hooks/useAvailability';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Column } from '../common/Flex';
@@ -13,14 +13,15 @@ import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 import { STAGE_TAGS, StageTag } from './StageTag';
 
-const MIN_WINDOW_WIDTH_FOR_PHOTO = 360;
+/** In a narrower window, the title beside an action needs the photo's width and a second line. */
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 const MAX_INLINE_FONT_SCALE = 1.2;
 
 /** The item and the viewer's main action. It is lower than `ItemRow`, since it does not scroll. */
 export function ThreadItemCard({ thread, reservationActions }) {
   const navigation = useNavigation();
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const disabledReason = useDisabledReason();
   // On a small phone, the card would leave no room for messages above the keyboard.
   if (useKeyboardState((keyboard) => keyboard.isVisible)) return null;
@@ -29,9 +30,10 @@ export function ThreadItemCard({ thread, reservationActions }) {
   const hasConfirmed = Boolean(thread.isGiver ? thread.handedOverAt : thread.receivedAt);
   const hasAction = !thread.closed && !hasConfirmed;
   const buttonProps = thread.isGiver
-    ? { label: 'Mark handed over', onPress: markHandedOver, disabled: Boolean(disabledReason) }
-    : { label: 'Confirm received', onPress: confirmReceived, disabled: !isOnline };
+    ? { label: 'Mark handed over', onPress: markHandedOver, disabledReason }
+    : { label: 'Confirm received', onPress: confirmReceived, disabledReason: offlineReason };
   const isStacked = hasAction && fontScale > MAX_INLINE_FONT_SCALE;
+  const isNarrow = hasAction && !isStacked && windowWidth < MIN_REGULAR_WINDOW_WIDTH;
 
   return (
     <Card style={[styles.card, !isStacked && styles.inlineCard]}>
@@ -40,11 +42,9 @@ export function ThreadItemCard({ thread, reservationActions }) {
         onPress={() => navigation.navigate('ItemDetail', { itemId: thread.itemId })}
         style={[styles.summary, !isStacked && styles.inlineSummary]}
       >
-        {(!hasAction || windowWidth >= MIN_WINDOW_WIDTH_FOR_PHOTO) && (
-          <PhotoThumbnail photoUrl={thread.itemPhotoUrl} size={SIZES.touchTarget} />
-        )}
+        {!isNarrow && <PhotoThumbnail photoUrl={thread.itemPhotoUrl} size={SIZES.touchTarget} />}
         <Column fills gap="xxs">
-          <ThemedText variant="label" numberOfLines={1}>
+          <ThemedText variant="label" numberOfLines={isNarrow ? 2 : 1}>
             {thread.itemTitle}
           </ThemedText>
           <StageTag stage={thread.stage} />
@@ -55,7 +55,7 @@ export function ThreadItemCard({ thread, reservationActions }) {
         <Button
           isCompact
           isBusy={isPending}
-          style={!isStacked && styles.inlineAction}
+          style={[!isStacked && styles.inlineAction, isNarrow && styles.narrowAction]}
           {...buttonProps}
         />
       )}
@@ -75,4 +75,5 @@ const styles = StyleSheet.create({
   inlineCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   inlineSummary: { flex: 1 },
   inlineAction: { maxWidth: '60%', paddingHorizontal: SPACING.md },
+  narrowAction: { maxWidth: '48%', paddingVertical: SPACING.xs },
 });

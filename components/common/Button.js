@@ -72,7 +72,7 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
   surface: {
     backgroundColor: colors.surface,
     borderWidth: SIZES.border,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
   },
   danger: { backgroundColor: colors.dangerTint },
   plain: { minHeight: SIZES.touchTarget },

@@ -79,7 +79,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.field,
     borderWidth: SIZES.border,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
   },
   selectedChip: { borderColor: colors.primary, backgroundColor: colors.primary },

@@ -18,7 +18,9 @@ export function MenuRow({
   trailing = CHEVRON,
   onPress,
   disabled,
+  disabledReason,
 }) {
+  const caption = disabledReason ?? description;
   const content = (
     <>
       <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'accent'} />
@@ -26,9 +28,9 @@ export function MenuRow({
         <ThemedText variant="label" color={isDestructive ? 'danger' : 'text'}>
           {label}
         </ThemedText>
-        {Boolean(description) && (
+        {Boolean(caption) && (
           <ThemedText variant="caption" color="secondaryText">
-            {description}
+            {caption}
           </ThemedText>
         )}
       </Column>
@@ -43,6 +45,7 @@ export function MenuRow({
       accessibilityHint={description}
       onPress={onPress}
       disabled={disabled}
+      disabledReason={disabledReason}
       style={styles.row}
     >
       {content}

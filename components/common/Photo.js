@@ -1,52 +1,51 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES } from '../../constants/theme';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { createStyleHook } from '../../contexts/ThemeContext';
-import { useIsOnline } from '../../hooks/useAvailability';
+import { usePhotoFailure } from '../../hooks/usePhotoFailure';
 import { Icon } from './Icon';
 
 const FADE_DURATION_MS = 220;
 
-/**
- * A stored photo (`photoUrl` is a `/media/{id}` path) that fades in from `blurhash`. A missing or
- * failed photo shows an icon, and a failed one loads again when connectivity changes.
- */
-export function Photo({
+/** Fills its parent with the stored photo at the path `photoUrl`, which fades in from `blurhash`. */
+export function PhotoLayer({
   photoUrl,
   blurhash,
   isLarge = false,
   contentFit = 'cover',
   headers,
-  label,
-  style,
+  onError,
 }) {
-  const styles = useStyles();
   const { publicBaseUrl } = useAdapters().settings;
   const uri = `${publicBaseUrl}${photoUrl}${isLarge ? '' : '?size=thumbnail'}`;
-  const attemptKey = `${uri} ${useIsOnline()}`;
-  const [failedAttemptKey, setFailedAttemptKey] = useState(null);
+  return (
+    <Image
+      source={{ uri, headers }}
+      // Clears the previous photo when a list recycles this cell.
+      recyclingKey={uri}
+      placeholder={blurhash ? { blurhash } : undefined}
+      contentFit={contentFit}
+      placeholderContentFit="cover"
+      transition={FADE_DURATION_MS}
+      accessibilityLabel=""
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
 
+/** A `PhotoLayer` in a tinted frame, which shows an icon if the photo is missing or fails. */
+export function Photo({ photoUrl, style, ...layerProps }) {
+  const styles = useStyles();
+  const { hasFailed, recordFailure } = usePhotoFailure(photoUrl);
   return (
     <View style={[styles.frame, style]}>
-      {!photoUrl || failedAttemptKey === attemptKey ? (
+      {!photoUrl || hasFailed ? (
         <Icon name="image-outline" size="lg" color="secondaryText" />
       ) : (
-        <Image
-          source={{ uri, headers }}
-          // Clears the previous photo when a list recycles this cell.
-          recyclingKey={uri}
-          placeholder={blurhash ? { blurhash } : undefined}
-          contentFit={contentFit}
-          placeholderContentFit="cover"
-          transition={FADE_DURATION_MS}
-          accessible={Boolean(label)}
-          accessibilityLabel={label ?? ''}
-          onError={() => setFailedAttemptKey(attemptKey)}
-          style={StyleSheet.absoluteFill}
-        />
+        <PhotoLayer photoUrl={photoUrl} onError={recordFailure} {...layerProps} />
       )}
     </View>
   );

@@ -2,18 +2,31 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { SIZES } from '../../constants/theme';
 
-/** The base of every control: a role, the accessible name `label`, a 44-point target and a pressed state. */
-export function Touchable({ label, role = 'button', disabled = false, style, ...pressableProps }) {
+/**
+ * The base of every control: a role, the accessible name `label`, a 44-point target and a pressed
+ * state. A `disabledReason` disables the control, and a screen reader reads it as the hint.
+ */
+export function Touchable({
+  label,
+  role = 'button',
+  accessibilityHint,
+  disabled = false,
+  disabledReason,
+  style,
+  ...pressableProps
+}) {
+  const isDisabled = disabled || Boolean(disabledReason);
   return (
     <Pressable
       role={role}
       aria-label={label}
-      disabled={disabled}
+      accessibilityHint={disabledReason ?? accessibilityHint}
+      disabled={isDisabled}
       style={({ pressed }) => [
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        isDisabled && styles.disabled,
       ]}
       {...pressableProps}
     />

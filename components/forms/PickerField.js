@@ -52,7 +52,7 @@ const useStyles = createStyleHook(({ colors }) => {
       paddingHorizontal: SPACING.sm,
       borderRadius: RADII.field,
       borderWidth: SIZES.border,
-      borderColor: colors.border,
+      borderColor: colors.controlBorder,
       backgroundColor: colors.background,
     },
     picker: {

@@ -75,7 +75,7 @@ export function RadiusSlider({ label = 'Distance', radiusMi, onChange }) {
         step={1}
         tapToSeek
         minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.border}
+        maximumTrackTintColor={colors.controlBorder}
         thumbTintColor={colors.primary}
         onSlidingStart={startDrag}
         onValueChange={handleSliderChange}

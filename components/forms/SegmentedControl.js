@@ -35,7 +35,7 @@ export function SegmentedControl({ label, options, value, onChange, textVariant 
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <ThemedText
                 variant={textVariant}
-                color={isSelected ? 'accent' : 'text'}
+                color={isSelected ? 'onSelectedSegment' : 'text'}
                 align="center"
               >
                 {option.label}
@@ -62,5 +62,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     padding: SPACING.xs,
     borderRadius: RADII.field - SPACING.xs,
   },
-  selectedSegment: { backgroundColor: colors.surface },
+  selectedSegment: { backgroundColor: colors.selectedSegment },
 }));

@@ -84,7 +84,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingVertical: SPACING.md,
     borderRadius: RADII.field,
     borderWidth: SIZES.border,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
     color: colors.text,
     fontSize: TYPOGRAPHY.body.fontSize,

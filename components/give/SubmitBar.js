@@ -38,7 +38,7 @@ export function SubmitBar({ isEdit, draft, uploads, errors, submission }) {
       {!disabledReason && <ErrorBanner message={errors.root?.message} />}
       <Button
         label={isEdit ? 'Save changes' : 'Post for free'}
-        disabled={Boolean(disabledReason)}
+        disabledReason={disabledReason}
         isBusy={submission.isPending}
         onPress={submission.submitForm}
       />

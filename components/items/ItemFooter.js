@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RADII, SIZES } from '../../constants/theme';
-import { useDisabledReason, useIsOnline } from '../../hooks/useAvailability';
+import { useDisabledReason, useOfflineReason } from '../../hooks/useAvailability';
 import { useRelistItem } from '../../hooks/useItems';
 import { useCancelRequest } from '../../hooks/useRequests';
 import { Button } from '../common/Button';
@@ -22,7 +22,7 @@ function ShareAction({ item }) {
 }
 
 function RequestAction({ isOwnRequestLoading, onRequest }) {
-  const disabled = Boolean(useDisabledReason());
+  const disabledReason = useDisabledReason();
   if (isOwnRequestLoading) {
     return (
       <SkeletonGroup style={styles.primary}>
@@ -30,17 +30,24 @@ function RequestAction({ isOwnRequestLoading, onRequest }) {
       </SkeletonGroup>
     );
   }
-  return <Button label="Request" disabled={disabled} onPress={onRequest} style={styles.primary} />;
+  return (
+    <Button
+      label="Request"
+      disabledReason={disabledReason}
+      onPress={onRequest}
+      style={styles.primary}
+    />
+  );
 }
 
 function CancelRequestAction({ ownRequest }) {
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const cancellation = useCancelRequest();
   return (
     <Button
       label="Cancel request"
       variant="tinted"
-      disabled={!isOnline}
+      disabledReason={offlineReason}
       isBusy={cancellation.isPending}
       onPress={() => cancellation.runMutation(ownRequest)}
       style={styles.primary}
@@ -69,12 +76,12 @@ function ViewRequestsAction({ item }) {
 }
 
 function RelistAction({ item }) {
-  const disabled = Boolean(useDisabledReason());
+  const disabledReason = useDisabledReason();
   const relisting = useRelistItem();
   return (
     <Button
       label="List again"
-      disabled={disabled}
+      disabledReason={disabledReason}
       isBusy={relisting.isPending}
       onPress={() => relisting.runMutation(item)}
       style={styles.primary}

@@ -5,10 +5,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { RADII, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../contexts/ThemeContext';
 import { Row } from '../common/Flex';
-import { Photo } from '../common/Photo';
-import { Touchable } from '../common/Touchable';
 import { LargePhoto } from './LargePhoto';
 import { PhotoPager } from './PhotoPager';
+import { PhotoPlaceholder } from './PhotoPlaceholder';
 
 const WINDOW_HEIGHT_RATIO = 0.39;
 const DOT_SIZE = 7;
@@ -38,19 +37,27 @@ export function ItemGallery({ item }) {
   const { title, photoUrls, photoBlurhashes } = item;
 
   // The public photo URLs of a hidden item return status 404.
-  if (item.isHidden || item.status === 'hidden') return <Photo style={size} />;
+  if (item.isHidden || item.status === 'hidden') {
+    return (
+      <PhotoPlaceholder
+        icon="eye-off-outline"
+        message="Photos are hidden"
+        style={[styles.gallery, size]}
+      />
+    );
+  }
 
   function renderPhoto(photoUrl, index) {
     return (
-      <Touchable
+      <LargePhoto
+        photoUrl={photoUrl}
+        blurhash={photoBlurhashes[index]}
         label={`Photo ${index + 1} of ${photoUrls.length}`}
-        accessibilityHint="Opens the photo full screen"
         onPress={() =>
           navigation.navigate('PhotoViewer', { title, photoUrls, initialIndex: index })
         }
-      >
-        <LargePhoto photoUrl={photoUrl} blurhash={photoBlurhashes[index]} style={size} />
-      </Touchable>
+        style={size}
+      />
     );
   }
 

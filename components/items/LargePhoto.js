@@ -1,21 +1,53 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { createStyleHook } from '../../contexts/ThemeContext';
 import { useIsOnline } from '../../hooks/useAvailability';
-import { Photo } from '../common/Photo';
+import { usePhotoFailure } from '../../hooks/usePhotoFailure';
+import { PhotoLayer } from '../common/Photo';
+import { Touchable } from '../common/Touchable';
+import { PhotoPlaceholder } from './PhotoPlaceholder';
 
-/** Layers the large variant over the thumbnail, which Browse has cached and shows without a request. */
-export function LargePhoto({ blurhash, label, style, ...photoProps }) {
-  const styles = useStyles();
+/**
+ * Layers the large variant over the thumbnail, which Browse has cached and which stays visible if
+ * the large variant fails. With `onPress` it is a button.
+ */
+export function LargePhoto({ photoUrl, blurhash, contentFit, label, onPress, style }) {
   const isOnline = useIsOnline();
-  return (
-    <View style={style}>
-      <Photo {...photoProps} blurhash={blurhash} label={label} style={styles.layer} />
-      {isOnline && <Photo {...photoProps} isLarge style={styles.layer} />}
+  const { hasFailed, recordFailure, clearFailure } = usePhotoFailure(photoUrl);
+
+  if (hasFailed) {
+    return (
+      <PhotoPlaceholder
+        icon={isOnline ? 'image-outline' : 'cloud-offline-outline'}
+        message={isOnline ? 'Photo didn’t load' : 'Reconnect to see this photo'}
+        onRetry={isOnline && clearFailure}
+        style={style}
+      />
+    );
+  }
+
+  const layers = (
+    <>
+      <PhotoLayer
+        photoUrl={photoUrl}
+        contentFit={contentFit}
+        blurhash={blurhash}
+        onError={recordFailure}
+      />
+      {isOnline && <PhotoLayer isLarge photoUrl={photoUrl} contentFit={contentFit} />}
+    </>
+  );
+  return onPress ? (
+    <Touchable
+      label={label}
+      accessibilityHint="Opens the photo full screen"
+      onPress={onPress}
+      style={style}
+    >
+      {layers}
+    </Touchable>
+  ) : (
+    <View accessible role="img" aria-label={label} style={style}>
+      {layers}
     </View>
   );
 }
-
-const useStyles = createStyleHook(({ colors }) => ({
-  layer: { ...StyleSheet.absoluteFill, backgroundColor: colors.transparent },
-}));

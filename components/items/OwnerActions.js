@@ -1,7 +1,7 @@
 import { isTransitionAllowed } from '@porchling/functions/domain/itemStatus';
 import { StyleSheet } from 'react-native';
 
-import { useDisabledReason, useIsOnline } from '../../hooks/useAvailability';
+import { useDisabledReason, useOfflineReason } from '../../hooks/useAvailability';
 import { useWithdrawItem } from '../../hooks/useItems';
 import { useOpenGive } from '../../hooks/useOpenGive';
 import { Button } from '../common/Button';
@@ -12,7 +12,7 @@ export function OwnerActions({ item }) {
   const openGive = useOpenGive();
   const withdrawal = useWithdrawItem();
   const disabledReason = useDisabledReason();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
 
   if (!isTransitionAllowed(item.status, 'withdraw')) return null;
   return (
@@ -23,7 +23,7 @@ export function OwnerActions({ item }) {
           label="Edit"
           icon="create-outline"
           variant="surface"
-          disabled={Boolean(disabledReason)}
+          disabledReason={disabledReason}
           onPress={() => openGive({ editItemId: item.id })}
           style={styles.button}
         />
@@ -33,7 +33,7 @@ export function OwnerActions({ item }) {
         label="Withdraw"
         icon="archive-outline"
         variant="surface"
-        disabled={!isOnline}
+        disabledReason={offlineReason}
         isBusy={withdrawal.isPending}
         onPress={() => withdrawal.runMutation(item)}
         style={styles.button}

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useIsOnline } from '../../hooks/useAvailability';
+import { useOfflineReason } from '../../hooks/useAvailability';
 import { useModerateReport } from '../../hooks/useReports';
 import { formatFirstName } from '../../utils/labels';
 import { describeModerationAction, getModerationActions } from '../../utils/moderationActions';
@@ -9,7 +9,7 @@ import { Button } from '../common/Button';
 import { Row } from '../common/Flex';
 
 export function ModerationButtons({ report }) {
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { runMutation, pendingAction } = useModerateReport(report);
   const actions = getModerationActions(report);
   if (actions.length === 0) return null;
@@ -26,7 +26,8 @@ export function ModerationButtons({ report }) {
             variant={isDestructive ? 'danger' : 'tinted'}
             label={label}
             accessibilityLabel={`${label}, report about ${subjectName}`}
-            disabled={!isOnline || pendingAction !== null}
+            disabledReason={offlineReason}
+            disabled={pendingAction !== null}
             isBusy={action === pendingAction}
             onPress={() => runMutation(action)}
             style={styles.button}

@@ -1,7 +1,7 @@
 import { REPORT_REASON_LABELS } from '@porchling/functions/domain/reportSchema';
 
 import { formatElapsedTime } from '../../utils/dateFormatting';
-import { joinDetails } from '../../utils/labels';
+import { formatInlineFirstName, joinDetails } from '../../utils/labels';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Flex';
 import { IconCircle } from '../common/IconCircle';
@@ -42,7 +42,7 @@ export function ReportCard({ report }) {
           </ThemedText>
           <ThemedText variant="caption" color="secondaryText">
             {joinDetails(
-              `Reported by ${reporterFirstName ?? 'a neighbor'}`,
+              `Reported by ${formatInlineFirstName(reporterFirstName)}`,
               formatElapsedTime(createdAt),
             )}
           </ThemedText>

@@ -1,3 +1,4 @@
+import { ANONYMOUS_NAME } from '@porchling/functions/domain/anonymousName';
 import { CATEGORIES } from '@porchling/functions/domain/categories';
 
 import { RADII, SPACING } from '../../constants/theme';
@@ -8,7 +9,7 @@ import { ThemedText } from '../common/ThemedText';
 import { EvidencePhotos } from './EvidencePhotos';
 
 const ERASED_CONTENT = {
-  title: 'A neighbor',
+  title: ANONYMOUS_NAME,
   caption: 'The content was deleted with the account.',
 };
 

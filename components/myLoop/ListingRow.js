@@ -28,8 +28,7 @@ function RelistButton({ item }) {
       variant="tinted"
       label="List again"
       accessibilityLabel={`List again: ${item.title}`}
-      accessibilityHint={disabledReason}
-      disabled={Boolean(disabledReason)}
+      disabledReason={disabledReason}
       isBusy={relisting.isPending}
       onPress={() => relisting.runMutation(item)}
     />

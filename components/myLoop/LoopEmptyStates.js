@@ -22,8 +22,7 @@ export function NoListings() {
     >
       <Button
         label="List your first item"
-        accessibilityHint={disabledReason}
-        disabled={Boolean(disabledReason)}
+        disabledReason={disabledReason}
         onPress={() => openGive()}
       />
     </SegmentEmptyState>

@@ -1,11 +1,11 @@
-import { useIsOnline } from '../../hooks/useAvailability';
+import { useOfflineReason } from '../../hooks/useAvailability';
 import { useCancelRequest } from '../../hooks/useRequests';
 import { describeRequest } from '../../utils/myLoopRows';
 import { Button } from '../common/Button';
 import { LoopRow } from './LoopRow';
 
 function CancelButton({ request }) {
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const cancellation = useCancelRequest();
   return (
     <Button
@@ -13,7 +13,7 @@ function CancelButton({ request }) {
       variant="surface"
       label="Cancel"
       accessibilityLabel={`Cancel request: ${request.itemTitle}`}
-      disabled={!isOnline}
+      disabledReason={offlineReason}
       isBusy={cancellation.isPending}
       onPress={() => cancellation.runMutation(request)}
     />

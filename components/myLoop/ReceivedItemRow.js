@@ -12,8 +12,7 @@ function PassOnButton({ item }) {
       isCompact
       label="Pass it on"
       accessibilityLabel={`Pass it on: ${item.title}`}
-      accessibilityHint={disabledReason}
-      disabled={Boolean(disabledReason)}
+      disabledReason={disabledReason}
       onPress={() => openGive({ previousItemId: item.itemId })}
     />
   );

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { useDisabledReason, useIsOnline } from '../../hooks/useAvailability';
+import { useDisabledReason, useOfflineReason } from '../../hooks/useAvailability';
 import { useRenewItem, useWithdrawItem } from '../../hooks/useItems';
 import { Button } from '../common/Button';
 import { Row } from '../common/Flex';
 import { Banner } from '../feedback/Banner';
 
 export function RenewalPrompt({ item }) {
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const disabledReason = useDisabledReason();
   const renewal = useRenewItem();
   const withdrawal = useWithdrawItem();
@@ -25,7 +25,8 @@ export function RenewalPrompt({ item }) {
           variant="surface"
           label="Withdraw"
           accessibilityLabel={`Withdraw: ${item.title}`}
-          disabled={!isOnline || renewal.isPending}
+          disabledReason={offlineReason}
+          disabled={renewal.isPending}
           isBusy={withdrawal.isPending}
           onPress={() => withdrawal.runMutation(item)}
           style={styles.button}
@@ -34,8 +35,8 @@ export function RenewalPrompt({ item }) {
           isCompact
           label="Renew"
           accessibilityLabel={`Renew: ${item.title}`}
-          accessibilityHint={disabledReason}
-          disabled={Boolean(disabledReason) || withdrawal.isPending}
+          disabledReason={disabledReason}
+          disabled={withdrawal.isPending}
           isBusy={renewal.isPending}
           onPress={() => renewal.runMutation(item)}
           style={styles.button}

@@ -117,7 +117,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopRightRadius: RADII.card,
     backgroundColor: colors.surface,
   },
-  handle: { width: SIZES.touchTarget, backgroundColor: colors.border },
+  handle: { width: SIZES.touchTarget, backgroundColor: colors.controlBorder },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter },
   closeButton: { alignSelf: 'flex-start', marginRight: -SPACING.sm },
 }));

@@ -1,19 +1,20 @@
 import { SECOND_MS } from '@porchling/functions/domain/durations';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast from 'react-native-toast-message';
 
-import { RADII, SIZES, SPACING } from '../../constants/theme';
+import { RADII, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../contexts/ThemeContext';
+import { TAB_BAR_CLEARANCE, useBottomMargin } from '../../hooks/useBottomInset';
 import { Row } from '../common/Flex';
-import { IconCircle } from '../common/IconCircle';
+import { Icon } from '../common/Icon';
 import { ThemedText } from '../common/ThemedText';
 
-function ToastCard({ message, icon, tone }) {
+function ToastMessage({ message, icon }) {
   const styles = useStyles();
   return (
-    <Row style={styles.toast}>
-      <IconCircle icon={icon} tone={tone} />
-      <ThemedText role="alert" variant="label" style={styles.message}>
+    <Row gap="sm" style={styles.toast}>
+      <Icon name={icon} color="background" />
+      <ThemedText role="alert" variant="label" color="background" style={styles.message}>
         {message}
       </ThemedText>
     </Row>
@@ -21,27 +22,39 @@ function ToastCard({ message, icon, tone }) {
 }
 
 const TOAST_RENDERERS = {
-  success: ({ text1 }) => text1 && <ToastCard message={text1} icon="checkmark" tone="success" />,
-  info: ({ text1 }) => <ToastCard message={text1} icon="information" tone="accent" />,
-  error: ({ text1 }) => <ToastCard message={text1} icon="alert" tone="danger" />,
+  // The library renders a hidden "success" toast without text until the first one is shown.
+  success: ({ text1 }) => text1 && <ToastMessage message={text1} icon="checkmark-circle" />,
+  info: ({ text1 }) => <ToastMessage message={text1} icon="information-circle" />,
+  error: ({ text1 }) => <ToastMessage message={text1} icon="warning" />,
 };
 
+/** Shows toasts above the keyboard and the tab bar, which is taller than a screen's footer. */
 export function ToastHost() {
-  // Below the header's buttons, so that a toast never blocks Back.
-  const topOffset = useSafeAreaInsets().top + SIZES.touchTarget + SPACING.lg;
-  return <Toast config={TOAST_RENDERERS} topOffset={topOffset} visibilityTime={4 * SECOND_MS} />;
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const bottomMargin = useBottomMargin();
+  return (
+    <Toast
+      config={TOAST_RENDERERS}
+      position="bottom"
+      bottomOffset={Math.max(keyboardHeight, bottomMargin) + TAB_BAR_CLEARANCE + SPACING.md}
+      // The library follows the keyboard only on iOS.
+      avoidKeyboard={false}
+      visibilityTime={4 * SECOND_MS}
+    />
+  );
 }
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
   toast: {
-    alignSelf: 'stretch',
     marginHorizontal: SPACING.gutter,
-    padding: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.lg,
+    paddingVertical: SPACING.md,
     borderRadius: RADII.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.text,
     boxShadow: shadows.floating,
+    // Touches reach the content under the toast.
+    pointerEvents: 'none',
   },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 }));

@@ -1,7 +1,6 @@
 import { Controller, useFormState } from 'react-hook-form';
 
-import { OFFLINE_MESSAGE } from '../../constants/errorMessages';
-import { useIsOnline } from '../../hooks/useAvailability';
+import { useOfflineReason } from '../../hooks/useAvailability';
 import { useSaveProfile } from '../../hooks/useProfile';
 import { setSubmissionError } from '../../utils/formErrors';
 import { playSuccessHaptic } from '../../utils/haptics';
@@ -18,7 +17,7 @@ import { AreaField } from './AreaField';
 export function ProfileForm({ form, submitLabel, children }) {
   const { control } = form;
   const { defaultValues, errors, isSubmitting, isSubmitSuccessful } = useFormState({ control });
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const saveProfile = useSaveProfile();
 
   function setLocation({ name, lat, lng }) {
@@ -37,11 +36,11 @@ export function ProfileForm({ form, submitLabel, children }) {
   });
 
   const footer = (
-    <FooterBar hint={!isOnline && OFFLINE_MESSAGE}>
+    <FooterBar hint={offlineReason}>
       <ErrorBanner message={errors.root?.message} />
       <Button
         label={submitLabel}
-        disabled={!isOnline}
+        disabledReason={offlineReason}
         isBusy={isSubmitting || isSubmitSuccessful}
         onPress={submitProfile}
       />

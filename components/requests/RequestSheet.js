@@ -8,10 +8,8 @@ import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { Button } from '../common/Button';
 import { Chip, ChipGroup } from '../common/Chip';
-import { Column, Row } from '../common/Flex';
-import { Icon } from '../common/Icon';
 import { PhotoThumbnail } from '../common/Photo';
-import { ThemedText } from '../common/ThemedText';
+import { PrivacyNote } from '../common/PrivacyNote';
 import { ErrorBanner } from '../feedback/Banner';
 import { StatusBanner } from '../feedback/StatusBanner';
 import { FieldFrame } from '../forms/FieldFrame';
@@ -44,19 +42,6 @@ function AvailabilityField({ control }) {
   );
 }
 
-function PrivacyCaption({ ownerFirstName }) {
-  return (
-    <Row gap="sm">
-      <Icon name="lock-closed" size="sm" color="secondaryText" />
-      <Column fills>
-        <ThemedText variant="caption" color="secondaryText">
-          {ownerFirstName} sees only your first name, neighborhood and rough distance.
-        </ThemedText>
-      </Column>
-    </Row>
-  );
-}
-
 function RequestForm({ item, onSent }) {
   const { form, sendRequest, isPending } = useRequestForm({ item, onSent });
   const disabledReason = useDisabledReason();
@@ -76,12 +61,16 @@ function RequestForm({ item, onSent }) {
         characterLimit={TEXT_LIMITS.requestNote.max}
       />
       {!(isKeyboardVisible && isShortWindow) && <AvailabilityField control={form.control} />}
-      {!isKeyboardVisible && <PrivacyCaption ownerFirstName={item.ownerFirstName} />}
+      {!isKeyboardVisible && (
+        <PrivacyNote>
+          {item.ownerFirstName} sees only your first name, neighborhood and rough distance.
+        </PrivacyNote>
+      )}
       <ErrorBanner message={form.formState.errors.root?.message} />
       <StatusBanner offlineMessage="You’re offline. Your note is saved, so you can send it later." />
       <Button
         label="Send"
-        disabled={Boolean(disabledReason)}
+        disabledReason={disabledReason}
         isBusy={isPending}
         onPress={() => sendRequest()}
       />

@@ -33,6 +33,7 @@ export function RequesterCard({ request, children }) {
           {/* The key closes an open menu when the list recycles this card for another family. */}
           <ActionMenu
             key={requesterId}
+            label={`More options for ${firstName}`}
             title={firstName}
             subtitle={neighborhoodName}
             actions={safetyActions}

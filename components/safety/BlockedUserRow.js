@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useIsOnline } from '../../hooks/useAvailability';
+import { useOfflineReason } from '../../hooks/useAvailability';
 import { useUnblockUser } from '../../hooks/useBlocks';
 import { formatElapsedTime } from '../../utils/dateFormatting';
 import { formatFirstName } from '../../utils/labels';
@@ -11,14 +11,18 @@ import { Column, Row } from '../common/Flex';
 import { InitialAvatar } from '../common/InitialAvatar';
 import { ThemedText } from '../common/ThemedText';
 
+/** Below this width times the font scale, the button moves to its own line. */
+const MIN_SUMMARY_WIDTH = 200;
+
 export function BlockedUserRow({ block }) {
-  const isOnline = useIsOnline();
+  const flexBasis = MIN_SUMMARY_WIDTH * useWindowDimensions().fontScale;
+  const offlineReason = useOfflineReason();
   const firstName = formatFirstName(block.blockedFirstName);
   const { unblockUser, isPending } = useUnblockUser({ userId: block.blockedId, firstName });
 
   return (
     <Card style={styles.card}>
-      <Row style={styles.summary}>
+      <Row style={[styles.summary, { flexBasis }]}>
         <InitialAvatar firstName={block.blockedFirstName} />
         <Column fills gap="xxs">
           <ThemedText variant="cardTitle">{firstName}</ThemedText>
@@ -32,9 +36,10 @@ export function BlockedUserRow({ block }) {
         variant="tinted"
         label="Unblock"
         accessibilityLabel={`Unblock ${firstName}`}
-        disabled={!isOnline}
+        disabledReason={offlineReason}
         isBusy={isPending}
         onPress={unblockUser}
+        style={styles.button}
       />
     </Card>
   );
@@ -45,9 +50,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: SPACING.sm,
     padding: SPACING.md,
   },
-  summary: { flexGrow: 1, flexBasis: '55%' },
+  // The button widens only on a line of its own.
+  summary: { flexGrow: 100, flexShrink: 1 },
+  button: { flexGrow: 1 },
 });

@@ -2,10 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { TEXT_LIMITS } from '@porchling/functions/domain/limits';
 import { REPORT_REASON_LABELS, reportSchema } from '@porchling/functions/domain/reportSchema';
 import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { OFFLINE_MESSAGE } from '../../constants/errorMessages';
-import { useIsOnline } from '../../hooks/useAvailability';
+import { SIZES } from '../../constants/theme';
+import { useOfflineReason } from '../../hooks/useAvailability';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useCreateReport } from '../../hooks/useReports';
 import { getTextDraft, saveTextDraft } from '../../stores/textDraftStore';
 import { setSubmissionError } from '../../utils/formErrors';
@@ -40,7 +42,10 @@ function ReasonField({ control }) {
 export function ReportForm({ target, onSent }) {
   const { reportId, targetType, targetId, threadId, firstName, onBlocked } = target;
   const draftKey = `report.${targetId}`;
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
+  const isShortWindow = useIsShortWindow();
+  // The reasons are hidden while typing, so that the button stays above the keyboard.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const form = useForm({
     resolver: zodResolver(reportSchema),
     defaultValues: {
@@ -78,7 +83,7 @@ export function ReportForm({ target, onSent }) {
 
   return (
     <Column gap="sm">
-      <ReasonField control={form.control} />
+      {!isKeyboardVisible && <ReasonField control={form.control} />}
       <FormTextField
         control={form.control}
         name="comment"
@@ -89,6 +94,7 @@ export function ReportForm({ target, onSent }) {
         autoComplete="off"
         characterLimit={TEXT_LIMITS.reportComment.max}
         onChangeText={(text) => saveTextDraft(draftKey, text)}
+        inputStyle={isShortWindow && styles.compactComment}
       />
       <CheckRow
         label={`Also block ${firstName}`}
@@ -101,14 +107,18 @@ export function ReportForm({ target, onSent }) {
           message="Any requests, pickups and chats between you will end."
         />
       )}
-      {!isOnline && <Banner icon="cloud-offline-outline" message={OFFLINE_MESSAGE} />}
+      {offlineReason && <Banner icon="cloud-offline-outline" message={offlineReason} />}
       <ErrorBanner message={form.formState.errors.root?.message} />
       <Button
         label="Send report"
-        disabled={!isOnline}
+        disabledReason={offlineReason}
         isBusy={isPending}
-        onPress={form.handleSubmit(sendReport)}
+        onPress={form.handleSubmit(sendReport, () => Keyboard.dismiss())}
       />
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  compactComment: { minHeight: SIZES.field },
+});

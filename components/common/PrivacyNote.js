@@ -1,15 +1,16 @@
 import { StyleSheet } from 'react-native';
 
-import { Row } from '../common/Flex';
-import { Icon } from '../common/Icon';
-import { ThemedText } from '../common/ThemedText';
+import { Row } from './Flex';
+import { Icon } from './Icon';
+import { ThemedText } from './ThemedText';
 
-export function PrivacyNote({ firstName }) {
+/** A caption that says who can see something. */
+export function PrivacyNote({ children }) {
   return (
     <Row gap="sm">
       <Icon name="lock-closed" size="xs" color="secondaryText" />
       <ThemedText variant="caption" color="secondaryText" style={styles.text}>
-        Only you and {firstName} can see this
+        {children}
       </ThemedText>
     </Row>
   );
