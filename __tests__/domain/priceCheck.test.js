@@ -24,6 +24,11 @@ describe('findPriceMention', () => {
     ['PM for pricing', 'PM for pricing'],
     ['Must SELL today', 'SELL'],
     ['Must s\u200bell today', 'sell'],
+    ['Must s e l l today', 'sell'],
+    ['I s e l l these', 'sell'],
+    ['Will T.R.A.D.E.', 'TRADE'],
+    ['f-o-r s-a-l-e', 'forsale'],
+    ['10 d o l l a r s', '10 dollars'],
     ['Fair trade cotton', 'trade'],
     ['Trading for formula', 'Trading'],
     ['Looking to swap', 'Looking to swap'],
@@ -56,6 +61,10 @@ describe('findPriceMention', () => {
     'Pickup time negotiable',
     'Bought at a yard sale',
     'No delivery fee',
+    'Name puzzle: R U S S E L L',
+    'Blocks that spell R-O-B-O-T',
+    'A B C mat, sizes S M L',
+    '3 L.O.L. dolls, made in the U.S.A.',
     '',
   ])('returns null for %j', (text) => {
     expect(findPriceMention(text)).toBeNull();
@@ -65,6 +74,7 @@ describe('findPriceMention', () => {
 describe('findScamSignal', () => {
   test.each([
     ['Could you Zelle me first?', 'money'],
+    ['Just v e n m o me', 'money'],
     ['It will be $5', 'money'],
     ['You only pay for the shipping', 'money'],
     ['I need a deposit to hold it', 'money'],

@@ -17,6 +17,7 @@ describe('findBannedProduct', () => {
     ['Crib set with quilt, skirt and bumper', 'cribBumper'],
     ['Padded mesh crib bumper', 'cribBumper'],
     ['Gray bumper pads', 'cribBumper'],
+    ['B o p p y lounger', 'boppyLounger'],
     ['Boppy® lounger', 'boppyLounger'],
     ['Newborn lounger by Boppy', 'boppyLounger'],
   ])('identifies %j as %s', (text, productId) => {

@@ -38,6 +38,57 @@ describe('findContactInfo', () => {
   });
 
   test.each([
+    ['pick up at 123 Main', '123 Main'],
+    ['Porch pickup: 418 hawthorne', '418 hawthorne'],
+    ['Pick it up from 1420 Williams after 5', '1420 Williams'],
+    ['Pickup at 1200 Maple', '1200 Maple'],
+    ['On the porch at 4521 SE Belmont', '4521 SE Belmont'],
+    ['We’re at 862 Alameda', '862 Alameda'],
+    ['Swing by 317 42nd anytime', '317 42nd'],
+    ['Come to 418 Hawthorne', '418 Hawthorne'],
+    ['It’s outside at 12 elm.', '12 elm'],
+    ['123 Main, blue door', '123 Main'],
+  ])('matches the address without a street type in %j', (text, matchedText) => {
+    expect(findContactInfo(text)).toEqual({ kind: 'address', matchedText });
+  });
+
+  test.each([
+    'Pick up at 5 sharp',
+    'Pick up at 10 o’clock',
+    'Pickup at 530 Friday',
+    'pickup at 1030 ideally',
+    'Pick up at 5:30 Main entrance',
+    'Pickup at 4 main entrance of the library',
+    'Pick up from 12 March',
+    'Pick up from 900 till noon',
+    'Pickup at 500 Pacific time',
+    'Meet at 7 Eleven',
+    'Meet at 711 parking lot',
+    'We’re at 180 stuffies and counting',
+    'At 3 Willow was done with it',
+    'Pickup at 99 Ranch',
+    'Pick up at 24 Hour Fitness',
+    'The claw can pick up 120 marbles',
+    'The cards come to 250 total',
+    'Blocks: 120 maple, 40 pine',
+    '101 Dalmatians pajamas',
+  ])('finds no address in the time, store or count of %j', (text) => {
+    expect(findContactInfo(text)).toBeNull();
+  });
+
+  test.each(['4 1 5 5 5 5 0 1 3 3', '4 1 5 - 5 5 5 - 0 1 3 3', '4.1.5.5.5.5.0.1.3.3'])(
+    'matches the spaced-out phone number %j',
+    (text) => {
+      expect(findContactInfo(text)).toEqual({ kind: 'phone', matchedText: '4155550133' });
+    },
+  );
+
+  test.each([
+    'Shoes in 4 4 5 5 5 6 6 7 7 8',
+    'Shoes 4 4.5 5 5.5 6 6.5 7',
+    'Tops 3-6 3-6 3-6 6-9 6-9',
+    'Number magnets 1 2 3 4 5 6 7 8 9 0',
+    'The rocket counts 9-8-7-6-5-4-3-2-1-0',
     'Ride-on Jeep, 4 wheel drive.',
     'A 10 minute drive from downtown',
     '100 piece road puzzle',
@@ -69,6 +120,13 @@ describe('findObscenity', () => {
     },
   );
 
+  test.each([
+    ['This is a s h i t toy', 'shit'],
+    ['What an a.s.s.h.o.l.e', 'asshole'],
+  ])('matches the spaced-out word in %j', (text, matchedText) => {
+    expect(findObscenity(text)).toEqual({ matchedText });
+  });
+
   test('matches a name that is used as an insult', () => {
     expect(findObscenity('Don’t be a Dick')).toEqual({ matchedText: 'Dick' });
   });
@@ -90,6 +148,8 @@ describe('findObscenity', () => {
     'Vestido negro',
     'Model A55',
     'Pen is included',
+    'Wall letters C A S S I E',
+    'a b c d e f g h i j k l m n o p q r s t u v w x y z',
   ])('returns null for %j', (text) => {
     expect(findObscenity(text)).toBeNull();
   });

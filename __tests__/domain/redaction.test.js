@@ -11,6 +11,7 @@ test.each([
   ['It is 1420 SE Pena St, bring cash', 'It is [address removed], bring cash'],
   ['Look for 1420 and type 7731', 'Look for [pickup spot removed] and type [pickup spot removed]'],
   ['the YELLOW HOUSE, back porch', 'the [pickup spot removed]'],
+  ['Try 5 0 3 5 5 5 0 1 4 2 now', 'Try [phone number removed] now'],
   ['Pay me: sam@example.com', 'Pay me: [email removed]'],
   ['Text 503-555-0142 or 503-555-0143', 'Text [phone number removed] or [phone number removed]'],
 ])('%j is redacted to %j', (text, expectedText) => {

@@ -43,6 +43,16 @@ const ADDRESS_END = buildPattern`^${matchAny(String.raw`$, \s?[^\w\s'], \n,
   \s(?:${COMPASS_POINT}|${FUNCTION_WORD}|${ADDRESS_DETAIL})\b`)}`;
 const LOCATION_PREPOSITION = /(?:\b(?:at|to|from)|@) $/i;
 const ADDRESS_LABEL = /\b(?:address(?: is)?:?|(?:live|located) at) $/i;
+const PICKUP_PHRASE = buildPattern`${matchAny(String.raw`
+  \b(?:pick(?: it| them)?[ -]?up|p/u|collect(?: it| them)?)(?: is| only)?(?::| at| from| ?@),
+  \b(?:porch|doorstep|curb|driveway|(?:our|my|the) (?:house|home))(?: is)?(?: at| ?@),
+  \b(?:we'?re|we are|i'?m|i am|meet|(?:meet|find) (?:me|us))(?: at| ?@),
+  \b(?:stop|swing|come|drop) (?:by|over)(?: at| to)?, (?:^|[.!,\n] ?|\b(?:please|can) )come to`)} ?$`;
+
+const COMMON_STREET_NAME = matchAny(`main, broadway, oak, elm, maple, pine, cedar, walnut, chestnut,
+  spruce, birch, washington, jefferson, highland`);
+// After a pickup phrase, "530" and "1200" can be times of day, and "711" is a store.
+const TIME_OR_STORE = String.raw`(?:(?:1[0-2]|\d)[0-5][05]|711)\b`;
 
 const TYPED_ADDRESS = buildPattern`${HOUSE_NUMBER}(?:${NAME_WORD} ){1,4}${STREET_TYPE}\b`;
 const AMBIGUOUS_ADDRESS = buildPattern`${HOUSE_NUMBER}(?:${NAME_WORD} ){1,2}${AMBIGUOUS_STREET_TYPE}\b`;
@@ -61,6 +71,18 @@ export const ADDRESS_RULES = [
   { pattern: AMBIGUOUS_ADDRESS, followedBy: ADDRESS_END },
   { pattern: AMBIGUOUS_ADDRESS, precededBy: LOCATION_PREPOSITION },
   { pattern: buildPattern`${HOUSE_NUMBER}${NAME_WORD}`, precededBy: ADDRESS_LABEL },
+  {
+    pattern: buildPattern`(?!${TIME_OR_STORE})${LONG_HOUSE_NUMBER}${NAME_WORD}\b`,
+    precededBy: PICKUP_PHRASE,
+    // A lowercase plural shows a count: "we're at 180 stuffies".
+    notNear: /at \d{3} [a-z]{3,20}s\b/,
+  },
+  {
+    pattern: buildPattern`${HOUSE_NUMBER}${COMMON_STREET_NAME}\b`,
+    precededBy: buildPattern`(?:\bat|@) $|${PICKUP_PHRASE.source}`,
+    followedBy: ADDRESS_END,
+  },
+  { pattern: buildPattern`${LONG_HOUSE_NUMBER}main\b`, followedBy: ADDRESS_END },
   { pattern: /\bp\.? ?o\.? box #?\d{1,6}/ },
 ].map((rule) => ({
   ...rule,

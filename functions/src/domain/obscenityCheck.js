@@ -1,7 +1,7 @@
 import { DataSet, englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
 
-import { foldText } from './textNormalization.js';
 import { buildPattern, getMatchContext, matchAny } from './textRules.js';
+import { findVariantMatch } from './textVariants.js';
 
 /** Dataset terms that parents use as names, brands, Spanish colors or medical words. */
 const IGNORED_TERMS = ['abeed', 'abo', 'boob', 'hooker', 'negro', 'scat', 'sex', 'spastic'];
@@ -53,9 +53,8 @@ function isObsceneWord(prefix, term, suffix) {
   return WORD_PREFIX.test(prefix) && (repeatsLastLetter || WORD_SUFFIX.test(suffix));
 }
 
-/** Returns `{ matchedText }` with an obscene word in `text`, or null. */
-export function findObscenity(text) {
-  const checkedText = foldText(text ?? '')
+function findObsceneWord(foldedText) {
+  const checkedText = foldedText
     .replace(STANDALONE_NAME, '')
     .replace(TRAILING_EXCLAMATION_MARKS, ' ')
     .replace(ALLOWED_PHRASES, ' ')
@@ -69,4 +68,9 @@ export function findObscenity(text) {
     if (isObsceneWord(prefix, term, suffix)) return { matchedText: prefix + term + suffix };
   }
   return null;
+}
+
+/** Returns `{ matchedText }` with an obscene word in `text`, or null. */
+export function findObscenity(text) {
+  return findVariantMatch(text, findObsceneWord);
 }

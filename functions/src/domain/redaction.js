@@ -1,5 +1,6 @@
 import { findContactInfo } from './contactCheck.js';
 import { foldText } from './textNormalization.js';
+import { listTextVariants } from './textVariants.js';
 
 const PICKUP_SPOT_PLACEHOLDER = '[pickup spot removed]';
 /** A noncharacter that stands for the placeholder, whose words a later phrase could match. */
@@ -35,8 +36,9 @@ function redactPhrase(text, phrase) {
 function redactContactInfo(text) {
   const match = findContactInfo(text);
   if (!match) return text;
-  const placeholder = CONTACT_PLACEHOLDERS[match.kind];
-  return redactContactInfo(foldText(text).replaceAll(match.matchedText, placeholder));
+  const { kind, matchedText } = match;
+  const matchedVariant = listTextVariants(text).find((variant) => variant.includes(matchedText));
+  return redactContactInfo(matchedVariant.replaceAll(matchedText, CONTACT_PLACEHOLDERS[kind]));
 }
 
 /** Returns the parts of `text` that identify it: clauses of several words, and long numbers. */

@@ -1,4 +1,4 @@
-import { foldText } from './textNormalization.js';
+import { findVariantMatch } from './textVariants.js';
 
 /** Characters on each side of a match that conditions read. The bound keeps a scan linear. */
 const CONTEXT_LENGTH = 60;
@@ -33,15 +33,7 @@ function meetsConditions(rule, matchedText, { precedingText, followingText }) {
   );
 }
 
-/**
- * Returns `{ matchedText, ...rule.result }` for the first of `rules` that matches `text`, or null.
- *
- * A rule has a case-insensitive `pattern`, whose quantifiers must all be bounded, and optional
- * RegExp conditions on the adjacent text: `precededBy` and `notPrecededBy` (anchored with `$`),
- * `followedBy` and `notFollowedBy` (anchored with `^`), `near` and `notNear`.
- */
-export function findRuleMatch(text, rules) {
-  const foldedText = foldText(text ?? '');
+function applyRules(foldedText, rules) {
   for (const rule of rules) {
     for (const match of foldedText.matchAll(new RegExp(rule.pattern, 'gi'))) {
       const [matchedText] = match;
@@ -50,4 +42,15 @@ export function findRuleMatch(text, rules) {
     }
   }
   return null;
+}
+
+/**
+ * Returns `{ matchedText, ...rule.result }` for the first of `rules` that matches `text`, or null.
+ *
+ * A rule has a case-insensitive `pattern`, whose quantifiers must all be bounded, and optional
+ * RegExp conditions on the adjacent text: `precededBy` and `notPrecededBy` (anchored with `$`),
+ * `followedBy` and `notFollowedBy` (anchored with `^`), `near` and `notNear`.
+ */
+export function findRuleMatch(text, rules) {
+  return findVariantMatch(text, (variant) => applyRules(variant, rules));
 }
