@@ -2,24 +2,11 @@
 // Fails if a bundle from `expo export --source-maps` exceeds the size budget, or contains a module
 // of the dev directory.
 
-import { readFileSync, statSync } from 'node:fs';
-import path from 'node:path';
-
-const PLATFORMS = ['ios', 'android'];
-const MAX_BUNDLE_BYTES = 7_000_000;
+import { MAX_BUNDLE_BYTES, readBundles } from './exportedBundles.mjs';
 
 /** Expo writes each source path with a leading slash, relative to the repository root. */
 const ENTRY_SOURCE_PATH = '/index.js';
 const DEV_SOURCE_PREFIX = '/dev/';
-
-function readBundle(exportDirectory, platform) {
-  const { fileMetadata } = JSON.parse(readFileSync(path.join(exportDirectory, 'metadata.json')));
-  const bundlePath = path.join(exportDirectory, fileMetadata[platform].bundle);
-  return {
-    byteCount: statSync(bundlePath).size,
-    sourcePaths: JSON.parse(readFileSync(`${bundlePath}.map`)).sources,
-  };
-}
 
 function findBundleError({ byteCount, sourcePaths }) {
   if (!sourcePaths.includes(ENTRY_SOURCE_PATH)) {
@@ -34,8 +21,7 @@ function findBundleError({ byteCount, sourcePaths }) {
 }
 
 const [exportDirectory = 'dist'] = process.argv.slice(2);
-for (const platform of PLATFORMS) {
-  const bundle = readBundle(exportDirectory, platform);
+for (const { platform, ...bundle } of readBundles(exportDirectory)) {
   const errorMessage = findBundleError(bundle);
   if (errorMessage) {
     console.error(`${platform}: ${errorMessage}`);

@@ -9,19 +9,19 @@ const FIRESTORE_URL = `http://${LOOPBACK_HOST}:${PORTS.firestore}/v1/${DOCUMENTS
 /** The Firestore emulator applies no rules to this bearer token. */
 const ADMIN_TOKEN = 'owner';
 
-async function postRequest(
+async function sendRequest(
   url,
-  { idToken, json, body = JSON.stringify(json), contentType = 'application/json' },
+  { method = 'POST', idToken, json, body = JSON.stringify(json), contentType = 'application/json' },
 ) {
   const authorization = idToken && { Authorization: `Bearer ${idToken}` };
   const response = await fetch(url, {
-    method: 'POST',
+    method,
     headers: { 'Content-Type': contentType, ...authorization },
     body,
   });
   const text = await response.text();
   if (response.ok) return JSON.parse(text);
-  throw new Error(`POST ${url} returned status ${response.status}: ${text}`);
+  throw new Error(`${method} ${url} returned status ${response.status}: ${text}`);
 }
 
 function encodeValue(value) {
@@ -41,7 +41,7 @@ function writeDocument(idToken, path, values, timestampFields = []) {
       setToServerValue: 'REQUEST_TIME',
     })),
   };
-  return postRequest(`${FIRESTORE_URL}:commit`, { idToken, json: { writes: [write] } });
+  return sendRequest(`${FIRESTORE_URL}:commit`, { idToken, json: { writes: [write] } });
 }
 
 /** Returns a user who reaches the Functions and Firestore emulators over HTTP, as the app does. */
@@ -49,7 +49,7 @@ export function createHttpClient({ userId = null, idToken = null } = {}) {
   return {
     id: userId,
     async callFunction(name, payload = {}) {
-      const { result } = await postRequest(getFunctionUrl(name), {
+      const { result } = await sendRequest(getFunctionUrl(name), {
         idToken,
         json: { data: payload },
       });
@@ -57,7 +57,7 @@ export function createHttpClient({ userId = null, idToken = null } = {}) {
     },
     async uploadPhoto(imageBytes = SAMPLE_PHOTO_BYTES) {
       const uploadUrl = `${getFunctionUrl('handleHttpRequest')}/media`;
-      const { url } = await postRequest(uploadUrl, {
+      const { url } = await sendRequest(uploadUrl, {
         idToken,
         body: imageBytes,
         contentType: 'image/jpeg',
@@ -77,7 +77,7 @@ export function createHttpClient({ userId = null, idToken = null } = {}) {
 
 /** Signs in as `email`, creating an Auth user without a profile if there is none. */
 export async function signInOverHttp(email = `${crypto.randomUUID()}@example.com`) {
-  const { localId, idToken } = await postRequest(
+  const { localId, idToken } = await sendRequest(
     `${AUTH_URL}/accounts:signInWithIdp?key=emulator-key`,
     {
       json: {
@@ -105,4 +105,8 @@ export function setUserFields(member, stringFields) {
 /** Sets server-only Date fields of the document at `path`, such as an item's `listedAt`. */
 export function setDocumentTimes(path, dateFields) {
   return writeDocument(ADMIN_TOKEN, path, dateFields);
+}
+
+export function deleteDocument(path) {
+  return sendRequest(`${FIRESTORE_URL}/${path}`, { method: 'DELETE', idToken: ADMIN_TOKEN });
 }

@@ -2,11 +2,11 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import { deleteApp } from 'firebase-admin/app';
 
-import { CALLABLES } from './callables.mjs';
 import { readSnapshot } from '../../functions/src/runtime/documents.js';
 import { invokeCallable } from '../../functions/src/runtime/invokeCallable.js';
 import { createFakeMailSender, createFakePushSender } from '../functions/fakeSenders.mjs';
 import { connectAdminServices } from './adminServices.mjs';
+import { CALLABLES } from './callables.mjs';
 import { PROJECT_ID, SERVER_SETTINGS } from './emulatorSettings.mjs';
 import { buildProfile, SAMPLE_PHOTO_BYTES } from './scenarios.mjs';
 

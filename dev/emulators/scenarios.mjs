@@ -47,6 +47,32 @@ export async function requestItem(requester, item, overrides) {
   return { id: requestId, requester };
 }
 
+/** Requests `item` as `recipient`, chooses that request as `giver` and returns the thread id. */
+export async function reserveItem({ giver, item, recipient }) {
+  const request = await requestItem(recipient, item);
+  const { threadId } = await giver.callFunction('chooseRecipient', { requestId: request.id });
+  return threadId;
+}
+
+/** Passes `previousItem` on as `owner`, and returns the payload with `id`. */
+export async function passOnItem(owner, previousItem, overrides) {
+  const listing = await buildListing(owner, { previousItemId: previousItem.id, ...overrides });
+  await owner.callFunction('passOnItem', listing);
+  return { id: listing.itemId, ...listing };
+}
+
+/** Reports `target`, an item, user or message, and returns the report's id. */
+export async function fileReport(reporter, targetType, target, overrides) {
+  const { reportId } = await reporter.callFunction('createReport', {
+    reportId: crypto.randomUUID(),
+    targetType,
+    targetId: target.id,
+    reason: 'other',
+    ...overrides,
+  });
+  return reportId;
+}
+
 const REQUESTER_NAMES = ['Jordan', 'Ana', 'Sam'];
 
 /**
