@@ -16,10 +16,9 @@ function appendToOutbox(channel, record) {
 /** Returns the records of `channel`, oldest first. */
 function readOutbox(channel) {
   const text = fs.readFileSync(getOutboxPath(channel), { encoding: 'utf8', flag: 'a+' });
-  return text
-    .split('\n')
-    .filter(Boolean)
-    .map((line) => JSON.parse(line));
+  // Text after the last newline is a record that another process is still writing.
+  const completeLines = text.split('\n').slice(0, -1);
+  return completeLines.map((line) => JSON.parse(line));
 }
 
 function clearOutbox() {
