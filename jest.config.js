@@ -18,10 +18,19 @@ const INJECTED_GLOBALS = ['Array', 'Math', 'Object'];
 
 const STACK_LIMIT_SETUP = '<rootDir>/__tests__/support/stackTraceLimit.js';
 
-/** These files of __tests__/screens have no platform-specific code, so one preset runs each. */
-const SKIPPED_SCREEN_TESTS = {
-  ios: ['browse', 'give', 'itemDetail', 'myLoop'],
-  android: ['alerts', 'chat', 'giveDrafts', 'updates'],
+/** These test files cover no platform-specific code, so one of the two presets skips each. */
+const SKIPPED_TESTS = {
+  ios: ['screens/browse', 'screens/give', 'screens/itemDetail', 'screens/myLoop'],
+  android: [
+    'app/adapters/crashReporter',
+    'app/adapters/firebaseServices',
+    'app/adapters/mediaStore',
+    'app/browseOrigin',
+    'screens/alerts',
+    'screens/chat',
+    'screens/giveDrafts',
+    'screens/updates',
+  ],
 };
 
 function createNodeProject(name) {
@@ -48,9 +57,10 @@ function createPhoneProject(name, { watchPlugins, ...preset }) {
   return {
     ...preset,
     displayName: name,
+    clearMocks: true,
     sandboxInjectedGlobals: INJECTED_GLOBALS,
     testMatch: ['<rootDir>/__tests__/{app,screens,acceptance}/**/*.test.js'],
-    testPathIgnorePatterns: SKIPPED_SCREEN_TESTS[name].map((file) => `/screens/${file}.test.js`),
+    testPathIgnorePatterns: SKIPPED_TESTS[name].map((testPath) => `/${testPath}.test.js`),
     resolver: '<rootDir>/__tests__/support/phoneResolver.js',
     moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs', 'cjs'],
     transform: { ...preset.transform, '\\.[jt]sx?$': scriptTransform, '\\.mjs$': scriptTransform },

@@ -6,9 +6,9 @@ import { Linking } from 'react-native';
 import { createFakeAppleProvider } from '../../dev/adapters/fakeCredentialProviders';
 import { saveTextDraft } from '../../stores/textDraftStore';
 import { createMember, setUserFields } from '../support/appScenarios';
-import { interceptCallable } from '../support/callableInterception';
+import { dropResponses, spyOnCallable } from '../support/callableInterception';
 import { renderApp } from '../support/renderApp';
-import { chooseBoston, openSignIn } from '../support/signInActions';
+import { chooseBoston, openSignIn, signOutFromProfile } from '../support/signInActions';
 import { expectText, openTab, pressControl, typeText } from '../support/userActions';
 
 const RADIUS_LABEL = 'Browsing distance in miles';
@@ -72,16 +72,25 @@ describe('Edit profile', () => {
     });
   });
 
-  test('keeps a refused name as typed, and asks before discarding it', async () => {
+  test('keeps a refused name as typed', async () => {
     await renderProfileTab();
     await pressControl('Edit profile');
     await typeText('First name', 'Maya 503-555-0142');
+
     await pressControl('Save');
+
     expect(await screen.findByRole('alert')).toHaveTextContent(/phone number/);
+    expect(screen.getByLabelText('First name')).toHaveDisplayValue('Maya 503-555-0142');
+  });
+
+  test('discards an edit only after confirmation', async () => {
+    await renderProfileTab();
+    await pressControl('Edit profile');
+    await typeText('First name', 'Mia');
 
     await pressControl('Back');
     await pressControl('Keep editing');
-    expect(await screen.findByLabelText('First name')).toHaveDisplayValue('Maya 503-555-0142');
+    expect(await screen.findByLabelText('First name')).toHaveDisplayValue('Mia');
 
     await pressControl('Back');
     await pressControl('Discard changes');
@@ -132,8 +141,7 @@ describe('the Profile tab', () => {
     const { member } = await renderProfileTab();
     saveTextDraft('message.thread', 'Unsent text');
 
-    await pressControl('Sign out');
-    await pressControl('Yes, sign out');
+    await signOutFromProfile();
 
     await expectText('Join your neighbors');
     await waitFor(async () => expect(await readDeviceStorage()).not.toContain(member.id));
@@ -163,8 +171,7 @@ describe('Delete account', () => {
 
   test('calls deleteAccount only once the Apple sign-in is revoked', async () => {
     const revokeAccess = jest.fn().mockResolvedValueOnce(false).mockResolvedValueOnce(true);
-    const forwardRequest = jest.fn((sendRequest) => sendRequest());
-    interceptCallable('deleteAccount', forwardRequest);
+    const deleteAccount = spyOnCallable('deleteAccount');
     await openAsAppleUser(revokeAccess);
 
     await confirmDeletion();
@@ -173,16 +180,13 @@ describe('Delete account', () => {
 
     await expectText(DELETED_MESSAGE);
     expect(revokeAccess).toHaveBeenCalledTimes(2);
-    expect(forwardRequest).toHaveBeenCalledTimes(1);
+    expect(deleteAccount).toHaveBeenCalledTimes(1);
   });
 
   test('succeeds after a lost response without revoking again', async () => {
     const revokeAccess = jest.fn(async () => true);
     await openAsAppleUser(revokeAccess);
-    const endInterception = interceptCallable('deleteAccount', async (sendRequest) => {
-      await sendRequest();
-      throw new TypeError('Network request failed');
-    });
+    const endInterception = dropResponses('deleteAccount');
     await confirmDeletion();
     await expectText(/We couldn’t reach Porchling/);
     endInterception();

@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createMember } from '../support/appScenarios';
-import { dragRadius, expectTextRemoved, postNearbyItems } from '../support/browseActions';
+import { dragRadius, postNearbyItems } from '../support/browseActions';
 import { spyOnCallable } from '../support/callableInterception';
 import { renderApp, restartApp, setOnline } from '../support/renderApp';
-import { expectText, pressControl, typeText } from '../support/userActions';
+import { expectText, expectTextRemoved, pressControl, typeText } from '../support/userActions';
 
 const OFFLINE_BANNER = /^You’re offline\. Showing items from .*\d+:\d\d [AP]M\.$/;
 

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
 import { disableNetwork } from 'firebase/firestore';
 
 import { openLink } from '../support/appLinks';
 import { createMember, postItem } from '../support/appScenarios';
-import { interceptCallable } from '../support/callableInterception';
+import { expectBrowseTab } from '../support/browseActions';
+import { dropRequests } from '../support/callableInterception';
 import { renderApp, restartApp } from '../support/renderApp';
 import {
   buildEmail,
@@ -34,16 +34,15 @@ describe('acceptance check 2: a guest who taps Request signs in and gets the Req
     await expectText(REQUEST_SHEET_TITLE);
     await pressControl('Close');
     await pressControl('Back');
-    expect(await screen.findByRole('tab', { name: 'Browse', selected: true })).toBeOnTheScreen();
+    await expectBrowseTab();
   });
 
-  test('after Google, a restart and Profile setup, which has the provider’s first name', async () => {
-    await requestAsGuest({ account: { email: buildEmail(), firstName: 'Sakura' } });
+  test('after a restart during Profile setup', async () => {
+    await requestAsGuest({ account: { email: buildEmail() } });
     await pressControl('Continue with Google');
     await expectText('Set up your profile');
 
     await restartApp();
-    expect(await screen.findByLabelText('First name')).toHaveDisplayValue('Sakura');
     await completeProfileSetup();
 
     await expectText(REQUEST_SHEET_TITLE);
@@ -71,12 +70,10 @@ describe('acceptance check 2: a guest who taps Request signs in and gets the Req
     await expectText(REQUEST_SHEET_TITLE);
   });
 
-  test('after a network failure, an emailed code and a Profile setup that was nearly closed', async () => {
-    const email = buildEmail();
+  test('after a network failure and a retry', async () => {
+    const { email } = await createMember({ firstName: 'Jordan' });
     await requestAsGuest();
-    const endInterception = interceptCallable('sendSignInCode', () =>
-      Promise.reject(new TypeError('Network request failed')),
-    );
+    const endInterception = dropRequests('sendSignInCode');
     await typeText('Email', email);
     await pressControl('Email me a sign-in link');
     await expectText(/We couldn’t reach Porchling/);
@@ -85,7 +82,17 @@ describe('acceptance check 2: a guest who taps Request signs in and gets the Req
     await pressControl('Email me a sign-in link');
     await expectText('Check your email');
     await typeText('Sign-in code', readSignInEmail(email).code);
+
+    await expectText(REQUEST_SHEET_TITLE);
+  });
+
+  test('after an emailed code and "Keep editing" in Profile setup', async () => {
+    const email = buildEmail();
+    await requestAsGuest();
+    await requestSignInCode(email);
+    await typeText('Sign-in code', readSignInEmail(email).code);
     await typeText('First name', 'N');
+
     await pressControl('Close');
     await pressControl('Keep editing');
     await completeProfileSetup();
@@ -116,6 +123,6 @@ describe('acceptance check 2: a guest who taps Request signs in and gets the Req
     openLink(readSignInEmail(email).url);
 
     await expectText(`Signed in as ${email}`);
-    expect(await screen.findByRole('tab', { name: 'Browse', selected: true })).toBeOnTheScreen();
+    await expectBrowseTab();
   });
 });

@@ -7,6 +7,7 @@ import { formatDay } from '../../utils/dateFormatting';
 import { createHandOver, createReservation } from '../support/appScenarios';
 import { renderChat } from '../support/chatActions';
 import { renderApp, setOnline } from '../support/renderApp';
+import { signOutFromProfile } from '../support/signInActions';
 import { expectText, openTab, pressControl, typeText } from '../support/userActions';
 
 const ADDRESS = '12 Elm St #4 & Oak';
@@ -264,9 +265,7 @@ describe('pickup reminders', () => {
     const { giver } = await createAgreedPickup();
     const adapters = await renderWithReminder(giver);
 
-    await openTab('Profile');
-    await pressControl('Sign out');
-    await pressControl('Yes, sign out');
+    await signOutFromProfile();
 
     await expectReminderCount(adapters, 0);
   });

@@ -4,27 +4,28 @@ import { launchAtItem } from '../support/appLinks';
 import {
   createItemWithRequests,
   createMember,
+  createModerator,
   createReservation,
+  fileReport,
   getTestPoint,
   requestItem,
   setDocumentTimes,
   setUserFields,
 } from '../support/appScenarios';
-import { expectTextRemoved } from '../support/browseActions';
-import { interceptCallable } from '../support/callableInterception';
+import { dropResponses } from '../support/callableInterception';
 import { renderApp } from '../support/renderApp';
-import { expectText, openTab, pressControl, typeText } from '../support/userActions';
+import {
+  expectText,
+  expectTextRemoved,
+  openTab,
+  pressControl,
+  typeText,
+} from '../support/userActions';
 
 /** Returns Maya as `giver`, her `item`, and Jordan as a `neighbor`. */
 async function createNeighbors(listing) {
   const scenario = await createItemWithRequests({ requestCount: 0, listing });
   return { ...scenario, neighbor: await createMember({ firstName: 'Jordan' }) };
-}
-
-async function createModerator() {
-  const moderator = await createMember({ firstName: 'Robin' });
-  await setUserFields(moderator, { role: 'moderator' });
-  return moderator;
 }
 
 async function selectItemAction(member, actionLabel) {
@@ -119,10 +120,7 @@ describe('Report sheet', () => {
     await selectItemAction(neighbor, 'Report this item');
     await pressControl('Unsafe or recalled item', 'radio');
     await typeText('Comment', 'The label says recalled.');
-    const endInterception = interceptCallable('createReport', async (sendRequest) => {
-      await sendRequest();
-      throw new Error('simulated lost response');
-    });
+    const endInterception = dropResponses('createReport');
     await pressControl('Send report');
     await expectText(/^We couldn’t reach Porchling/);
     endInterception();
@@ -160,16 +158,11 @@ describe('Admin reports', () => {
   /** Opens the queue on a reported item with a unique title, resolved by `previousAction` if given. */
   async function openReportedItem(previousAction) {
     const { lat, lng } = getTestPoint();
+    // The test's point is unique. Encoded as consonants, it passes the text checks.
     const suffix = `${lat + 90}${lng + 180}`.replace(/\d/g, (digit) => 'bdfghjlmnp'[digit]);
     const scenario = await createNeighbors({ title: `Bear ${suffix}` });
     const moderator = await createModerator();
-    const { reportId } = await scenario.neighbor.callFunction('createReport', {
-      reportId: crypto.randomUUID(),
-      targetType: 'item',
-      targetId: scenario.item.id,
-      reason: 'selling',
-      comment: '',
-    });
+    const reportId = await fileReport(scenario.neighbor, 'item', scenario.item);
     // Tests share one queue, oldest first. A negated time sorts before every existing report.
     await setDocumentTimes(`reports/${reportId}`, { createdAt: new Date(-Date.now()) });
     if (previousAction) {

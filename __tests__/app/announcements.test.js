@@ -13,8 +13,6 @@ const announceMock = AccessibilityInfo.announceForAccessibilityWithOptions;
 // An icon loads its font asynchronously, which would update the tree after the test.
 jest.mock('../../components/common/Icon', () => ({ Icon: () => null }));
 
-beforeEach(() => announceMock.mockClear());
-
 test.each([
   ['FieldError', FieldError, { message: UNREACHABLE_MESSAGE }],
   ['ErrorBanner', ErrorBanner, { message: UNREACHABLE_MESSAGE }],

@@ -8,10 +8,16 @@ import { Linking, RefreshControl } from 'react-native';
 import * as photoModule from '../../components/common/Photo';
 import { createFakeLocationProvider } from '../../dev/adapters/fakeLocationProvider';
 import { createMember, getTestPoint } from '../support/appScenarios';
-import { dragRadius, expectTextRemoved, postNearbyItems } from '../support/browseActions';
+import { dragRadius, postNearbyItems } from '../support/browseActions';
 import { spyOnCallable } from '../support/callableInterception';
 import { renderApp, restartApp } from '../support/renderApp';
-import { expectText, openTab, pressControl, typeText } from '../support/userActions';
+import {
+  expectText,
+  expectTextRemoved,
+  openTab,
+  pressControl,
+  typeText,
+} from '../support/userActions';
 
 function buildCard(index, overrides) {
   return {
@@ -131,7 +137,20 @@ describe('search and filters', () => {
     expect(screen.getByText('Winter coat')).toBeOnTheScreen();
   });
 
-  test('typing sends one request, and the old cards stay without rendering again', async () => {
+  test('typing sends one request', async () => {
+    const browseItems = spyOnCallable('browseItems', ({ query }) => buildPage(query ? 2 : 1));
+    await renderApp();
+    await expectText('Item 0');
+
+    for (const text of ['c', 'co', 'coa', 'coat ']) {
+      fireEvent.changeText(screen.getByLabelText('Search'), text);
+    }
+
+    await expectText('Item 1');
+    expect(browseItems.mock.calls.map(([{ query }]) => query)).toEqual([null, 'coat']);
+  });
+
+  test('the old cards stay during a search without rendering again', async () => {
     const getRenderCount = spyOnFirstCardRenders();
     const browseItems = spyOnCallable('browseItems', ({ query }) =>
       query ? new Promise(() => {}) : buildPage(1),
@@ -140,12 +159,9 @@ describe('search and filters', () => {
     await expectText('Item 0');
     const initialRenderCount = getRenderCount();
 
-    for (const text of ['c', 'co', 'coa', 'coat '])
-      fireEvent.changeText(screen.getByLabelText('Search'), text);
+    await typeText('Search', 'coat');
 
-    await waitFor(() =>
-      expect(browseItems.mock.calls.map(([{ query }]) => query)).toEqual([null, 'coat']),
-    );
+    await waitFor(() => expect(browseItems).toHaveBeenCalledTimes(2));
     expect(screen.getByText('Item 0')).toBeOnTheScreen();
     expect(getRenderCount()).toBe(initialRenderCount);
   });
@@ -269,12 +285,11 @@ describe('the origin', () => {
   });
 
   test('with location denied, "Open Settings" opens the system settings', async () => {
-    const openSettings = jest.spyOn(Linking, 'openSettings');
     await renderApp({ location: { permissionStatus: 'denied' } });
 
     await pressControl('Open Settings');
 
-    expect(openSettings).toHaveBeenCalledTimes(1);
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
   test('a member without location browses from the profile’s neighborhood and radius', async () => {

@@ -6,7 +6,12 @@ import { ERROR_MESSAGES, REFUSED_MESSAGE } from '../../constants/errorMessages';
 import { buildMessagesQuery } from '../../services/messages';
 import { LISTENER_TIMEOUT_MS } from '../../services/sharedSubscription';
 import { addOutboxMessage, getOutboxMessages } from '../../stores/outboxStore';
-import { createMember, createReservation, setUserFields } from '../support/appScenarios';
+import {
+  createModerator,
+  createReservation,
+  fileReport,
+  setUserFields,
+} from '../support/appScenarios';
 import { layOutChat, openChat, renderChat } from '../support/chatActions';
 import { renderApp, restartApp, setOnline } from '../support/renderApp';
 import { expectText, openTab, pressControl, typeText } from '../support/userActions';
@@ -70,19 +75,27 @@ describe('the chat list', () => {
 });
 
 describe('sending', () => {
-  test('a message is pending until confirmed, and a double tap delivers it once', async () => {
+  test('a message is pending until confirmed', async () => {
+    const { giver, recipient } = await createReservation();
+    const { firebase } = await renderChat(giver, recipient);
+    await disableNetwork(firebase.db);
+
+    await sendMessage(' Hello Jordan ');
+    expect(await screen.findByLabelText('You: Hello Jordan, Sending…')).toBeOnTheScreen();
+
+    await enableNetwork(firebase.db);
+    expect(await screen.findByLabelText(/^You: Hello Jordan, \d/)).toBeOnTheScreen();
+  });
+
+  test('a double tap on Send delivers the message once', async () => {
     const { giver, recipient, threadId } = await createReservation();
     const adapters = await renderChat(giver, recipient);
-    await disableNetwork(adapters.firebase.db);
     await typeText('Message', ' Hello Jordan ');
-
     const sendButton = screen.getByRole('button', { name: 'Send' });
-    fireEvent.press(sendButton);
-    fireEvent.press(sendButton);
-    await screen.findByLabelText('You: Hello Jordan, Sending…');
-    await enableNetwork(adapters.firebase.db);
 
-    await screen.findByLabelText(/^You: Hello Jordan, \d/);
+    fireEvent.press(sendButton);
+    fireEvent.press(sendButton);
+
     expect(await readDeliveredTexts(adapters, threadId)).toEqual(['Hello Jordan']);
   });
 
@@ -219,11 +232,8 @@ describe('a closed chat', () => {
   const CANCELLED_TEXT = 'The pickup was cancelled, so this chat has ended.';
 
   async function moderateItem({ recipient, item }, action) {
-    const moderator = await createMember({ firstName: 'Robin' });
-    await setUserFields(moderator, { role: 'moderator' });
-    const reportId = crypto.randomUUID();
-    const report = { targetType: 'item', targetId: item.id, reason: 'spam', shouldBlock: false };
-    await recipient.callFunction('createReport', { reportId, comment: '', ...report });
+    const moderator = await createModerator();
+    const reportId = await fileReport(recipient, 'item', item);
     await moderator.callFunction('moderateReport', { reportId, action });
   }
 

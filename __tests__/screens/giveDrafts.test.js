@@ -4,7 +4,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { signOut } from 'firebase/auth';
 
 import { createMember, postItem } from '../support/appScenarios';
-import { interceptCallable } from '../support/callableInterception';
+import { dropRequests } from '../support/callableInterception';
 import { fillValidDraft, postDraft, renderGiveScreen } from '../support/giveActions';
 import { buildPickerResult } from '../support/imageMocks';
 import { renderApp, restartApp } from '../support/renderApp';
@@ -28,7 +28,7 @@ describe('drafts', () => {
   });
 
   test('an app that was ended behind the camera reopens the draft with the taken photo', async () => {
-    ImagePicker.launchCameraAsync.mockClear().mockImplementation(createPendingPromise);
+    ImagePicker.launchCameraAsync.mockImplementation(createPendingPromise);
     await renderGiveScreen();
     await fillValidDraft();
     await waitFor(() => expect(ImagePicker.launchCameraAsync).toHaveBeenCalled());
@@ -80,7 +80,16 @@ describe('editing', () => {
     await typeText('Title', title);
   }
 
-  test('saving an edit updates the item and keeps an unrelated draft', async () => {
+  test('a saved edit appears on the item', async () => {
+    await renderOwnerApp();
+    await editTitle('Huge cuddly bear');
+
+    await pressControl('Save changes');
+
+    await expectText('Huge cuddly bear');
+  });
+
+  test('saving an edit keeps an unrelated draft', async () => {
     await renderOwnerApp();
     await pressControl('Give');
     await typeText('Title', 'Wooden puzzle');
@@ -98,7 +107,7 @@ describe('editing', () => {
   test('a second edit starts from the saved values even if the item cannot be refetched', async () => {
     await renderOwnerApp();
     await editTitle('Huge cuddly bear');
-    interceptCallable('getItem', () => Promise.reject(new TypeError('simulated network failure')));
+    dropRequests('getItem');
 
     await pressControl('Save changes');
     await pressControl('Edit');

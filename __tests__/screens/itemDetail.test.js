@@ -138,14 +138,14 @@ test('blocking a requester from their card removes the request', async () => {
   await launchAtItem(item, { member: giver });
   await pressControl(/^Requests/);
 
-  await pressControl('More options');
+  await pressControl('More options for Jordan');
   await pressControl('Block Jordan');
   await pressControl('Block');
 
   await expectText('No requests yet');
 });
 
-test('Journey opens with only a journey id and counts the family that received the item', async () => {
+test('a tapped journey push shows the journey up to its latest recipient', async () => {
   const { giver, item } = await createHandOver();
   const { journey } = await giver.callFunction('getItem', { itemId: item.id });
   const { pushService } = await launchAtItem(item, { member: giver });

@@ -6,12 +6,13 @@ import { AccessibilityInfo } from 'react-native';
 
 import { OFFLINE_MESSAGE } from '../../constants/errorMessages';
 import {
-  buildListing,
   createHandOver,
   createItemWithRequests,
   createMember,
   createReservation,
+  passOnItem,
   requestItem,
+  reserveItem,
   setDocumentTimes,
 } from '../support/appScenarios';
 import { spyOnCallable } from '../support/callableInterception';
@@ -31,12 +32,6 @@ async function createOwnerOfStaleListing() {
   return giver;
 }
 
-async function passOnItem({ recipient, item }) {
-  const listing = await buildListing(recipient, { previousItemId: item.id });
-  await recipient.callFunction('passOnItem', listing);
-  return { id: listing.itemId };
-}
-
 test('a guest is told what My loop is for and offered Sign in', async () => {
   await renderApp();
 
@@ -48,9 +43,9 @@ test('a guest is told what My loop is for and offered Sign in', async () => {
 
 describe('offline', () => {
   test('a cold start shows the saved profile, lists and updates', async () => {
-    const handOver = await createHandOver();
-    await passOnItem(handOver);
-    await openSegment(handOver.recipient, 'Giving · 1');
+    const { recipient, item } = await createHandOver();
+    await passOnItem(recipient, item);
+    await openSegment(recipient, 'Giving · 1');
     await waitFor(async () => {
       const { clientState } = JSON.parse(await AsyncStorage.getItem('porchling.queries'));
       expect(clientState.queries.map(({ queryKey }) => queryKey[0]).sort()).toEqual([
@@ -188,10 +183,10 @@ describe('Requests', () => {
 
 describe('Received', () => {
   test('an item that is listed again has no Pass it on button', async () => {
-    const handOver = await createHandOver();
-    await passOnItem(handOver);
+    const { recipient, item } = await createHandOver();
+    await passOnItem(recipient, item);
 
-    await openSegment(handOver.recipient, 'Received');
+    await openSegment(recipient, 'Received');
 
     await expectText('Listed again');
     expect(screen.queryByText('Pass it on')).not.toBeOnTheScreen();
@@ -199,9 +194,11 @@ describe('Received', () => {
 
   test('an item that was handed over again shows its home count', async () => {
     const { recipient, item } = await createHandOver();
-    const successor = await passOnItem({ recipient, item });
-    const request = await requestItem(await createMember({ firstName: 'Ana' }), successor);
-    const { threadId } = await recipient.callFunction('chooseRecipient', { requestId: request.id });
+    const threadId = await reserveItem({
+      giver: recipient,
+      item: await passOnItem(recipient, item),
+      recipient: await createMember({ firstName: 'Ana' }),
+    });
     await recipient.callFunction('markItemHandedOver', { threadId });
 
     await openSegment(recipient, 'Received');

@@ -140,6 +140,19 @@ describe('Profile setup', () => {
     await pressControl('Finish your profile');
   }
 
+  test('prefills the provider’s first name, also after a restart', async () => {
+    await renderApp({ account: { email: buildEmail(), firstName: 'Sakura' } });
+    await openSignIn();
+    await pressControl('Continue with Google');
+    expect(await screen.findByLabelText('First name')).toHaveDisplayValue('Sakura');
+
+    await restartApp();
+    await openTab('Profile');
+    await pressControl('Finish your profile');
+
+    expect(await screen.findByLabelText('First name')).toHaveDisplayValue('Sakura');
+  });
+
   test('prefills the neighborhood from the Browse origin', async () => {
     const marfaPoint = { lat: 30.31, lng: -104.02 };
     await renderApp({ member: await signInOverHttp(), location: { point: marfaPoint } });

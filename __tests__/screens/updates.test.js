@@ -10,7 +10,8 @@ import {
 } from '../support/appScenarios';
 import { interceptCallable } from '../support/callableInterception';
 import { renderApp } from '../support/renderApp';
-import { expectText, openTab, pressControl, typeText } from '../support/userActions';
+import { signOutFromProfile } from '../support/signInActions';
+import { expectText, pressControl, typeText } from '../support/userActions';
 
 const GRANTED_PUSH = { permissionStatus: 'granted' };
 
@@ -45,7 +46,7 @@ async function openUpdates() {
 }
 
 describe('Updates', () => {
-  test('opening Updates marks the new entry and clears the badge', async () => {
+  test('viewing an unread entry clears the tab badge', async () => {
     const { giver } = await createItemWithRequests();
     await renderApp({ member: giver, push: { permissionStatus: 'denied' } });
 
@@ -96,9 +97,7 @@ describe('push registration', () => {
   test('a device receives no push after sign-out', async () => {
     const { item, pushService } = await launchRegisteredGiver();
     const removal = waitForResponseStatus('unregisterDeviceToken');
-    await openTab('Profile');
-    await pressControl('Sign out');
-    await pressControl('Yes, sign out');
+    await signOutFromProfile();
     await removal;
 
     await requestItem(await createMember(), item);

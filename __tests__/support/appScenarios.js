@@ -1,6 +1,6 @@
 import { roundPoint } from '@porchling/functions/domain/distance';
 
-import { createHttpMember } from '../../dev/emulators/httpBackend.mjs';
+import { createHttpMember, setUserFields } from '../../dev/emulators/httpBackend.mjs';
 import { createScenarios } from '../../dev/emulators/scenarios.mjs';
 import { allocateTestPoint } from './testPoints';
 
@@ -9,7 +9,14 @@ export {
   setUserFields,
   signInOverHttp,
 } from '../../dev/emulators/httpBackend.mjs';
-export { buildListing, postItem, requestItem } from '../../dev/emulators/scenarios.mjs';
+export {
+  buildListing,
+  fileReport,
+  passOnItem,
+  postItem,
+  requestItem,
+  reserveItem,
+} from '../../dev/emulators/scenarios.mjs';
 
 const MILES_PER_LATITUDE_DEGREE = 69.09;
 
@@ -28,6 +35,12 @@ export function getTestPoint(milesNorth = 0) {
 /** Creates a member at the current test's device location, unless `lat` and `lng` are given. */
 export function createMember(profileOverrides) {
   return createHttpMember({ ...getTestPoint(), ...profileOverrides });
+}
+
+export async function createModerator() {
+  const moderator = await createMember({ firstName: 'Robin' });
+  await setUserFields(moderator, { role: 'moderator' });
+  return moderator;
 }
 
 export const { createItemWithRequests, createReservation, createHandOver } =

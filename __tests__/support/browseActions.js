@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createMember, getTestPoint, postItem } from './appScenarios';
 import { pressControl } from './userActions';
@@ -20,9 +20,6 @@ export async function dragRadius(...radiiMi) {
   await pressControl('Show items');
 }
 
-/** Asserts that `text` is absent before the timeout, also from the screen behind a sheet. */
-export function expectTextRemoved(text) {
-  return waitFor(() =>
-    expect(screen.queryByText(text, { includeHiddenElements: true })).not.toBeOnTheScreen(),
-  );
+export async function expectBrowseTab() {
+  expect(await screen.findByRole('tab', { name: 'Browse', selected: true })).toBeOnTheScreen();
 }

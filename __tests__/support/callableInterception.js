@@ -4,6 +4,10 @@ function restoreFetch() {
   globalThis.fetch = originalFetch;
 }
 
+function rejectWithNetworkError() {
+  return Promise.reject(new TypeError('Network request failed'));
+}
+
 afterEach(restoreFetch);
 
 /**
@@ -30,4 +34,14 @@ export function spyOnCallable(name, getResult) {
     return getResult ? Response.json({ result }) : sendRequest();
   });
   return callableMock;
+}
+
+/** Fails each request to the callable `name` unsent. Returns the function that ends this. */
+export function dropRequests(name) {
+  return interceptCallable(name, rejectWithNetworkError);
+}
+
+/** Like `dropRequests`, but each request fails after the emulator has handled it. */
+export function dropResponses(name) {
+  return interceptCallable(name, (sendRequest) => sendRequest().then(rejectWithNetworkError));
 }

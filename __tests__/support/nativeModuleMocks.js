@@ -1,10 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { configure } from '@testing-library/react-native';
-
-// A call can queue behind another worker's calls in the Functions emulator.
-configure({ asyncUtilTimeout: 25_000 });
-
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, configure, render, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { signInWithCredential } from 'firebase/auth';
 import {
@@ -22,6 +22,9 @@ import { getTestPoint } from './appScenarios';
 import { resetMemoryStores } from './storeRegistry';
 
 let runningApp = null;
+
+// A call can queue behind another worker's calls in the Functions emulator.
+configure({ asyncUtilTimeout: 25_000 });
 
 // The Firestore SDK logs each denied write, and a connection that a busy machine delays by 10 s.
 setLogLevel('silent');

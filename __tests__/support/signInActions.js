@@ -18,6 +18,12 @@ export async function openSignIn() {
   await pressControl('Sign in');
 }
 
+export async function signOutFromProfile() {
+  await openTab('Profile');
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
+}
+
 /** Submits `emailText` on Sign in and waits for the code screen. */
 export async function requestSignInCode(emailText) {
   await typeText('Email', emailText);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 /** Waits for an enabled control with `role` and the accessible `name`, then presses the topmost. */
 export async function pressControl(name, role = 'button') {
@@ -23,4 +23,11 @@ export async function typeText(fieldLabel, text) {
 /** Asserts that `text` appears before the timeout. */
 export async function expectText(text) {
   expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+}
+
+/** Asserts that `text` is absent before the timeout, also from the screen behind a sheet. */
+export function expectTextRemoved(text) {
+  return waitFor(() =>
+    expect(screen.queryByText(text, { includeHiddenElements: true })).not.toBeOnTheScreen(),
+  );
 }

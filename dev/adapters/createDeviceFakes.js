@@ -2,7 +2,8 @@ import { Platform } from 'react-native';
 
 import { createFakeAppleProvider, createFakeGoogleProvider } from './fakeCredentialProviders';
 import { createFakeLocationProvider } from './fakeLocationProvider';
-import { createFakePushService, createFakeReminderScheduler } from './fakePushService';
+import { createFakePushService } from './fakePushService';
+import { createFakeReminderScheduler } from './fakeReminderScheduler';
 
 /** Returns stand-ins for the adapters that need a device permission or a vendor account. */
 export function createDeviceFakes({ selectAccount, location, push }) {

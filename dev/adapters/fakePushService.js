@@ -21,14 +21,3 @@ export function createFakePushService({ permissionStatus = 'undetermined' } = {}
     emitMessage: (message) => messageHandlers.forEach((handler) => handler(message)),
   };
 }
-
-/** A reminder scheduler that keeps the current list in `scheduledReminders`. */
-export function createFakeReminderScheduler() {
-  const scheduler = {
-    scheduledReminders: [],
-    async replaceReminders(reminders) {
-      scheduler.scheduledReminders = reminders;
-    },
-  };
-  return scheduler;
-}

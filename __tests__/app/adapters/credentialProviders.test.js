@@ -33,11 +33,10 @@ function computeDigest(algorithm, text) {
   return createHash(algorithm).update(text).digest('hex');
 }
 
-function createCodedError(code) {
+function createNativeError(code) {
   return Object.assign(new Error(code), { code });
 }
 
-beforeEach(() => jest.clearAllMocks());
 afterEach(() => jest.restoreAllMocks());
 
 describe('Apple', () => {
@@ -96,14 +95,14 @@ describe('Apple', () => {
 
   test('getCredential returns null when the user cancels', async () => {
     const provider = createProvider();
-    signInAsync.mockRejectedValue(createCodedError('ERR_REQUEST_CANCELED'));
+    signInAsync.mockRejectedValue(createNativeError('ERR_REQUEST_CANCELED'));
 
     expect(await provider.getCredential()).toBeNull();
   });
 
   test('getCredential rejects on any other failure', async () => {
     const provider = createProvider();
-    signInAsync.mockRejectedValue(createCodedError('ERR_REQUEST_FAILED'));
+    signInAsync.mockRejectedValue(createNativeError('ERR_REQUEST_FAILED'));
 
     await expect(provider.getCredential()).rejects.toThrow('ERR_REQUEST_FAILED');
   });
@@ -124,7 +123,7 @@ describe('Apple', () => {
 
   test('revokeAccess returns false and sends nothing when the user cancels', async () => {
     const provider = createProvider();
-    signInAsync.mockRejectedValue(createCodedError('ERR_REQUEST_CANCELED'));
+    signInAsync.mockRejectedValue(createNativeError('ERR_REQUEST_CANCELED'));
 
     expect(await provider.revokeAccess()).toBe(false);
     expect(fetch).not.toHaveBeenCalled();
@@ -196,7 +195,7 @@ describe('Google', () => {
 
   test('getCredential rejects without Google Play services', async () => {
     GoogleSignin.hasPlayServices.mockRejectedValueOnce(
-      createCodedError('PLAY_SERVICES_NOT_AVAILABLE'),
+      createNativeError('PLAY_SERVICES_NOT_AVAILABLE'),
     );
 
     await expect(createProvider().getCredential()).rejects.toThrow('PLAY_SERVICES_NOT_AVAILABLE');

@@ -9,8 +9,6 @@ const ROUNDED_POINT = { lat: 45.52, lng: -122.68 };
 
 const locationProvider = createDeviceLocationProvider();
 
-beforeEach(() => jest.clearAllMocks());
-
 test('getPermissionStatus reads the status without prompting', async () => {
   Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
 
