@@ -3,6 +3,7 @@ import { emailSchema, signInCodeSchema } from '../../functions/src/domain/signIn
 test.each([
   [' Name@Example.com ', 'name@example.com'],
   ['\u202Aname@example.com\u202C\n', 'name@example.com'],
+  ['o’neil@example.com', "o'neil@example.com"],
   ['name＠example.com', 'name@example.com'],
   ["o'neil+kids@mail.example.org", "o'neil+kids@mail.example.org"],
 ])('emailSchema normalizes %j to %j', (input, expectedEmail) => {

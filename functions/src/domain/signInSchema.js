@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { normalizeUserText } from './textNormalization.js';
+
 export const SIGN_IN_CODE_LENGTH = 8;
 export const SIGN_IN_CODE_TTL_MINUTES = 10;
 export const SIGN_IN_RESEND_SECONDS = 60;
@@ -10,11 +12,9 @@ const MAX_PASTED_CODE_LENGTH = 100;
 const EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH}-digit code from your email.`;
 
-/** Zero-width and directional characters, which mail and contacts apps add to copied text. */
-const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
-
+/** Also removes the invisible characters that mail and contacts apps add to copied text. */
 function normalizePastedText(text) {
-  return text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '').trim();
+  return normalizeUserText(text.normalize('NFKC'));
 }
 
 export const emailSchema = z
