@@ -23,7 +23,9 @@ function runNode(nodeArguments, env = process.env) {
 function spawnCommand(commandSource, env) {
   const script = `
     import { setTimeout } from 'node:timers/promises';
+    import { parseArgs } from 'node:util';
     import { assertPrerequisitesInstalled } from './dev/scripts/preconditions.mjs';
+    import { runProcessGroup } from './dev/scripts/processGroup.mjs';
     import { runCommand } from './dev/scripts/runCommand.mjs';
     await runCommand(${commandSource});`;
   return runNode(['--input-type=module', '--eval', script], env);
@@ -41,6 +43,19 @@ describe('assertPrerequisitesInstalled', () => {
     const result = spawnCommand('assertPrerequisitesInstalled', { PATH: temporaryDirectory });
 
     expect(result).toMatchObject({ status: 1, stderr: expect.stringMatching(expectedOutput) });
+  });
+});
+
+test('a test run that needs a missing Chromium fails with one line before the backend starts', () => {
+  const result = runNode(['dev/scripts/runTests.mjs', '--selectProjects', 'domain', 'browser'], {
+    ...process.env,
+    CHROMIUM_PATH: path.join(temporaryDirectory, 'chromium'),
+  });
+
+  expect(result).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringMatching(/^Chromium is missing.*\n$/),
   });
 });
 
@@ -79,6 +94,21 @@ describe('runCommand', () => {
 
     expect(result).toMatchObject({ status, stdout: 'cleanup\n', stderr: '' });
   });
+
+  test('fails with one line for an unknown option', () => {
+    const result = spawnCommand(`() => parseArgs({ args: ['--backend'] })`);
+
+    expect(result).toMatchObject({ status: 1, stderr: "Unknown option '--backend'\n" });
+  });
+});
+
+test('a shutdown signal ends the descendants of a process group', () => {
+  const shellScript = '(sleep 5; echo still running) & kill -TERM $PPID; wait';
+
+  const result = spawnCommand(`(cancelSignal) =>
+    runProcessGroup('sh', ['-c', '${shellScript}'], { stdio: 'inherit', cancelSignal })`);
+
+  expect(result).toMatchObject({ status: 143, stdout: '' });
 });
 
 describe('checkBundles', () => {

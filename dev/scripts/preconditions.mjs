@@ -23,6 +23,22 @@ export function assertPrerequisitesInstalled() {
   }
 }
 
+/** Returns the path of `CHROMIUM_PATH`, or else of `chromium`. Throws if it is no executable. */
+export function getChromiumPath() {
+  const executable = process.env.CHROMIUM_PATH || 'chromium';
+  const { status, stdout } = spawnSync('which', [executable], { encoding: 'utf8' });
+  if (status !== 0) {
+    throw new CommandError(
+      `Chromium is missing: found no executable "${executable}". Install it, or set CHROMIUM_PATH.`,
+    );
+  }
+  return stdout.trim();
+}
+
+export function assertChromiumInstalled() {
+  getChromiumPath();
+}
+
 export async function isPortInUse(port) {
   const socket = connect(port, LOOPBACK_HOST);
   try {

@@ -5,6 +5,10 @@ const SHUTDOWN_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 /** A failure that the developer can correct. It is printed as one line, without a stack trace. */
 export class CommandError extends Error {}
 
+function isUsageError(error) {
+  return error instanceof CommandError || /^ERR_PARSE_ARGS_/.test(error.code);
+}
+
 /**
  * Runs `command(abortSignal)`. A shutdown signal aborts `abortSignal` instead of terminating the
  * process, so that `command` can stop its subprocesses first.
@@ -22,7 +26,7 @@ export async function runCommand(command) {
     await command(shutdownController.signal);
   } catch (error) {
     if (shutdownController.signal.aborted) return;
-    console.error(error instanceof CommandError ? error.message : error);
+    console.error(isUsageError(error) ? error.message : error);
     process.exitCode = 1;
   }
 }

@@ -1,7 +1,7 @@
-import { execa } from 'execa';
-
 import jestConfig from '../../jest.config.js';
 import { runWithBackend } from './localBackend.mjs';
+import { assertChromiumInstalled } from './preconditions.mjs';
+import { runProcessGroup } from './processGroup.mjs';
 import { CommandError, runCommand } from './runCommand.mjs';
 
 const USER_ARGUMENTS = process.argv.slice(2);
@@ -21,7 +21,8 @@ const EMULATOR_ARGUMENTS = ['--inspect-functions'];
 
 /** Uses `--ignoreProjects`, because Jest would merge a `--selectProjects` with the user's. */
 function spawnJest(ignoredProjects, extraArguments, options) {
-  return execa(
+  // Jest does not pass a signal on to its workers.
+  return runProcessGroup(
     'jest',
     [...USER_ARGUMENTS, ...extraArguments, '--ignoreProjects', ...ignoredProjects],
     {
@@ -33,9 +34,10 @@ function spawnJest(ignoredProjects, extraArguments, options) {
   );
 }
 
-async function hasTests({ ignoredProjects }) {
+async function hasTests({ ignoredProjects, cancelSignal }) {
   const { failed, shortMessage, stdout } = await spawnJest(ignoredProjects, ['--listTests'], {
     stderr: 'inherit',
+    cancelSignal,
   });
   if (failed) throw new CommandError(shortMessage);
   return stdout.includes('.test.js');
@@ -47,21 +49,19 @@ async function runJest({ ignoredProjects, workerOption, cancelSignal }) {
   const { failed } = await spawnJest(ignoredProjects, workerArguments, {
     stdio: 'inherit',
     cancelSignal,
-    // A SIGKILL would keep the browser test from stopping `npm run dev`.
-    forceKillAfterDelay: false,
   });
-  cancelSignal.throwIfAborted();
   if (failed) process.exitCode = 1;
 }
 
 async function runTests(shutdownSignal) {
   const [hasBackendTests, hasBrowserTests] = await Promise.all([
-    hasTests({ ignoredProjects: BROWSER_PROJECTS }),
-    hasTests({ ignoredProjects: BACKEND_PROJECTS }),
+    hasTests({ ignoredProjects: BROWSER_PROJECTS, cancelSignal: shutdownSignal }),
+    hasTests({ ignoredProjects: BACKEND_PROJECTS, cancelSignal: shutdownSignal }),
   ]);
   if (!hasBackendTests && !hasBrowserTests) {
     throw new CommandError(`No test file matches "${USER_ARGUMENTS.join(' ')}".`);
   }
+  if (hasBrowserTests) assertChromiumInstalled();
 
   if (hasBackendTests) {
     await runWithBackend({ shutdownSignal, emulatorArguments: EMULATOR_ARGUMENTS }, (abortSignal) =>
