@@ -162,6 +162,18 @@ describe('sending', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
+  test('the pickup shortcuts are disabled offline, with the reason as their hint', async () => {
+    const { giver, recipient } = await createReservation();
+    await renderChat(giver, recipient);
+
+    await setOnline(false);
+
+    for (const name of ['Share pickup spot', 'Suggest a time']) {
+      const shortcut = await screen.findByRole('button', { name, disabled: true });
+      expect(shortcut).toHaveProp('accessibilityHint', 'You’re offline. Reconnect to continue.');
+    }
+  });
+
   test('a message over 2,000 characters is kept but cannot be sent', async () => {
     const { giver, recipient } = await createReservation();
     await renderChat(giver, recipient);

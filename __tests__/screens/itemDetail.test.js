@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { Linking } from 'react-native';
 
 import { setDevicePlace } from '../../stores/devicePlaceStore';
@@ -156,4 +157,31 @@ test('a tapped journey push shows the journey up to its latest recipient', async
 
   await expectText('Loved by 2 families');
   await expectText('Now loved in a new home');
+});
+
+describe('a gallery photo', () => {
+  /** Opens a new item and fails the photo variant whose URL ends with `queryString`. */
+  async function failPhotoVariant(queryString) {
+    const item = await postItem(await createMember());
+    await launchAtItem(item);
+    const photo = await screen.findByRole('button', { name: 'Photo 1 of 1' });
+    const variant = photo
+      .findAllByType(Image)
+      .find(({ props }) => props.source.uri.endsWith(`${item.photoUrls[0]}${queryString}`));
+    fireEvent(variant, 'error');
+  }
+
+  test('loads again from its failure message', async () => {
+    await failPhotoVariant('?size=thumbnail');
+
+    await pressControl('Photo didn’t load. Try again');
+
+    expect(screen.getByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+  });
+
+  test('keeps its thumbnail when only the large variant fails', async () => {
+    await failPhotoVariant('');
+
+    expect(screen.getByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+  });
 });

@@ -1,14 +1,17 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { act, screen, within } from '@testing-library/react-native';
+import { act, render, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import Toast from 'react-native-toast-message';
 
+import { ToastHost } from '../../components/overlays/ToastHost';
 import { launchAtItem } from '../support/appLinks';
 import { createMember, createReservation, postItem } from '../support/appScenarios';
 import { renderChat } from '../support/chatActions';
 import { pressControl, typeText } from '../support/userActions';
 
 const NOTE = 'Our daughter would love this.';
+const KEYBOARD_HEIGHT = 336;
 const FULL_WINDOW = Dimensions.get('window');
 
 function setWindowHeight(height) {
@@ -18,7 +21,7 @@ function setWindowHeight(height) {
 /** Runs `assertScreen` with the keyboard visible and the window resized above it. */
 function runWithKeyboard(assertScreen) {
   useKeyboardState.withImplementation(
-    (selectState) => selectState({ isVisible: true }),
+    (selectState) => selectState({ isVisible: true, height: KEYBOARD_HEIGHT }),
     () => {
       setWindowHeight(400);
       assertScreen();
@@ -65,4 +68,23 @@ test('the keyboard hides the chat’s item card and keeps the typed message', as
     expect(screen.queryByText('Mark handed over')).not.toBeOnTheScreen();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('See you at five');
   });
+});
+
+test('the keyboard hides the report’s reasons and keeps the typed comment', async () => {
+  const item = await postItem(await createMember());
+  await launchAtItem(item, { member: await createMember() });
+  await pressControl('More options');
+  await pressControl('Report this item');
+  await typeText('Comment', 'It was recalled.');
+
+  runWithKeyboard(() => {
+    expect(screen.queryByText('What’s wrong?')).not.toBeOnTheScreen();
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('It was recalled.');
+  });
+});
+
+test('a toast is positioned above the keyboard', () => {
+  runWithKeyboard(() => render(<ToastHost />));
+
+  expect(screen.UNSAFE_getByType(Toast).props.bottomOffset).toBeGreaterThan(KEYBOARD_HEIGHT);
 });
