@@ -1,8 +1,7 @@
-import { spawnSync } from 'node:child_process';
-
 import { chromium } from 'playwright-core';
 
 import { LOOPBACK_HOST, PORTS } from '../emulators/emulatorSettings.mjs';
+import { getChromiumPath } from '../scripts/preconditions.mjs';
 
 export const PREVIEW_URL = `http://${LOOPBACK_HOST}:${PORTS.metro}`;
 
@@ -11,16 +10,10 @@ export const PHONES = {
   small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
 };
 
-/** Starts `CHROMIUM_PATH`, or the `chromium` on `PATH`, headless. */
+/** Starts a headless Chromium that can reach only the loopback host. */
 export function launchBrowser() {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    spawnSync('which', ['chromium'], { encoding: 'utf8' }).stdout.trim();
-  if (!executablePath) {
-    throw new Error('Chromium is missing: put "chromium" on PATH, or set CHROMIUM_PATH.');
-  }
   return chromium.launch({
-    executablePath,
+    executablePath: getChromiumPath(),
     args: [
       '--disable-background-networking',
       '--disable-quic',

@@ -2,7 +2,7 @@ import { DAY_MS } from '@porchling/functions/domain/durations';
 import { addDays } from 'date-fns/addDays';
 
 import { PORTS } from '../../emulators/emulatorSettings.mjs';
-import { setUserFields } from '../../emulators/httpBackend.mjs';
+import { deleteDocument, setUserFields } from '../../emulators/httpBackend.mjs';
 import { pressControl } from '../../preview/previewBrowser.mjs';
 import { waitForText } from '../sceneActions.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
@@ -178,4 +178,15 @@ export async function captureDisabledComposer({ openApp, captureScreen }) {
   await page.context().setOffline(true);
   await waitForText(page, 'Reconnect to send');
   await captureScreen(page, 'offline');
+}
+
+export async function captureMissingChat({ openApp, captureScreen }) {
+  const { recipient, threadId } = await createSceneArea().createReservation();
+  await deleteDocument(`threads/${threadId}`);
+  const page = await openApp({ email: recipient.email });
+  await pressControl(page, /^My loop/, 'tab');
+  await pressControl(page, /^Updates/);
+  await pressControl(page, /^You were chosen/);
+  await waitForText(page, 'This chat is no longer here');
+  await captureScreen(page, 'missing');
 }

@@ -1,9 +1,15 @@
 import { setUserFields } from '../../emulators/httpBackend.mjs';
-import { buildListing, postItem, requestItem } from '../../emulators/scenarios.mjs';
+import { fileReport, passOnItem, postItem, requestItem } from '../../emulators/scenarios.mjs';
 import { holdRequests, pressControl, PREVIEW_URL } from '../../preview/previewBrowser.mjs';
 import { renderPhoto } from '../../seed/renderPhoto.mjs';
 import { scrollToText, waitForText, waitForToastToHide } from '../sceneActions.mjs';
-import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS, selectNames } from '../sceneData.mjs';
+import {
+  createSceneArea,
+  handOverItem,
+  LONGEST_TEXTS,
+  NON_LATIN_TEXTS,
+  selectNames,
+} from '../sceneData.mjs';
 
 const SEED_BEAR = { id: 'cuddly-bear-3' };
 const GALLERY_EMOJIS = ['teddy-bear', 'kite', 'drum', 'bicycle', 'dress', 'locomotive'];
@@ -23,13 +29,8 @@ async function openItem(page, member, item) {
 async function passThroughFamilies(firstItem, families, lastListing) {
   let item = firstItem;
   for (const [index, recipient] of families.slice(1).entries()) {
-    const giver = families[index];
-    const request = await requestItem(recipient, item);
-    const { threadId } = await giver.callFunction('chooseRecipient', { requestId: request.id });
-    await giver.callFunction('markItemHandedOver', { threadId });
-    const listing = await buildListing(recipient, index === families.length - 2 ? lastListing : {});
-    await recipient.callFunction('passOnItem', { ...listing, previousItemId: item.id });
-    item = { id: listing.itemId };
+    await handOverItem(families[index], recipient, item);
+    item = await passOnItem(recipient, item, index === families.length - 2 ? lastListing : {});
   }
   return item;
 }
@@ -192,16 +193,8 @@ export async function captureModeratedDetail({ openApp, captureScreen }) {
   await captureScreen(page, 'requests-reserved');
 
   const path = await getSharePath(giver, item);
-  const reportId = crypto.randomUUID();
   await setUserFields(moderator, { role: 'moderator' });
-  await moderator.callFunction('createReport', {
-    reportId,
-    targetType: 'item',
-    targetId: item.id,
-    reason: 'spam',
-    comment: '',
-    shouldBlock: false,
-  });
+  const reportId = await fileReport(moderator, 'item', item);
   await moderator.callFunction('moderateReport', { reportId, action: 'hide' });
   await page.goto(`${PREVIEW_URL}${path}`);
   await waitForText(page, 'A moderator hid this listing');

@@ -2,11 +2,11 @@ import { DAY_MS } from '@porchling/functions/domain/durations';
 import { PAGE_SIZE } from '@porchling/functions/domain/limits';
 
 import { setDocumentTimes, setUserFields } from '../../emulators/httpBackend.mjs';
-import { buildListing, postItem, requestItem } from '../../emulators/scenarios.mjs';
+import { passOnItem, postItem, requestItem, reserveItem } from '../../emulators/scenarios.mjs';
 import { holdRequests, pressControl } from '../../preview/previewBrowser.mjs';
 import { renderPhoto } from '../../seed/renderPhoto.mjs';
 import { waitForText } from '../sceneActions.mjs';
-import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
+import { createSceneArea, handOverItem, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
 
 const SCROLL_STEP_PX = 800;
 const SCROLL_WAIT_MS = 500;
@@ -16,19 +16,9 @@ async function postItemWithPhoto(owner, title, emoji, background) {
   return postItem(owner, { title, photoUrls: [photoUrl] });
 }
 
-async function reserveItem(giver, recipient, item) {
-  const request = await requestItem(recipient, item);
-  return giver.callFunction('chooseRecipient', { requestId: request.id });
-}
-
-async function handOverItem(giver, recipient, item) {
-  await giver.callFunction('markItemHandedOver', await reserveItem(giver, recipient, item));
-}
-
-async function passOnItem(owner, { id: previousItemId }) {
-  const { listing } = await owner.callFunction('preparePassOn', { previousItemId });
-  const payload = await buildListing(owner, { ...listing, previousItemId });
-  return { id: (await owner.callFunction('passOnItem', payload)).itemId };
+async function passOnWithSameDetails(owner, item) {
+  const { listing } = await owner.callFunction('preparePassOn', { previousItemId: item.id });
+  return passOnItem(owner, item, listing);
 }
 
 /** Returns a member with a listing, a request and a received item in each state. */
@@ -39,10 +29,14 @@ async function createMemberWithHistory({ createMember }) {
 
   const drum = await postItemWithPhoto(tom, 'Toy drum', 'drum', 'pink');
   await handOverItem(tom, member, drum);
-  await handOverItem(member, sakura, await passOnItem(member, drum));
+  await handOverItem(member, sakura, await passOnWithSameDetails(member, drum));
   const blocks = await postItemWithPhoto(sakura, NON_LATIN_TEXTS.title, 'abacus', 'yellow');
   await handOverItem(sakura, member, blocks);
-  await reserveItem(member, tom, await passOnItem(member, blocks));
+  await reserveItem({
+    giver: member,
+    recipient: tom,
+    item: await passOnWithSameDetails(member, blocks),
+  });
   await handOverItem(
     tom,
     member,
@@ -51,8 +45,12 @@ async function createMemberWithHistory({ createMember }) {
 
   const tent = await postItemWithPhoto(tom, 'Play tent', 'circus-tent', 'green');
   await requestItem(member, tent);
-  await reserveItem(tom, sakura, tent);
-  await reserveItem(tom, member, await postItemWithPhoto(tom, 'Rocket', 'rocket', 'lavender'));
+  await reserveItem({ giver: tom, recipient: sakura, item: tent });
+  await reserveItem({
+    giver: tom,
+    recipient: member,
+    item: await postItemWithPhoto(tom, 'Rocket', 'rocket', 'lavender'),
+  });
   await requestItem(member, await postItemWithPhoto(sakura, 'Bath duck', 'duck', 'blue'));
 
   const staleItem = await postItem(member, { title: LONGEST_TEXTS.title });

@@ -1,5 +1,5 @@
 import { setUserFields } from '../../emulators/httpBackend.mjs';
-import { postItem } from '../../emulators/scenarios.mjs';
+import { fileReport, postItem } from '../../emulators/scenarios.mjs';
 import { pressControl } from '../../preview/previewBrowser.mjs';
 import { waitForText, waitForToastToHide } from '../sceneActions.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS, selectNames } from '../sceneData.mjs';
@@ -57,18 +57,11 @@ async function createReports(area) {
   const photoUrls = await Promise.all(Array.from({ length: 6 }, () => owner.uploadPhoto()));
   const item = await postItem(owner, { title: LONGEST_TEXTS.title, photoUrls });
   const messageId = await recipient.sendMessage(threadId, 'Send me the code that I texted you.');
-  const reports = [
-    { targetType: 'item', targetId: item.id, reason: 'unsafe_item', comment: 'It was recalled.' },
-    { targetType: 'message', targetId: messageId, threadId, reason: 'spam', comment: '' },
-    {
-      targetType: 'user',
-      targetId: recipient.id,
-      reason: 'other',
-      comment: '三回も来ませんでした。',
-    },
-  ].map((report) => ({ ...report, reportId: crypto.randomUUID() }));
-  for (const report of reports) await giver.callFunction('createReport', report);
-  return reports.map(({ reportId }) => reportId);
+  return [
+    await fileReport(giver, 'item', item, { reason: 'unsafe_item', comment: 'It was recalled.' }),
+    await fileReport(giver, 'message', { id: messageId }, { threadId, reason: 'spam' }),
+    await fileReport(giver, 'user', recipient, { comment: '三回も来ませんでした。' }),
+  ];
 }
 
 /** Limits the queue, which the seed and all scenes share, to `reportIds`. */
