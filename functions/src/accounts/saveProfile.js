@@ -4,7 +4,7 @@ import { HttpsError } from 'firebase-functions/https';
 import { DEFAULT_NOTIFICATION_SETTINGS } from '../domain/notificationTypes.js';
 import { syncOwnerListings } from '../items/syncOwnerListings.js';
 import { getSuspendedEmailRef } from '../moderation/suspension.js';
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
 import { findAuthUser } from './authUsers.js';
 import { assertNotDeleting } from './users.js';
 
@@ -47,7 +47,7 @@ function hasSameCopiedFields(firstUser, secondUser) {
 async function syncStaleListings(context, userRef, savedUser) {
   await syncOwnerListings(context, savedUser.id);
   await context.db.runTransaction(async (transaction) => {
-    const user = readSnapshot(await transaction.get(userRef));
+    const user = await readDocument(transaction, userRef);
     if (user && hasSameCopiedFields(user, savedUser)) {
       transaction.update(userRef, { hasStaleListings: FieldValue.delete() });
     }
@@ -68,7 +68,7 @@ export async function saveProfile(context, { firstName, neighborhoodName, lat, l
   const editableFields = { firstName, neighborhoodName, approxLat: lat, approxLng: lng, radiusMi };
 
   const savedUser = await db.runTransaction(async (transaction) => {
-    const user = readSnapshot(await transaction.get(userRef));
+    const user = await readDocument(transaction, userRef);
     if (user) {
       assertNotDeleting(user);
       const changes = { ...editableFields };

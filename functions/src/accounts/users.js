@@ -1,6 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
 
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
 
 /** Throws `failed-precondition` if `user.status` is "deleting". */
 export function assertNotDeleting(user) {
@@ -16,8 +16,7 @@ export function assertNotDeleting(user) {
  * `reader` is a transaction, or the Firestore instance outside of one.
  */
 export async function getCaller(reader, { db, userId }) {
-  const [snapshot] = await reader.getAll(db.doc(`users/${userId}`));
-  const user = readSnapshot(snapshot);
+  const user = await readDocument(reader, db.doc(`users/${userId}`));
   if (!user) {
     throw new HttpsError('failed-precondition', `user ${userId} has no profile`, {
       errorCode: 'profile-required',
@@ -46,7 +45,7 @@ export function createUserNotFoundError(userId) {
 
 /** Returns the profile of `userId`, or null if it is absent or has status "deleting". */
 export async function findMember(reader, { db }, userId) {
-  const [user] = (await reader.getAll(db.doc(`users/${userId}`))).map(readSnapshot);
+  const user = await readDocument(reader, db.doc(`users/${userId}`));
   return user?.status === 'deleting' ? null : user;
 }
 

@@ -2,6 +2,7 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import { isSearchMatch } from '../browse/isSearchMatch.js';
+import { buildItemNotification } from '../items/itemTransaction.js';
 import { getBlockedUserIds } from '../moderation/blockLists.js';
 import { notifyUsers } from '../notifications/notifyUsers.js';
 import { readSnapshot } from '../runtime/documents.js';
@@ -22,12 +23,7 @@ async function recordMatch({ db, now }, alert) {
 async function sendAlertNotifications(context, item) {
   const blockedUserIds = await getBlockedUserIds(context.db, context, item.ownerId);
   const notifiedUserIds = new Set();
-  const notification = {
-    type: 'alertMatched',
-    itemId: item.id,
-    itemTitle: item.title,
-    itemOwnerId: item.ownerId,
-  };
+  const notification = buildItemNotification(item, { type: 'alertMatched' });
 
   for await (const snapshots of scanPages(buildAlertQuery(context.db, item), ALERT_PAGE_SIZE)) {
     const alerts = snapshots.map(readSnapshot);

@@ -1,6 +1,6 @@
 import { removeJourneyUser } from '../domain/journey.js';
 import { eraseDeletedPartyData, readReportParties } from '../moderation/reportDocuments.js';
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
 import { deleteDocuments, visitDocumentsConcurrently } from '../runtime/pagination.js';
 import { buildUserThreadsQuery } from '../threads/threadDocuments.js';
 
@@ -13,7 +13,7 @@ const ANONYMOUS_PARTICIPANT = { firstName: null, neighborhoodName: null };
 function changeDocuments({ db }, query, applyChange) {
   return visitDocumentsConcurrently(query.select(), ({ ref }) =>
     db.runTransaction(async (transaction) => {
-      const document = readSnapshot(await transaction.get(ref));
+      const document = await readDocument(transaction, ref);
       if (document) await applyChange(transaction, ref, document);
     }),
   );

@@ -5,7 +5,7 @@ import { getBlockListRef } from '../moderation/blockLists.js';
 import { removeBlock } from '../moderation/blocks.js';
 import { endUserInteractions } from '../moderation/endInteractions.js';
 import { getSuspendedEmailRef } from '../moderation/suspension.js';
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
 import { deleteDocuments, visitDocuments } from '../runtime/pagination.js';
 import { getQuotaRef } from '../runtime/quotas.js';
 import {
@@ -75,7 +75,7 @@ function markUserDeleting(context, authUser) {
   const { db, now, userId } = context;
   const userRef = db.doc(`users/${userId}`);
   return db.runTransaction(async (transaction) => {
-    const user = readSnapshot(await transaction.get(userRef));
+    const user = await readDocument(transaction, userRef);
     if (!user) return;
     if (user.status === 'suspended' && authUser?.emailVerified) {
       transaction.set(getSuspendedEmailRef(context, user.email), { createdAt: now });

@@ -5,8 +5,8 @@ import { documentIdSchema, photoUrlSchema } from './commonSchemas.js';
 import { MAX_PHOTO_COUNT } from './limits.js';
 import { findPriceMention } from './priceCheck.js';
 import { findBannedProduct } from './productSafety.js';
-import { getRequiredChecklist } from './safetyGuidance.js';
 import { createPublicTextSchema } from './publicTextSchema.js';
+import { getRequiredChecklist } from './safetyGuidance.js';
 
 const PHOTO_REQUIRED_MESSAGE = 'Please add at least one photo.';
 const CHECKLIST_INPUT_FIELDS = ['category', 'title', 'description'];

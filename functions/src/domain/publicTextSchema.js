@@ -17,6 +17,6 @@ const PUBLIC_TEXT_CHECKS = [
 ];
 
 /** Like `createTextSchema`, for publicly visible text: no contact details or obscenities. */
-export function createPublicTextSchema(limitName, { checks = [], ...options } = {}) {
-  return createTextSchema(limitName, { ...options, checks: [...checks, ...PUBLIC_TEXT_CHECKS] });
+export function createPublicTextSchema(limitName, { checks = [] } = {}) {
+  return createTextSchema(limitName, { checks: [...checks, ...PUBLIC_TEXT_CHECKS] });
 }

@@ -6,7 +6,7 @@ import { normalizeUserText } from './textNormalization.js';
 /** Input longer than this multiple of its limit is refused without being normalized. */
 const MAX_RAW_LENGTH_FACTOR = 4;
 
-const FIELD_DEFAULTS = {
+const FIELD_OPTIONS = {
   title: { requiredMessage: 'Please add a title.' },
   description: { isMultiline: true },
   ageRange: { requiredMessage: 'Please choose a size or age.' },
@@ -33,16 +33,13 @@ function applyChecks(text, checks, refinementContext) {
  * Returns a schema that normalizes text and enforces `TEXT_LIMITS[limitName]`. When the minimum is
  * 0, null and undefined parse to ''.
  *
- * `options` is `{ isMultiline, requiredMessage, checks }`, with defaults in `FIELD_DEFAULTS`. Each
- * check is `{ findMatch(text), formatMessage(match) }` and runs only on text within the limits.
+ * Each of `checks` is `{ findMatch(text), formatMessage(match) }` and runs only on text within the
+ * limits.
  */
-export function createTextSchema(limitName, options = {}) {
+export function createTextSchema(limitName, { checks = [] } = {}) {
   const { min, max } = TEXT_LIMITS[limitName];
-  const {
-    isMultiline = false,
-    requiredMessage = 'Please fill this in.',
-    checks = [],
-  } = { ...FIELD_DEFAULTS[limitName], ...options };
+  const { isMultiline = false, requiredMessage = 'Please fill this in.' } =
+    FIELD_OPTIONS[limitName] ?? {};
   const tooShortMessage = `A little more, please: at least ${min} characters.`;
   const tooLongMessage = `That’s a bit long. Please keep it to ${max} characters.`;
 

@@ -4,14 +4,14 @@ import { readJourney } from '../journeys/journeyLinks.js';
 import { getBlockedUserIds } from '../moderation/blockLists.js';
 import { isActiveModerator } from '../moderation/moderatorRole.js';
 import { getRequestRef } from '../requests/requestDocuments.js';
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument, readSnapshot } from '../runtime/documents.js';
 import { projectItemCard } from './itemCard.js';
 import { createItemNotFoundError, projectOwnerOnlyFields } from './itemDocuments.js';
 import { isItemPublic } from './itemVisibility.js';
 
 async function findItem({ db }, { itemId, slug }) {
   const resolvedId = itemId ?? (await db.doc(`shareLinks/${slug}`).get()).get('itemId');
-  return resolvedId ? readSnapshot(await db.doc(`items/${resolvedId}`).get()) : null;
+  return resolvedId ? readDocument(db, db.doc(`items/${resolvedId}`)) : null;
 }
 
 /** Returns the caller's `[profile, request]`, each null if absent. */

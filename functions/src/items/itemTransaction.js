@@ -1,5 +1,5 @@
 import { notifyUsers } from '../notifications/notifyUsers.js';
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
 
 /**
  * Runs `applyChange(transaction, item)` in a transaction whose first read is the item, which
@@ -10,7 +10,7 @@ import { readSnapshot } from '../runtime/documents.js';
  */
 export function commitItemChange({ db }, itemId, applyChange) {
   return db.runTransaction(async (transaction) => {
-    const item = readSnapshot(await transaction.get(db.doc(`items/${itemId}`)));
+    const item = await readDocument(transaction, db.doc(`items/${itemId}`));
     const { result, notifications = [] } = (await applyChange(transaction, item)) ?? {};
     return { result, notifications };
   });

@@ -4,7 +4,7 @@ import { readPage } from '../runtime/pagination.js';
 import { projectItemCard } from './itemCard.js';
 import { projectOwnerOnlyFields } from './itemDocuments.js';
 
-export const OWN_ITEMS_ORDER = { timeField: 'listedAt', direction: 'desc' };
+const OWN_ITEMS_ORDER = { timeField: 'listedAt', direction: 'desc' };
 
 /** Returns the query for the items of `ownerId` in `group` ("active" or "past"). */
 export function buildOwnItemsQuery({ db }, { ownerId, group }) {

@@ -1,11 +1,11 @@
 import { isActiveStatus } from '../domain/itemStatus.js';
 import { readJourney } from '../journeys/journeyLinks.js';
 import { buildItemRequestsQuery } from '../requests/requestDocuments.js';
-import { readSnapshot } from '../runtime/documents.js';
-import { readPage } from '../runtime/pagination.js';
+import { readDocument } from '../runtime/documents.js';
+import { visitDocumentsConcurrently } from '../runtime/pagination.js';
 import { buildOwnerFields, writeItem } from './itemDocuments.js';
 import { runItemTransaction } from './itemTransaction.js';
-import { buildOwnItemsQuery, OWN_ITEMS_ORDER } from './listOwnItems.js';
+import { buildOwnItemsQuery } from './listOwnItems.js';
 
 function hasStaleOwnerFields(item, owner) {
   return Object.entries(buildOwnerFields(owner)).some(([field, value]) => item[field] !== value);
@@ -31,7 +31,7 @@ async function syncOwnerNames(transaction, context, { item, owner }) {
 function syncListing(context, itemId) {
   return runItemTransaction(context, itemId, async (transaction, item) => {
     if (!isActiveStatus(item?.status)) return;
-    const owner = readSnapshot(await transaction.get(context.db.doc(`users/${item.ownerId}`)));
+    const owner = await readDocument(transaction, context.db.doc(`users/${item.ownerId}`));
     if (
       item.ownerFirstName !== owner.firstName ||
       item.neighborhoodName !== owner.neighborhoodName
@@ -47,15 +47,11 @@ function syncListing(context, itemId) {
  * listings. Each listing is one transaction, so a second run completes an interrupted one.
  */
 export async function syncOwnerListings(context, userId) {
-  const owner = readSnapshot(await context.db.doc(`users/${userId}`).get());
+  const owner = await readDocument(context.db, context.db.doc(`users/${userId}`));
   if (!owner) return;
 
   const query = buildOwnItemsQuery(context, { ownerId: userId, group: 'active' });
-  let cursor = null;
-  do {
-    const page = await readPage(query, { ...OWN_ITEMS_ORDER, cursor });
-    const staleItems = page.documents.filter((item) => hasStaleOwnerFields(item, owner));
-    await Promise.all(staleItems.map((item) => syncListing(context, item.id)));
-    cursor = page.nextCursor;
-  } while (cursor);
+  await visitDocumentsConcurrently(query, async (snapshot) => {
+    if (hasStaleOwnerFields(snapshot.data(), owner)) await syncListing(context, snapshot.id);
+  });
 }

@@ -8,7 +8,7 @@ import {
   buildJourneyStep,
   removeJourneyStep,
 } from '../domain/journey.js';
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
 import { getReceivedItemRef, readReceivedItem } from './receivedItems.js';
 
 /*
@@ -16,9 +16,8 @@ import { getReceivedItemRef, readReceivedItem } from './receivedItems.js';
  * `receivedItem` is the owner's record of the previous hand-over, or null for the first listing.
  */
 
-export async function readJourney(reader, { db }, journeyId) {
-  const [snapshot] = await reader.getAll(db.doc(`journeys/${journeyId}`));
-  return readSnapshot(snapshot);
+export function readJourney(reader, { db }, journeyId) {
+  return readDocument(reader, db.doc(`journeys/${journeyId}`));
 }
 
 /** Returns the link of `item`. A first listing without `journeyId` gets a new, unsaved journey. */

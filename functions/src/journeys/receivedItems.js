@@ -1,6 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
 
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
 
 export function getReceivedItemRef({ db }, userId, itemId) {
   return db.doc(`users/${userId}/receivedItems/${itemId}`);
@@ -8,13 +8,13 @@ export function getReceivedItemRef({ db }, userId, itemId) {
 
 /** Returns the record of `userId` receiving `itemId`, or throws `not-found`. */
 export async function readReceivedItem(reader, context, { userId, itemId }) {
-  const [snapshot] = await reader.getAll(getReceivedItemRef(context, userId, itemId));
-  if (!snapshot.exists) {
+  const receivedItem = await readDocument(reader, getReceivedItemRef(context, userId, itemId));
+  if (!receivedItem) {
     throw new HttpsError('not-found', `user ${userId} has not received item ${itemId}`, {
       errorCode: 'item-not-received',
     });
   }
-  return readSnapshot(snapshot);
+  return receivedItem;
 }
 
 /** Returns a snapshot of each remaining record of an earlier hand-over in `journey`. */

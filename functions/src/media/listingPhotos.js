@@ -1,28 +1,26 @@
 import { HttpsError } from 'firebase-functions/https';
 
+import { consumeCallerQuota } from '../accounts/callerQuota.js';
 import { deleteDocuments } from '../runtime/pagination.js';
 import {
-  consumePhotoQuota,
   createPhoto,
   createPhotoNotFoundError,
   getVariantRefs,
-  parsePhotoId,
   readPhotoMetadata,
   readVariant,
   readVariants,
 } from './photoDocuments.js';
 
 /**
- * Returns `[{ id, blurhash }]` in the order of `photoUrls`. Throws `photo-not-found` unless each
+ * Returns the metadata of each of `photoUrls`, in order. Throws `photo-not-found` unless each
  * photo is the caller's own, unexpired, and unused or used by `itemId`.
  */
 export async function readOwnPhotos(transaction, context, { photoUrls, itemId }) {
   const photos = await readPhotoMetadata(transaction, context, photoUrls);
-  return photos.map((photo, index) => {
-    const isUsable = photo?.ownerId === context.userId && [null, itemId].includes(photo.itemId);
-    if (!isUsable) throw createPhotoNotFoundError();
-    return { id: parsePhotoId(photoUrls[index]), blurhash: photo.blurhash };
-  });
+  const isUsable = (photo) =>
+    photo?.ownerId === context.userId && [null, itemId].includes(photo.itemId);
+  if (!photos.every(isUsable)) throw createPhotoNotFoundError();
+  return photos;
 }
 
 /** Marks the photos as used by `itemId` and clears their TTL. Call `readOwnPhotos` first. */
@@ -52,7 +50,7 @@ export async function copyPhotos(context, photoUrls) {
     const variants = await readVariants(context, photoUrl);
     if (!variants || variants.large.isHidden) continue;
 
-    await consumePhotoQuota(context);
+    await consumeCallerQuota(context, 'photos');
     copyUrls.push(await createPhoto(context, { blurhash: variants.large.blurhash, variants }));
   }
   return copyUrls;

@@ -2,11 +2,9 @@ import { randomBytes } from 'node:crypto';
 
 import { HttpsError } from 'firebase-functions/https';
 
-import { getActiveCaller } from '../accounts/users.js';
 import { PHOTO_URL_PATTERN } from '../domain/commonSchemas.js';
 import { DAY_MS } from '../domain/durations.js';
 import { visitDocuments } from '../runtime/pagination.js';
-import { consumeDailyQuota } from '../runtime/quotas.js';
 
 /**
  * A photo is one document per variant, `media/{photoId}_{variantName}`. Each repeats the metadata,
@@ -66,10 +64,10 @@ export async function readVariants(context, photoUrl) {
 }
 
 /** Returns each photo's metadata, without its bytes, or null for a missing or expired photo. */
-export async function readPhotoMetadata(transaction, { db, now }, photoUrls) {
+export async function readPhotoMetadata(reader, { db, now }, photoUrls) {
   if (photoUrls.length === 0) return [];
   const refs = photoUrls.map((photoUrl) => getVariantRef(db, photoUrl, 'thumbnail'));
-  const snapshots = await transaction.getAll(...refs, { fieldMask: METADATA_FIELDS });
+  const snapshots = await reader.getAll(...refs, { fieldMask: METADATA_FIELDS });
   return snapshots.map((snapshot) => readUnexpiredData(snapshot, now));
 }
 
@@ -83,14 +81,6 @@ export function visitOwnPhotos({ db, now, userId }, visitPhoto) {
     const variant = readUnexpiredData(snapshot, now);
     if (variantName !== 'large' || !variant || variant.isHidden) return;
     await visitPhoto({ photoId, bytes: variant.bytes });
-  });
-}
-
-/** Counts one new photo against the caller's quota. Throws unless the caller is active. */
-export async function consumePhotoQuota(context) {
-  await context.db.runTransaction(async (transaction) => {
-    await getActiveCaller(transaction, context);
-    await consumeDailyQuota(transaction, context, 'photos');
   });
 }
 

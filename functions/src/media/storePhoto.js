@@ -1,6 +1,7 @@
+import { consumeCallerQuota } from '../accounts/callerQuota.js';
 import { encodePhoto } from './encodePhoto.js';
 import { assertSupportedFile } from './imageValidation.js';
-import { consumePhotoQuota, createPhoto } from './photoDocuments.js';
+import { createPhoto } from './photoDocuments.js';
 
 /**
  * Stores `imageBytes` as an unused photo of the caller and returns `{ url }`.
@@ -8,6 +9,6 @@ import { consumePhotoQuota, createPhoto } from './photoDocuments.js';
  */
 export async function storePhoto(context, imageBytes) {
   assertSupportedFile(imageBytes);
-  await consumePhotoQuota(context);
+  await consumeCallerQuota(context, 'photos');
   return { url: await createPhoto(context, await encodePhoto(imageBytes)) };
 }

@@ -2,7 +2,7 @@ import { HttpsError } from 'firebase-functions/https';
 
 import { getCaller, getOtherMember } from '../accounts/users.js';
 import { redactPrivateDetails } from '../domain/redaction.js';
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
 import { consumeDailyQuota } from '../runtime/quotas.js';
 import { assertParticipant } from '../threads/threadTransaction.js';
 import { blockUser } from './blocks.js';
@@ -10,7 +10,7 @@ import { copyEvidencePhotos } from './evidencePhotos.js';
 import { readReportTarget } from './reportTargets.js';
 
 async function readOwnThread(transaction, { db, userId }, threadId) {
-  const thread = readSnapshot(await transaction.get(db.doc(`threads/${threadId}`)));
+  const thread = await readDocument(transaction, db.doc(`threads/${threadId}`));
   assertParticipant(thread, { userId });
   return thread;
 }
@@ -20,7 +20,7 @@ async function storeReport(transaction, context, payload) {
   const { reportId, targetType, targetId, threadId, reason, comment } = payload;
   const reportRef = context.db.doc(`reports/${reportId}`);
   const reporter = await getCaller(transaction, context);
-  const existingReport = readSnapshot(await transaction.get(reportRef));
+  const existingReport = await readDocument(transaction, reportRef);
   if (existingReport?.reporterId === reporter.id) return existingReport.reportedUserId;
   if (existingReport) {
     throw new HttpsError('already-exists', `report ${reportId} belongs to another user`, {

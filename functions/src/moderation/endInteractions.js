@@ -1,6 +1,6 @@
 import { buildItemNotification, runItemTransaction } from '../items/itemTransaction.js';
 import { closeRequests } from '../requests/closeRequests.js';
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
 import { visitDocuments, visitDocumentsConcurrently } from '../runtime/pagination.js';
 import { endReservation } from '../threads/endReservation.js';
 import { buildUserThreadsQuery, closeThread } from '../threads/threadDocuments.js';
@@ -14,7 +14,7 @@ import { buildUserThreadsQuery, closeThread } from '../threads/threadDocuments.j
 function closeOpenThreads(context, threadsQuery, actorId) {
   return visitDocumentsConcurrently(threadsQuery.where('closed', '==', false), (snapshot) =>
     runItemTransaction(context, snapshot.get('itemId'), async (transaction, item) => {
-      const thread = readSnapshot(await transaction.get(snapshot.ref));
+      const thread = await readDocument(transaction, snapshot.ref);
       if (!thread || thread.closed) return;
       if (!thread.handedOverAt) {
         return endReservation(transaction, context, { item, transitionName: 'release', actorId });
@@ -27,7 +27,7 @@ function closeOpenThreads(context, threadsQuery, actorId) {
 function closePendingRequests(context, requestsQuery, actorId) {
   return visitDocuments(requestsQuery.where('status', '==', 'pending'), (snapshot) =>
     runItemTransaction(context, snapshot.get('itemId'), async (transaction, item) => {
-      const request = readSnapshot(await transaction.get(snapshot.ref));
+      const request = await readDocument(transaction, snapshot.ref);
       if (request?.status !== 'pending') return;
 
       const userId = request.requesterId;

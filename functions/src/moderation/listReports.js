@@ -1,4 +1,4 @@
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
 import { readPage } from '../runtime/pagination.js';
 import { haveEvidencePhotosExpired } from './evidencePhotos.js';
 import { assertModerator } from './moderatorRole.js';
@@ -12,7 +12,7 @@ export const REPORT_ORDERS = {
 
 async function readItemState({ db }, report) {
   if (report.targetType !== 'item') return null;
-  const item = readSnapshot(await db.doc(`items/${report.targetId}`).get());
+  const item = await readDocument(db, db.doc(`items/${report.targetId}`));
   if (!isReportedItem(report, item)) return null;
   return { id: item.id, status: item.status, isHidden: Boolean(item.hiddenAt) };
 }

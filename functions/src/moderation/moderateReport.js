@@ -4,7 +4,7 @@ import { createUserNotFoundError } from '../accounts/users.js';
 import { createItemNotFoundError } from '../items/itemDocuments.js';
 import { runItemTransaction } from '../items/itemTransaction.js';
 import { syncOwnerListings } from '../items/syncOwnerListings.js';
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
 import { expireEvidencePhotos } from './evidencePhotos.js';
 import { hideItem, unhideItem } from './itemHiding.js';
 import { assertModerator } from './moderatorRole.js';
@@ -26,7 +26,7 @@ export const MODERATION_ACTIONS = {
 };
 
 async function readReport(reader, { db, userId }, reportId) {
-  const [report] = (await reader.getAll(db.doc(`reports/${reportId}`))).map(readSnapshot);
+  const report = await readDocument(reader, db.doc(`reports/${reportId}`));
   if (!report || !canReviewReport(report, userId)) {
     throw new HttpsError('not-found', `report ${reportId} is not visible to the caller`, {
       errorCode: 'report-not-found',
@@ -61,8 +61,9 @@ async function applyAction(transaction, context, { reportId, action, item }) {
   const report = await readReport(transaction, context, reportId);
   const parties = await readReportParties(transaction, context, report);
   const user = parties.reportedUser;
-  if (subject === 'item' && !(user && isReportedItem(report, item)))
+  if (subject === 'item' && !(user && isReportedItem(report, item))) {
     throw createItemNotFoundError();
+  }
   if (subject === 'user' && !user) throw createUserNotFoundError(report.reportedUserId);
 
   const { isChanged, notifications } = await applyChange(transaction, context, { item, user });

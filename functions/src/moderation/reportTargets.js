@@ -2,10 +2,10 @@ import { HttpsError } from 'firebase-functions/https';
 
 import { redactPrivateDetails } from '../domain/redaction.js';
 import { createItemNotFoundError } from '../items/itemDocuments.js';
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
 
 async function readItemTarget(transaction, { db }, { targetId }) {
-  const item = readSnapshot(await transaction.get(db.doc(`items/${targetId}`)));
+  const item = await readDocument(transaction, db.doc(`items/${targetId}`));
   if (!item) throw createItemNotFoundError();
   const { ownerId, title, description, category, ageRange, photoUrls } = item;
   return { authorId: ownerId, content: { title, description, category, ageRange }, photoUrls };
@@ -13,7 +13,7 @@ async function readItemTarget(transaction, { db }, { targetId }) {
 
 async function readMessageTarget(transaction, { db }, { targetId, thread }) {
   const messageRef = thread && db.doc(`threads/${thread.id}/messages/${targetId}`);
-  const message = messageRef && readSnapshot(await transaction.get(messageRef));
+  const message = messageRef && (await readDocument(transaction, messageRef));
   if (!message) {
     throw new HttpsError('not-found', `threadId names no thread with message ${targetId}`, {
       errorCode: 'message-not-found',

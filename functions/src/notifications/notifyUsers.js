@@ -7,7 +7,7 @@ import {
   NOTIFICATION_TTL_DAYS,
   NOTIFICATION_TYPES,
 } from '../domain/notificationTypes.js';
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
 import { buildDeviceTokensQuery } from './deviceTokens.js';
 
 /** Awaits all of `promises` and logs each rejection, so that one failure cancels no other. */
@@ -54,7 +54,7 @@ async function sendPushes({ db, pushSender }, user, notification) {
 }
 
 async function notifyUser(context, notification) {
-  const user = readSnapshot(await context.db.doc(`users/${notification.userId}`).get());
+  const user = await readDocument(context.db, context.db.doc(`users/${notification.userId}`));
   if (!user || user.status === 'deleting') return;
 
   await settleAndLog(`notification "${notification.type}" for user ${user.id}`, [

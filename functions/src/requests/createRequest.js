@@ -5,10 +5,9 @@ import { getActiveCaller } from '../accounts/users.js';
 import { createItemNotFoundError, writeItem } from '../items/itemDocuments.js';
 import { buildItemSummary } from '../items/itemSummary.js';
 import { buildItemNotification, commitItemChange } from '../items/itemTransaction.js';
-import { isItemPublic } from '../items/itemVisibility.js';
-import { getBlockedUserIds } from '../moderation/blockLists.js';
+import { isItemVisible } from '../items/itemVisibility.js';
 import { notifyUsers } from '../notifications/notifyUsers.js';
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
 import { consumeDailyQuota } from '../runtime/quotas.js';
 import { getRequestRef, OPEN_REQUEST_STATUSES } from './requestDocuments.js';
 
@@ -20,23 +19,18 @@ import { getRequestRef, OPEN_REQUEST_STATUSES } from './requestDocuments.js';
 const itemLock = new AsyncLock();
 
 async function assertCallerMayRequest(transaction, context, item) {
-  if (!item) throw createItemNotFoundError();
-  if (item.ownerId === context.userId) {
+  if (item?.ownerId === context.userId) {
     throw new HttpsError('failed-precondition', `user ${context.userId} owns item ${item.id}`, {
       errorCode: 'own-item',
     });
   }
-  const [isPublic, blockedUserIds] = await Promise.all([
-    isItemPublic(transaction, context, item),
-    getBlockedUserIds(transaction, context, context.userId),
-  ]);
-  if (!isPublic || blockedUserIds.has(item.ownerId)) throw createItemNotFoundError();
+  if (!(await isItemVisible(transaction, context, item))) throw createItemNotFoundError();
 }
 
 async function storeRequest(transaction, context, { item, requestRef, note, availability }) {
   const requester = await getActiveCaller(transaction, context);
   await assertCallerMayRequest(transaction, context, item);
-  const existingRequest = readSnapshot(await transaction.get(requestRef));
+  const existingRequest = await readDocument(transaction, requestRef);
   if (OPEN_REQUEST_STATUSES.includes(existingRequest?.status)) return;
   if (item.status !== 'available') {
     throw new HttpsError(

@@ -1,6 +1,6 @@
 import { computeDistanceMi, formatDistance, getUserPoint } from '../domain/distance.js';
 import { assertItemOwner } from '../items/itemDocuments.js';
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
 import { readPage } from '../runtime/pagination.js';
 import {
   buildItemRequestsQuery,
@@ -25,7 +25,7 @@ function projectRequest({ id, requester, note, availability, status, createdAt }
 /** Returns one page of an item's pending and chosen requests to its owner, oldest first. */
 export async function listItemRequests(context, { itemId, cursor }) {
   const { db, userId } = context;
-  const item = readSnapshot(await db.doc(`items/${itemId}`).get());
+  const item = await readDocument(db, db.doc(`items/${itemId}`));
   assertItemOwner(item, userId);
 
   const query = buildItemRequestsQuery(context, item).where('status', 'in', OPEN_REQUEST_STATUSES);

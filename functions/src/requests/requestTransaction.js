@@ -1,5 +1,5 @@
 import { runItemTransaction } from '../items/itemTransaction.js';
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
 import { createRequestNotFoundError } from './requestDocuments.js';
 
 /**
@@ -13,7 +13,7 @@ export async function runRequestTransaction(context, { requestId, callerField },
   if (allowedUserId !== context.userId) throw createRequestNotFoundError(requestId);
 
   return runItemTransaction(context, itemId, async (transaction, item) => {
-    const request = readSnapshot(await transaction.get(requestRef));
+    const request = await readDocument(transaction, requestRef);
     if (!item || !request) throw createRequestNotFoundError(requestId);
     return applyChange(transaction, { item, request });
   });

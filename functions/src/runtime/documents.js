@@ -2,3 +2,9 @@
 export function readSnapshot(snapshot) {
   return snapshot.exists ? { id: snapshot.id, ...snapshot.data() } : null;
 }
+
+/** Reads `ref` as `readSnapshot` does. `reader` is a transaction, or the Firestore instance. */
+export async function readDocument(reader, ref) {
+  const [snapshot] = await reader.getAll(ref);
+  return readSnapshot(snapshot);
+}

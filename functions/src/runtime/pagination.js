@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { PAGE_SIZE } from '../domain/limits.js';
 import { readSnapshot } from './documents.js';
 
-const SCAN_PAGE_SIZE = 100;
+export const SCAN_PAGE_SIZE = 100;
 
 /** Matches `<epoch milliseconds>:<document id>`. */
 export const pageCursorSchema = z.string().regex(/^\d{1,13}:[A-Za-z0-9][\w-]{0,399}$/);

@@ -79,8 +79,9 @@ export async function recognizeText(imageBytes, timeoutMs = OCR_TIMEOUT_MS) {
       rotationDegrees: -skewDegrees,
       timeoutMs,
     });
-    if (computeLegibilityScore(deskewedLines) >= computeLegibilityScore(lines))
+    if (computeLegibilityScore(deskewedLines) >= computeLegibilityScore(lines)) {
       lines = deskewedLines;
+    }
   }
   return lines.map((line) => line.words.map(({ text, confidence }) => ({ text, confidence })));
 }

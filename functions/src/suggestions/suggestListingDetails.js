@@ -1,13 +1,9 @@
-import { getActiveCaller } from '../accounts/users.js';
+import { consumeCallerQuota } from '../accounts/callerQuota.js';
 import { readPhotoBytes } from '../media/listingPhotos.js';
-import { consumeDailyQuota } from '../runtime/quotas.js';
 
 /** Returns the result of `analyzePhoto` for the caller's own uploaded photo. */
 export async function suggestListingDetails(context, { photoUrl }) {
-  await context.db.runTransaction(async (transaction) => {
-    await getActiveCaller(transaction, context);
-    await consumeDailyQuota(transaction, context, 'suggestions');
-  });
+  await consumeCallerQuota(context, 'suggestions');
   const imageBytes = await readPhotoBytes(context, photoUrl);
 
   const { analyzePhoto } = await import('./analyzePhoto.js');

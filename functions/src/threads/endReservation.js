@@ -6,7 +6,7 @@ import {
   readEligibleRequests,
   updateRequests,
 } from '../requests/requestDocuments.js';
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument, readSnapshot } from '../runtime/documents.js';
 import { buildThreadNotification, closeThread } from './threadDocuments.js';
 
 async function readReopenableRequests(transaction, context, item) {
@@ -29,7 +29,7 @@ async function readReopenableRequests(transaction, context, item) {
  */
 export async function endReservation(transaction, context, { item, transitionName, actorId }) {
   const status = getNextStatus(item, transitionName);
-  const thread = readSnapshot(await transaction.get(context.db.doc(`threads/${item.threadId}`)));
+  const thread = await readDocument(transaction, context.db.doc(`threads/${item.threadId}`));
   const isBrowsable = status === 'available' && (await isItemPublic(transaction, context, item));
   const reopenedRequests = isBrowsable
     ? await readReopenableRequests(transaction, context, item)

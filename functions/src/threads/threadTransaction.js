@@ -1,7 +1,7 @@
 import { HttpsError } from 'firebase-functions/https';
 
 import { runItemTransaction } from '../items/itemTransaction.js';
-import { readSnapshot } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
 
 /** Throws unless `thread` exists and `userId` is a participant, with `role` if one is given. */
 export function assertParticipant(thread, { userId, role }) {
@@ -44,11 +44,11 @@ export async function runThreadTransaction(context, { threadId, role }, applyCha
   const threadRef = context.db.doc(`threads/${threadId}`);
   const caller = { userId: context.userId, role };
   // `itemId` is immutable, so it can be read before the item is locked.
-  const unlockedThread = readSnapshot(await threadRef.get());
+  const unlockedThread = await readDocument(context.db, threadRef);
   assertParticipant(unlockedThread, caller);
 
   return runItemTransaction(context, unlockedThread.itemId, async (transaction, item) => {
-    const thread = readSnapshot(await transaction.get(threadRef));
+    const thread = await readDocument(transaction, threadRef);
     assertParticipant(thread, caller);
     return applyChange(transaction, { item, thread });
   });

@@ -3,11 +3,11 @@ import { createHash } from 'node:crypto';
 import express from 'express';
 import helmet from 'helmet';
 
+import { buildSharePath, FAVICON_PATH, SIGN_IN_PATH } from '../domain/links.js';
 import { getPolicy, POLICY_IDS } from '../domain/policies.js';
 import { createMediaRouter } from '../media/mediaRouter.js';
 import { sendAndroidAssociation, sendAppleAssociation } from './appAssociations.js';
 import { handlePageError, sendNotFoundPage } from './errorPages.js';
-import { buildSharePath, FAVICON_PATH, SIGN_IN_PATH } from '../domain/links.js';
 import { renderPage } from './renderPage.js';
 import { sendSharePage } from './sharePage.js';
 import { sendSignInPage } from './signInPage.js';

@@ -1,7 +1,7 @@
 import { Eta } from 'eta';
 
-import { getPolicy, POLICY_IDS } from '../domain/policies.js';
 import { buildPlayStoreUrl, buildPublicUrl, FAVICON_PATH } from '../domain/links.js';
+import { getPolicy, POLICY_IDS } from '../domain/policies.js';
 import { PAGE_TEMPLATES } from './templates/pageTemplates.js';
 import { STYLESHEET } from './templates/stylesheet.js';
 

@@ -1,7 +1,7 @@
 import { CATEGORIES, CONDITION_LABELS } from '../domain/categories.js';
+import { buildAppUrl, buildPublicUrl, buildSharePath } from '../domain/links.js';
 import { findSharedItem } from '../sharing/shareLinks.js';
 import { sendNotFoundPage } from './errorPages.js';
-import { buildAppUrl, buildPublicUrl, buildSharePath } from '../domain/links.js';
 import { renderPage } from './renderPage.js';
 
 const CLOSED_LISTING_BANNER = {

@@ -1,7 +1,7 @@
 import { Eta } from 'eta';
 
-import { SIGN_IN_CODE_TTL_MINUTES } from '../domain/signInSchema.js';
 import { buildPublicUrl, buildSignInPath } from '../domain/links.js';
+import { SIGN_IN_CODE_TTL_MINUTES } from '../domain/signInSchema.js';
 import { SIGN_IN_EMAIL_TEMPLATE } from './templates/signInEmailTemplate.js';
 
 export const SIGN_IN_EXPIRY_NOTICE = `It works once, for ${SIGN_IN_CODE_TTL_MINUTES} minutes. Keep it to yourself: no neighbor ever needs it.`;

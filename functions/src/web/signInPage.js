@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { buildAppUrl, buildSignInPath } from '../domain/links.js';
 import { emailSchema, signInCodeSchema } from '../domain/signInSchema.js';
 import { sendErrorPage } from './errorPages.js';
-import { buildAppUrl, buildSignInPath } from '../domain/links.js';
 import { renderPage } from './renderPage.js';
 import { SIGN_IN_EXPIRY_NOTICE } from './signInEmail.js';
 
