@@ -1,4 +1,4 @@
-import * as fastCheck from 'fast-check';
+import * as fc from 'fast-check';
 
 import { AGE_FILTER_OPTIONS, getAgeOptions } from '../../functions/src/domain/ageOptions.js';
 import {
@@ -149,15 +149,15 @@ describe('parseAgeRange', () => {
 describe('arbitrary size text', () => {
   const tokens =
     'size |ages |up to |under |youth |shoes |nb|m|t|y|c|x| yrs|+|-|/|, | |0|1|2|6|18|.5';
-  const textArbitrary = fastCheck.string({ unit: fastCheck.constantFrom(...tokens.split('|')) });
-  const categoryArbitrary = fastCheck.constantFrom('clothes', 'toys', null);
+  const textArbitrary = fc.string({ unit: fc.constantFrom(...tokens.split('|')) });
+  const categoryArbitrary = fc.constantFrom('clothes', 'toys', null);
 
   function assertForEachMention(assertMention) {
-    const property = fastCheck.property(textArbitrary, categoryArbitrary, (text, category) => {
+    const property = fc.property(textArbitrary, categoryArbitrary, (text, category) => {
       const { mentions } = findSizeMentions(text, { category });
       mentions.forEach((mention) => assertMention(mention, category));
     });
-    fastCheck.assert(property, { numRuns: 5000, seed: 1 });
+    fc.assert(property, { numRuns: 5000, seed: 1 });
   }
 
   test('every interval is non-empty and within 18 years', () => {

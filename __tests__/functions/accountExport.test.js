@@ -6,7 +6,7 @@ import { readPhotoBytes } from '../../functions/src/media/listingPhotos.js';
 import { createMemberWithHistory } from '../support/accountHistory.js';
 import { findOccurrences } from '../support/databaseScan.js';
 import { createListedItem } from '../support/giveawayState.js';
-import { fileReport, moderateTarget } from '../support/moderationActions.js';
+import { moderateTarget } from '../support/moderationActions.js';
 import { registerOutputPaths } from '../support/outputPaths.js';
 import {
   backend,
@@ -14,6 +14,7 @@ import {
   createMember,
   createReservation,
   db,
+  fileReport,
 } from '../support/serverBackend.js';
 import { createReservationWithSpot, PICKUP_SPOT, sendMessage } from '../support/threadActions.js';
 

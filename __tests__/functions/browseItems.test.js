@@ -5,7 +5,8 @@ import { computeDistanceMi, roundPoint } from '../../functions/src/domain/distan
 import { PAGE_SIZE } from '../../functions/src/domain/limits.js';
 import { matchesSearchCriteria, parseSearchCriteria } from '../../functions/src/domain/search.js';
 import { backend, db, guest } from '../support/serverBackend.js';
-import { allocatePoint, buildStoredItem } from '../support/storedItems.js';
+import { buildStoredItem } from '../support/storedItems.js';
+import { allocateTestPoint } from '../support/testPoints.js';
 
 const getIds = (items) => items.map((item) => item.id);
 
@@ -95,7 +96,7 @@ describe('comparison with a brute-force scan', () => {
 
 describe('pagination', () => {
   test('inserts between pages cause no gap or duplicate', async () => {
-    const point = allocatePoint();
+    const point = await allocateTestPoint();
     const items = await storeItemSequence(60, point);
 
     const results = await readAllPages(point, () => storeItems([{ ...point, listedAtMs: 20_000 }]));
@@ -104,7 +105,7 @@ describe('pagination', () => {
   });
 
   test('deleting the item at the cursor causes no gap or duplicate', async () => {
-    const point = allocatePoint();
+    const point = await allocateTestPoint();
     const items = await storeItemSequence(60, point);
 
     const results = await readAllPages(point, (page) =>
@@ -115,7 +116,7 @@ describe('pagination', () => {
   });
 
   test('a full last page has no cursor', async () => {
-    const point = allocatePoint();
+    const point = await allocateTestPoint();
     await storeItemSequence(PAGE_SIZE, point);
 
     const page = await readPage(point);
@@ -125,14 +126,14 @@ describe('pagination', () => {
   });
 
   test('the cursor holds only the listing time and id of the last item', async () => {
-    const point = allocatePoint();
+    const point = await allocateTestPoint();
     const items = await storeItemSequence(PAGE_SIZE + 1, point);
 
     expect((await readPage(point)).nextCursor).toBe(`0000000009977_${items[PAGE_SIZE - 1].id}`);
   });
 
   test('a spent read budget returns an empty page whose cursor resumes the scan', async () => {
-    const point = allocatePoint();
+    const point = await allocateTestPoint();
     const readBudget = READ_LIMITS.reduce((sum, limit) => sum + limit);
     const query = 'wooden train';
     await storeItemSequence(readBudget, {
@@ -151,7 +152,7 @@ describe('pagination', () => {
 
 describe('results', () => {
   test('an item is an allowlisted projection without coordinates', async () => {
-    const point = allocatePoint();
+    const point = await allocateTestPoint();
     const [item] = await storeItems([{ ...point, lat: point.lat + 0.04, recipientId: 'other' }]);
 
     expect((await readPage(point)).items).toStrictEqual([
@@ -177,7 +178,7 @@ describe('results', () => {
   });
 
   test('radiusMi applies before display rounding', async () => {
-    const point = allocatePoint();
+    const point = await allocateTestPoint();
     await storeItems([{ ...point, lat: point.lat + 0.03 }]);
 
     expect((await readPage({ ...point, radiusMi: 2 })).items).toEqual([]);
@@ -187,14 +188,14 @@ describe('results', () => {
   });
 
   test('the origin is rounded to 0.01 degrees', async () => {
-    const point = allocatePoint();
+    const point = await allocateTestPoint();
     await storeItems([{ ...point, lat: point.lat + 0.03 }]);
 
     expect((await readPage({ ...point, lat: point.lat + 0.004, radiusMi: 2 })).items).toEqual([]);
   });
 
   test('only available items of active owners are returned', async () => {
-    const point = allocatePoint();
+    const point = await allocateTestPoint();
     const [availableItem] = await storeItems([
       point,
       { ...point, isOwnerActive: false },
@@ -208,7 +209,7 @@ describe('results', () => {
   });
 
   test('a size in the query filters by age', async () => {
-    const point = allocatePoint();
+    const point = await allocateTestPoint();
     const coat = { ...point, title: 'Winter coat', category: 'clothes' };
     const [match] = await storeItems(
       ['2T', '3T', '18–24M'].map((ageRange) => ({ ...coat, ageRange })),
@@ -218,7 +219,7 @@ describe('results', () => {
   });
 
   test("the caller's item has isOwn set", async () => {
-    const point = allocatePoint();
+    const point = await allocateTestPoint();
     await storeItems([{ ...point, ownerId: 'giver' }]);
 
     expect((await readPage(point, backend.createClient('giver'))).items).toMatchObject([
@@ -227,7 +228,7 @@ describe('results', () => {
   });
 
   test("a page is filled past the items of a user in the caller's block list", async () => {
-    const point = allocatePoint();
+    const point = await allocateTestPoint();
     await db.doc('blockLists/viewer').set({ userIds: ['blocked'] });
     await storeItemSequence(40, { ...point, ownerId: 'blocked', listedAtMs: 20_000 });
     const visibleItems = await storeItemSequence(PAGE_SIZE, point);
@@ -240,7 +241,7 @@ describe('results', () => {
 
 describe('payload validation', () => {
   test('null filters equal absent filters', async () => {
-    const point = allocatePoint();
+    const point = await allocateTestPoint();
     const items = await storeItems([point]);
 
     const results = await readAllPages({

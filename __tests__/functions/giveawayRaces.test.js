@@ -9,7 +9,6 @@ import {
   getThread,
   getUser,
   listNotifications,
-  passOnItem,
 } from '../support/giveawayState.js';
 import {
   buildListing,
@@ -18,6 +17,7 @@ import {
   createMember,
   createReservation,
   db,
+  passOnItem,
   requestItem,
 } from '../support/serverBackend.js';
 

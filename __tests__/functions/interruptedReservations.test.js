@@ -1,4 +1,4 @@
-import { browseItemIds, createIsolatedPoint } from '../support/browseQueries.js';
+import { browseItemIds } from '../support/browseQueries.js';
 import {
   getRequest,
   getStoredItem,
@@ -7,6 +7,7 @@ import {
 } from '../support/giveawayState.js';
 import { moderateTarget } from '../support/moderationActions.js';
 import { createItemWithRequests, db, guest } from '../support/serverBackend.js';
+import { allocateTestPoint } from '../support/testPoints.js';
 import { createReservationWithSpot } from '../support/threadActions.js';
 
 const CLOSED_THREAD = { closed: true, pickupSpot: null, pickupNote: null, pickupTime: null };
@@ -50,7 +51,7 @@ describe.each([
   });
 
   test('reopens the declined request only if the item is browsable again', async () => {
-    const point = createIsolatedPoint();
+    const point = await allocateTestPoint();
 
     const { item, requests } = await interruptReservation({ requestCount: 2, point });
 

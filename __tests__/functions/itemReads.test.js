@@ -1,6 +1,7 @@
 import { DAY_MS } from '../../functions/src/domain/durations.js';
 import { PAGE_SIZE } from '../../functions/src/domain/limits.js';
 import { syncOwnerListings } from '../../functions/src/items/syncOwnerListings.js';
+import { SCAN_PAGE_SIZE } from '../../functions/src/runtime/pagination.js';
 import {
   createListedItem,
   getRequest,
@@ -10,6 +11,7 @@ import {
   setUserStatus,
   storeBlockLists,
 } from '../support/giveawayState.js';
+import { createModerator } from '../support/moderationActions.js';
 import {
   backend,
   buildProfile,
@@ -23,11 +25,11 @@ import {
   postItem,
 } from '../support/serverBackend.js';
 
-/** Stores `PAGE_SIZE` copies of `item` with the same listing time, so that two pages exist. */
-async function storePageOfCopies(item) {
+/** Stores `pageSize` copies of `item` with the same listing time, so that two pages exist. */
+async function storePageOfCopies(item, pageSize) {
   const { id, ...fields } = await getStoredItem(item);
   const batch = db.batch();
-  for (let index = 0; index < PAGE_SIZE; index += 1) {
+  for (let index = 0; index < pageSize; index += 1) {
     batch.set(db.doc(`items/${id}-${index}`), fields);
   }
   await batch.commit();
@@ -122,8 +124,7 @@ describe('getItem', () => {
 
   test('returns a hidden item to a moderator', async () => {
     const { item } = await createListedItem();
-    const moderator = await createMember();
-    await db.doc(`users/${moderator.id}`).update({ role: 'moderator' });
+    const moderator = await createModerator();
     await setItemHidden(item);
 
     expect((await moderator.callFunction('getItem', item)).item.status).toBe('hidden');
@@ -156,7 +157,7 @@ describe('listOwnItems', () => {
 
   test('pages items of equal listing time without a gap or duplicate', async () => {
     const { giver, item } = await createListedItem();
-    await storePageOfCopies(item);
+    await storePageOfCopies(item, PAGE_SIZE);
 
     const firstPage = await giver.callFunction('listOwnItems', { group: 'active' });
     const lastPage = await giver.callFunction('listOwnItems', {
@@ -210,12 +211,14 @@ describe('syncOwnerListings', () => {
 
   test('removes every page of listings of a suspended owner from Browse', async () => {
     const { giver, item } = await createListedItem();
-    await storePageOfCopies(item);
+    await storePageOfCopies(item, SCAN_PAGE_SIZE);
     await setUserStatus(giver, 'suspended');
 
     await syncOwnerListings(backend.createContext(), giver.id);
 
     const { docs } = await db.collection('items').where('ownerId', '==', giver.id).get();
-    expect(docs.map((snapshot) => snapshot.get('tileId'))).toEqual(Array(PAGE_SIZE + 1).fill(null));
+    expect(docs.map((snapshot) => snapshot.get('tileId'))).toEqual(
+      Array(SCAN_PAGE_SIZE + 1).fill(null),
+    );
   });
 });

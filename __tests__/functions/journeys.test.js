@@ -6,7 +6,6 @@ import {
   getUser,
   handOverItem,
   listNotifications,
-  passOnItem,
 } from '../support/giveawayState.js';
 import {
   createHandOver,
@@ -15,6 +14,7 @@ import {
   db,
   expectErrorCode,
   guest,
+  passOnItem,
   requestItem,
 } from '../support/serverBackend.js';
 

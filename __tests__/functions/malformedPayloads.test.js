@@ -73,8 +73,9 @@ describe.each(Object.keys(CALL_BUILDERS))('%s', (name) => {
     for (const payload of substituteEachField(validCall.payload, OVERSIZED_VALUES)) {
       await expectErrorCode(sendPayload(payload), 'invalid-payload');
     }
-    for (const value of OVERSIZED_VALUES)
+    for (const value of OVERSIZED_VALUES) {
       await expectErrorCode(sendPayload(value), 'invalid-payload');
+    }
   });
 
   test('passes no lone surrogate to its handler', () => {

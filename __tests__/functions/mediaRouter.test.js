@@ -93,7 +93,7 @@ describe('POST /media', () => {
     expect(await sharp(bytes).metadata()).toMatchObject({ format: 'jpeg', width: 16 });
   });
 
-  test('an upload that was cut short stores no photo', async () => {
+  test('a truncated upload stores no photo', async () => {
     const member = await createMember();
 
     await postPhoto(buildAuthorization(member), await createTruncatedImage('jpeg'));
@@ -231,11 +231,16 @@ describe('DELETE /media/{id}', () => {
     expect((await sendRequest('DELETE', url, buildAuthorization(owner))).status).toBe(204);
   });
 
-  test('rejects a guest and another member', async () => {
+  test('rejects a guest', async () => {
+    const { url } = await createPhoto();
+
+    expectJsonError(await sendRequest('DELETE', url), 401, 'sign-in-required');
+  });
+
+  test('rejects another member', async () => {
     const { url } = await createPhoto();
     const headers = buildAuthorization(await createMember());
 
-    expectJsonError(await sendRequest('DELETE', url), 401, 'sign-in-required');
     expectJsonError(await sendRequest('DELETE', url, headers), 404, 'photo-not-found');
     expect((await sendRequest('GET', url)).status).toBe(200);
   });

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { createInProcessBackend } from '../../dev/emulators/inProcessBackend.mjs';
 import { findInvariantViolations } from '../../dev/emulators/invariants.mjs';
-import { getStoredItem, passOnItem, setUserStatus } from '../support/giveawayState.js';
+import { getStoredItem, setUserStatus } from '../support/giveawayState.js';
 import {
   commandArbitrary,
   createSession,
@@ -14,6 +14,7 @@ import {
   createItemWithRequests,
   createReservation,
   db,
+  passOnItem,
 } from '../support/serverBackend.js';
 import { MUTATION_BUILDERS } from '../support/validCalls.js';
 

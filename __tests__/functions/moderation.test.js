@@ -1,6 +1,6 @@
 import { readVariant } from '../../functions/src/media/photoDocuments.js';
 import { setUserRole } from '../../functions/src/moderation/moderatorRole.js';
-import { browseItemIds, createIsolatedPoint } from '../support/browseQueries.js';
+import { browseItemIds } from '../support/browseQueries.js';
 import {
   createListedItem,
   getRequest,
@@ -8,7 +8,6 @@ import {
   getStoredJourney,
   getThread,
   getUser,
-  passOnItem,
   setUserStatus,
 } from '../support/giveawayState.js';
 import { moderateTarget } from '../support/moderationActions.js';
@@ -23,9 +22,11 @@ import {
   expectErrorCode,
   getDocument,
   guest,
+  passOnItem,
   postItem,
   requestItem,
 } from '../support/serverBackend.js';
+import { allocateTestPoint } from '../support/testPoints.js';
 
 async function isPhotoHidden(item) {
   return (await readVariant(backend.createContext(), item.photoUrls[0], 'large')).isHidden;
@@ -59,13 +60,20 @@ describe('authorization', () => {
 });
 
 describe('hiding', () => {
-  test('hide conceals the item and its photos, and closes its requests', async () => {
-    const { item, requests } = await createItemWithRequests();
+  test('hide conceals the item and its photos', async () => {
+    const { item } = await createListedItem();
 
     await moderateTarget('item', item, 'hide');
 
     await expectErrorCode(guest.callFunction('getItem', item), 'item-not-found');
     expect(await isPhotoHidden(item)).toBe(true);
+  });
+
+  test('hide closes the pending requests', async () => {
+    const { item, requests } = await createItemWithRequests();
+
+    await moderateTarget('item', item, 'hide');
+
     expect((await getRequest(requests[0])).closeReason).toBe('itemUnavailable');
   });
 
@@ -88,7 +96,7 @@ describe('hiding', () => {
   });
 
   test('unhide returns the item and its photos to Browse', async () => {
-    const point = createIsolatedPoint();
+    const point = await allocateTestPoint();
     const item = await postItem(await createMember(point));
 
     await moderateTarget('item', item, 'hide', 'unhide');
@@ -98,7 +106,7 @@ describe('hiding', () => {
   });
 
   test("unhide keeps a suspended owner's item out of Browse", async () => {
-    const point = createIsolatedPoint();
+    const point = await allocateTestPoint();
     const item = await postItem(await createMember(point));
 
     await moderateTarget('item', item, 'hide', 'suspend', 'unhide');
@@ -145,21 +153,29 @@ describe('hiding', () => {
 });
 
 describe('suspension', () => {
-  test('a suspended user can browse but cannot post or request', async () => {
-    const point = createIsolatedPoint();
+  test('a suspended user can browse', async () => {
+    const point = await allocateTestPoint();
     const item = await postItem(await createMember(point));
+    const user = await createMember();
+
+    await moderateTarget('user', user, 'suspend');
+
+    expect(await browseItemIds(user, point)).toEqual([item.id]);
+  });
+
+  test('a suspended user cannot post or request', async () => {
+    const { item } = await createListedItem();
     const user = await createMember();
     const listing = await buildListing(user);
 
     await moderateTarget('user', user, 'suspend');
 
-    expect(await browseItemIds(user, point)).toEqual([item.id]);
     await expectErrorCode(user.callFunction('createItem', listing), 'account-suspended');
     await expectErrorCode(requestItem(user, item), 'account-suspended');
   });
 
   test('listings leave Browse until the user is unsuspended', async () => {
-    const point = createIsolatedPoint();
+    const point = await allocateTestPoint();
     const item = await postItem(await createMember(point));
 
     await moderateTarget('item', item, 'suspend');
@@ -212,13 +228,20 @@ describe('suspension', () => {
 });
 
 describe('resolution', () => {
-  test('dismiss resolves the report and leaves the item unchanged', async () => {
+  test('dismiss resolves the report', async () => {
     const { item } = await createListedItem();
-    const expectedItem = await getStoredItem(item);
 
     const { reportId } = await moderateTarget('item', item, 'dismiss');
 
     expect((await getDocument(`reports/${reportId}`)).status).toBe('resolved');
+  });
+
+  test('dismiss leaves the item unchanged', async () => {
+    const { item } = await createListedItem();
+    const expectedItem = await getStoredItem(item);
+
+    await moderateTarget('item', item, 'dismiss');
+
     expect(await getStoredItem(item)).toEqual(expectedItem);
   });
 

@@ -9,6 +9,7 @@ import {
 } from '../../functions/src/domain/notificationTypes.js';
 import { MAX_DEVICE_TOKEN_COUNT } from '../../functions/src/notifications/deviceTokens.js';
 import { notifyUsers } from '../../functions/src/notifications/notifyUsers.js';
+import { listNotifications, setUserStatus } from '../support/giveawayState.js';
 import { backend, createMember, db, expectErrorCode } from '../support/serverBackend.js';
 
 jest.mock('firebase-functions/logger');
@@ -31,11 +32,6 @@ async function createMemberWithToken() {
 async function listTokens(member) {
   const { docs } = await db.collection('deviceTokens').where('userId', '==', member.id).get();
   return docs.map((snapshot) => snapshot.get('token'));
-}
-
-async function listRecords(member) {
-  const { docs } = await db.collection(`users/${member.id}/notifications`).get();
-  return docs.map((snapshot) => snapshot.data());
 }
 
 function listPushes(token) {
@@ -109,7 +105,7 @@ describe('device tokens', () => {
 
   test('an account that is being deleted cannot register a token', async () => {
     const member = await createMember();
-    await db.doc(`users/${member.id}`).update({ status: 'deleting' });
+    await setUserStatus(member, 'deleting');
 
     await expectErrorCode(registerToken(member), 'account-deleting');
   });
@@ -165,12 +161,12 @@ describe('notifyUsers', () => {
     ]);
   });
 
-  test('stores a record that has no name and expires in 30 days', async () => {
+  test("stores a record without the actor's name", async () => {
     const member = await createMember();
 
-    await notifyMember(member, {}, { now: new Date('2027-03-01T00:00:00Z') });
+    await notifyMember(member);
 
-    const [{ createdAt, expiresAt, ...fields }] = await listRecords(member);
+    const [{ createdAt, expiresAt, ...fields }] = await listNotifications(member);
     expect(fields).toEqual({
       type: 'requestReceived',
       itemId: 'item-1',
@@ -179,6 +175,14 @@ describe('notifyUsers', () => {
       threadId: null,
       journeyId: null,
     });
+  });
+
+  test('a record expires 30 days after its creation', async () => {
+    const member = await createMember();
+
+    await notifyMember(member, {}, { now: new Date('2027-03-01T00:00:00Z') });
+
+    const [{ createdAt, expiresAt }] = await listNotifications(member);
     expect(createdAt.toDate()).toEqual(new Date('2027-03-01T00:00:00Z'));
     expect(expiresAt.toDate()).toEqual(new Date('2027-03-31T00:00:00Z'));
   });
@@ -188,7 +192,7 @@ describe('notifyUsers', () => {
 
     await notifyMember(member, { type: 'message' });
 
-    expect(await listRecords(member)).toEqual([]);
+    expect(await listNotifications(member)).toEqual([]);
   });
 
   test.each([
@@ -212,7 +216,7 @@ describe('notifyUsers', () => {
 
     await notifyMember(member);
 
-    expect(await listRecords(member)).toHaveLength(1);
+    expect(await listNotifications(member)).toHaveLength(1);
   });
 
   test.each([
@@ -224,7 +228,7 @@ describe('notifyUsers', () => {
 
     await notifyMember(member);
 
-    expect(await listRecords(member)).toEqual([]);
+    expect(await listNotifications(member)).toEqual([]);
     expect(listPushes(token)).toEqual([]);
   });
 
@@ -238,7 +242,7 @@ describe('notifyUsers', () => {
     expect(await listTokens(member)).toEqual([token]);
   });
 
-  test('logs a transport failure and loses neither the token nor the record', async () => {
+  test('a transport failure has no effect but a log entry', async () => {
     const { member, token } = await createMemberWithToken();
     const transportError = new Error('transport unavailable');
 
@@ -246,6 +250,6 @@ describe('notifyUsers', () => {
 
     expect(logger.error).toHaveBeenCalledWith(expect.any(String), transportError);
     expect(await listTokens(member)).toEqual([token]);
-    expect(await listRecords(member)).toHaveLength(1);
+    expect(await listNotifications(member)).toHaveLength(1);
   });
 });

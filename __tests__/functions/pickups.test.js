@@ -100,11 +100,8 @@ describe('pickup time', () => {
 });
 
 describe('cancelReservation', () => {
-  test.each([
-    ['giver', 'recipient'],
-    ['recipient', 'giver'],
-  ])('by the %s releases the item and notifies the %s', async (role, otherRole) => {
-    const { [role]: caller, [otherRole]: otherUser, item, threadId } = await createReservation();
+  test.each(['giver', 'recipient'])('by the %s releases the item', async (role) => {
+    const { [role]: caller, item, threadId } = await createReservation();
 
     await caller.callFunction('cancelReservation', { threadId });
 
@@ -114,6 +111,16 @@ describe('cancelReservation', () => {
       threadId: null,
       tileId: expect.anything(),
     });
+  });
+
+  test.each([
+    ['giver', 'recipient'],
+    ['recipient', 'giver'],
+  ])('by the %s notifies the %s', async (role, otherRole) => {
+    const { [role]: caller, [otherRole]: otherUser, threadId } = await createReservation();
+
+    await caller.callFunction('cancelReservation', { threadId });
+
     expect(await listNotifications(otherUser, 'pickupCancelled')).toHaveLength(1);
   });
 
@@ -158,15 +165,20 @@ describe('cancelReservation', () => {
 });
 
 describe('hand-over', () => {
-  test('markItemHandedOver gives the item and credits its category weight', async () => {
-    const { giver, item, threadId } = await createReservation({
-      listing: { category: 'stroller' },
-    });
+  test('markItemHandedOver sets the status "given"', async () => {
+    const { giver, item, threadId } = await createReservation();
+
+    await giver.callFunction('markItemHandedOver', { threadId });
+
+    expect(await getStoredItem(item)).toMatchObject({ status: 'given', tileId: null });
+  });
+
+  test('markItemHandedOver credits the category weight to the giver', async () => {
+    const { giver, threadId } = await createReservation({ listing: { category: 'stroller' } });
 
     const result = await giver.callFunction('markItemHandedOver', { threadId });
 
     expect(result).toEqual({ addedWeightKg: 9 });
-    expect(await getStoredItem(item)).toMatchObject({ status: 'given', tileId: null });
     expect(await getUser(giver)).toMatchObject({ givenItemCount: 1, savedWeightKg: 9 });
   });
 
@@ -185,12 +197,19 @@ describe('hand-over', () => {
     await expectErrorCode(giver.callFunction('markItemHandedOver', { threadId }), 'thread-closed');
   });
 
-  test('an early confirmItemReceived prompts the giver and keeps the item reserved', async () => {
-    const { giver, item, recipient, threadId } = await createReservation();
+  test('an early confirmItemReceived keeps the item reserved', async () => {
+    const { item, recipient, threadId } = await createReservation();
 
     await recipient.callFunction('confirmItemReceived', { threadId });
 
     expect((await getStoredItem(item)).status).toBe('reserved');
+  });
+
+  test('an early confirmItemReceived notifies the giver', async () => {
+    const { giver, recipient, threadId } = await createReservation();
+
+    await recipient.callFunction('confirmItemReceived', { threadId });
+
     expect(await listNotifications(giver, 'itemReceived')).toHaveLength(1);
   });
 

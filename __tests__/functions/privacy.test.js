@@ -1,20 +1,17 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
-import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { POLICY_IDS } from '@porchling/functions/domain/policies';
-import { doc, getDoc, setLogLevel } from 'firebase/firestore';
+import { doc, getDoc } from 'firebase/firestore';
 
-import { LOOPBACK_HOST, PORTS } from '../../dev/emulators/emulatorSettings.mjs';
 import { CALLABLES } from '../../dev/emulators/callables.mjs';
 import { findOccurrences, readAllDocuments } from '../support/databaseScan.js';
 import { getStoredItem } from '../support/giveawayState.js';
-import { createModerator, fileReport } from '../support/moderationActions.js';
+import { createModerator } from '../support/moderationActions.js';
 import { startPageServer } from '../support/pageServer.js';
+import { initializeRulesProject } from '../support/rulesProject.js';
 import {
   backend,
   createMember,
   db,
+  fileReport,
   guest,
   postItem,
   requestItem,
@@ -154,19 +151,10 @@ function listOtherMembersValues(viewerRole) {
 }
 
 beforeAll(async () => {
-  // The SDK logs a warning for each denied read.
-  setLogLevel('error');
   await createMembers();
   giveaway = await createGiveaway();
   documentPaths = (await readAllDocuments()).map(({ ref }) => ref.path);
-  rulesEnvironment = await initializeTestEnvironment({
-    projectId: db.projectId,
-    firestore: {
-      host: LOOPBACK_HOST,
-      port: PORTS.firestore,
-      rules: readFileSync(path.join(__dirname, '../../firestore.rules'), 'utf8'),
-    },
-  });
+  rulesEnvironment = await initializeRulesProject(db.projectId);
 });
 
 afterAll(() => rulesEnvironment.cleanup());

@@ -3,7 +3,9 @@ import { join } from 'node:path';
 
 import { declaredParams } from 'firebase-functions/params';
 
+import { CALLABLES } from '../../dev/emulators/callables.mjs';
 import { SERVER_SETTINGS } from '../../dev/emulators/emulatorSettings.mjs';
+import { CALLABLE_GROUPS } from '../../functions/src/callableGroups.js';
 import { readConfiguration } from '../../functions/src/configuration.js';
 import { createFunctions } from '../../functions/src/createFunctions.js';
 import * as productionEntry from '../../functions/src/index.js';
@@ -35,6 +37,16 @@ describe('the entry module', () => {
 
     expect(declaredParams.filter(({ name }) => !example.includes(name))).toEqual([]);
   });
+});
+
+test('CALLABLE_GROUPS loads the definition of every callable', async () => {
+  const loadedCallables = {};
+  for (const { names, loadDefinitions } of CALLABLE_GROUPS) {
+    const definitions = await loadDefinitions();
+    for (const name of names) loadedCallables[name] = definitions[name];
+  }
+
+  expect(loadedCallables).toStrictEqual(CALLABLES);
 });
 
 describe('readConfiguration', () => {

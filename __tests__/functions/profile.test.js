@@ -1,4 +1,12 @@
+import { Query } from 'firebase-admin/firestore';
+
 import { hashEmail } from '../../functions/src/accounts/emailHash.js';
+import {
+  createListedItem,
+  getStoredItem,
+  getUser,
+  setUserStatus,
+} from '../support/giveawayState.js';
 import {
   backend,
   buildProfile,
@@ -6,7 +14,6 @@ import {
   createMember,
   db,
   expectErrorCode,
-  getDocument,
   guest,
   postItem,
 } from '../support/serverBackend.js';
@@ -18,7 +25,7 @@ test('saveProfile creates an active member with the Auth email and a rounded poi
 
   await account.callFunction('saveProfile', profile, { now });
 
-  const { createdAt, termsAcceptedAt, ...user } = await getDocument(`users/${account.id}`);
+  const { createdAt, termsAcceptedAt, ...user } = await getUser(account);
   expect([createdAt.toDate(), termsAcceptedAt.toDate()]).toEqual([now, now]);
   expect(user).toEqual({
     id: account.id,
@@ -49,7 +56,7 @@ test('saveProfile returns the stored profile, with times in epoch milliseconds',
   const { profile } = await account.callFunction('saveProfile', buildProfile(), { now });
 
   const expectedTimes = { createdAt: now.getTime(), termsAcceptedAt: now.getTime() };
-  expect(profile).toEqual({ ...(await getDocument(`users/${account.id}`)), ...expectedTimes });
+  expect(profile).toEqual({ ...(await getUser(account)), ...expectedTimes });
 });
 
 test('saveProfile ignores server-owned fields in the payload', async () => {
@@ -58,7 +65,7 @@ test('saveProfile ignores server-owned fields in the payload', async () => {
 
   await account.callFunction('saveProfile', profile);
 
-  expect(await getDocument(`users/${account.id}`)).toMatchObject({
+  expect(await getUser(account)).toMatchObject({
     role: 'member',
     savedWeightKg: 0,
     email: account.email,
@@ -74,15 +81,24 @@ test('an edit keeps the role, status, totals, settings and dates', async () => {
     savedWeightKg: 10,
     'notificationSettings.messages': false,
   });
-  const previousUser = await getDocument(`users/${member.id}`);
+  const previousUser = await getUser(member);
 
   await member.callFunction('saveProfile', buildProfile({ firstName: 'May', radiusMi: 12 }));
 
-  expect(await getDocument(`users/${member.id}`)).toEqual({
+  expect(await getUser(member)).toEqual({
     ...previousUser,
     firstName: 'May',
     radiusMi: 12,
   });
+});
+
+test('a suspended member can change radiusMi', async () => {
+  const member = await createMember();
+  await setUserStatus(member, 'suspended');
+
+  await member.callFunction('saveProfile', buildProfile({ radiusMi: 12 }));
+
+  expect((await getUser(member)).radiusMi).toBe(12);
 });
 
 test('an edit updates the active listings', async () => {
@@ -92,9 +108,34 @@ test('an edit updates the active listings', async () => {
 
   await member.callFunction('saveProfile', buildProfile({ firstName: 'May', ...location }));
 
-  expect(await getDocument(`items/${item.id}`)).toMatchObject({
+  expect(await getStoredItem(item)).toMatchObject({
     ownerFirstName: 'May',
     ...location,
+  });
+});
+
+describe('an edit of radiusMi alone', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('queries no listing', async () => {
+    const { giver } = await createListedItem();
+    await giver.callFunction('saveProfile', buildProfile({ firstName: 'Mia' }));
+    const querySpy = jest.spyOn(Query.prototype, 'get');
+
+    await giver.callFunction('saveProfile', buildProfile({ firstName: 'Mia', radiusMi: 9 }));
+
+    expect(querySpy).not.toHaveBeenCalled();
+  });
+
+  test('completes an interrupted rename', async () => {
+    const { giver, item } = await createListedItem();
+    jest.spyOn(Query.prototype, 'get').mockRejectedValueOnce(new Error('injected failure'));
+    const rename = giver.callFunction('saveProfile', buildProfile({ firstName: 'Mia' }));
+    await expect(rename).rejects.toThrow('injected failure');
+
+    await giver.callFunction('saveProfile', buildProfile({ firstName: 'Mia', radiusMi: 9 }));
+
+    expect((await getStoredItem(item)).ownerFirstName).toBe('Mia');
   });
 });
 
@@ -104,12 +145,12 @@ test('a new profile with a suspended email starts suspended', async () => {
 
   const member = await createMember({ email });
 
-  expect((await getDocument(`users/${member.id}`)).status).toBe('suspended');
+  expect((await getUser(member)).status).toBe('suspended');
 });
 
 test('saveProfile is rejected while the account is being deleted', async () => {
   const member = await createMember();
-  await db.doc(`users/${member.id}`).update({ status: 'deleting' });
+  await setUserStatus(member, 'deleting');
 
   await expectErrorCode(member.callFunction('saveProfile', buildProfile()), 'account-deleting');
 });

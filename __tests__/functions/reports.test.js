@@ -12,13 +12,14 @@ import {
   getThread,
   setUserStatus,
 } from '../support/giveawayState.js';
-import { createModerator, fileReport, moderateTarget } from '../support/moderationActions.js';
+import { createModerator, moderateTarget } from '../support/moderationActions.js';
 import {
   backend,
   createMember,
   createReservation,
   db,
   expectErrorCode,
+  fileReport,
   getDocument,
   requestItem,
 } from '../support/serverBackend.js';

@@ -182,6 +182,11 @@ describe('chooseRecipient', () => {
       recipient: { firstName: 'Jordan', neighborhoodName: 'Woodstock' },
       closed: false,
     });
+  });
+
+  test('notifies the recipient', async () => {
+    const { recipient, threadId } = await createReservation();
+
     expect(await listNotifications(recipient, 'requestChosen')).toMatchObject([{ threadId }]);
   });
 

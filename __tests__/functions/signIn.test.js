@@ -5,6 +5,7 @@ import * as logger from 'firebase-functions/logger';
 import { computeKeyedHash } from '../../functions/src/accounts/emailHash.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../functions/src/domain/durations.js';
 import { DAILY_QUOTAS } from '../../functions/src/domain/limits.js';
+import { getLatestSignInCode } from '../support/callOutcomes.js';
 import { backend, createAccount, db, expectErrorCode, guest } from '../support/serverBackend.js';
 
 jest.mock('firebase-functions/logger');
@@ -26,7 +27,7 @@ function sendCode(email, contextOverrides) {
 /** Sends a code and returns it as read from the emailed link. */
 async function receiveCode(email, contextOverrides) {
   await sendCode(email, contextOverrides);
-  return /[?&]code=(\d{8})\b/.exec(backend.sentEmails.at(-1).text)[1];
+  return getLatestSignInCode(backend, email);
 }
 
 /** Verifies `code` and returns the uid in the custom token. */
@@ -56,7 +57,8 @@ describe('account resolution', () => {
 
   test('an email with capitals and spaces signs in to the existing account', async () => {
     const account = await createAccount();
-    const code = await receiveCode(` ${account.email.toUpperCase()} `);
+    await sendCode(` ${account.email.toUpperCase()} `);
+    const code = getLatestSignInCode(backend, account.email);
 
     expect(await verifyCode(account.email, code)).toBe(account.id);
   });

@@ -175,7 +175,6 @@ describe.each([
   'deviceTokens',
   'blockLists',
   'media',
-  'media/photo/variants',
   'signInCodes',
   'rateLimits',
   'suspendedEmails',

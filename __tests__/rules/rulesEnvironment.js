@@ -1,26 +1,17 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
-import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setDoc, setLogLevel } from 'firebase/firestore';
+import { doc, setDoc } from 'firebase/firestore';
 
-import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/emulators/emulatorSettings.mjs';
+import { PROJECT_ID } from '../../dev/emulators/emulatorSettings.mjs';
 import { DEFAULT_NOTIFICATION_SETTINGS } from '../../functions/src/domain/notificationTypes.js';
+import { initializeRulesProject } from '../support/rulesProject.js';
 
 let environment;
 
 beforeAll(async () => {
-  // The SDK logs a warning for each denied write.
-  setLogLevel('error');
-  environment = await initializeTestEnvironment({
-    projectId: `${PROJECT_ID}-rules-${randomBytes(4).toString('hex')}`,
-    firestore: {
-      host: LOOPBACK_HOST,
-      port: PORTS.firestore,
-      rules: readFileSync(path.join(__dirname, '../../firestore.rules'), 'utf8'),
-    },
-  });
+  environment = await initializeRulesProject(
+    `${PROJECT_ID}-rules-${randomBytes(4).toString('hex')}`,
+  );
 });
 
 afterAll(() => environment.cleanup());

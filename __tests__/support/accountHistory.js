@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
 import { parsePhotoId } from '../../functions/src/media/photoDocuments.js';
-import { passOnItem } from './giveawayState.js';
-import { fileReport, moderateTarget } from './moderationActions.js';
-import { createMember, getDocument, postItem, requestItem } from './serverBackend.js';
+import { moderateTarget } from './moderationActions.js';
+import {
+  createMember,
+  fileReport,
+  getDocument,
+  passOnItem,
+  postItem,
+  requestItem,
+  reserveItem,
+} from './serverBackend.js';
 import { sendMessage } from './threadActions.js';
-
-async function reserveItem({ giver, item, recipient, note = 'We would love this one.' }) {
-  const request = await requestItem(recipient, item, { note });
-  const { threadId } = await giver.callFunction('chooseRecipient', { requestId: request.id });
-  return threadId;
-}
 
 /** Creates an item of `user` in each status, and returns the URL of each photo and photo copy. */
 async function createGiverHistory({ user, neighbor, privateText }) {
@@ -36,13 +37,17 @@ async function createGiverHistory({ user, neighbor, privateText }) {
 
 /** Gives `user` a pending request, a reservation, and a received item that is listed again. */
 async function createRecipientHistory({ user, neighbor, privateText: note }) {
-  const parties = { giver: neighbor, recipient: user, note };
-  await requestItem(user, await postItem(neighbor), { note });
-  await reserveItem({ ...parties, item: await postItem(neighbor) });
-  const item = await postItem(neighbor);
-  const threadId = await reserveItem({ ...parties, item });
+  const parties = { giver: neighbor, recipient: user };
+  const items = {};
+  for (const status of ['available', 'reserved', 'given']) {
+    items[status] = await postItem(neighbor);
+    // `reserveItem` keeps this pending request, with its note.
+    await requestItem(user, items[status], { note });
+  }
+  await reserveItem({ ...parties, item: items.reserved });
+  const threadId = await reserveItem({ ...parties, item: items.given });
   await neighbor.callFunction('markItemHandedOver', { threadId });
-  await passOnItem(user, item);
+  await passOnItem(user, items.given);
 }
 
 async function createAccountRecords({ user, neighbor, privateText, token }) {

@@ -1,11 +1,4 @@
-import {
-  buildListing,
-  createMember,
-  db,
-  getDocument,
-  postItem,
-  requestItem,
-} from './serverBackend.js';
+import { createMember, db, getDocument, postItem, reserveItem } from './serverBackend.js';
 
 export const getStoredItem = (item) => getDocument(`items/${item.id}`);
 export const getRequest = (request) => getDocument(`requests/${request.id}`);
@@ -24,9 +17,11 @@ export async function getQuotaUseCount(user, quotaName) {
   return (await getDocument(`rateLimits/${quotaName}_${user.id}`))?.count ?? 0;
 }
 
+/** Returns the stored notifications of `user`, only those of `type` if it is given. */
 export async function listNotifications(user, type) {
-  const query = db.collection(`users/${user.id}/notifications`).where('type', '==', type);
-  return (await query.get()).docs.map((snapshot) => snapshot.data());
+  const collection = db.collection(`users/${user.id}/notifications`);
+  const { docs } = await (type ? collection.where('type', '==', type) : collection).get();
+  return docs.map((snapshot) => snapshot.data());
 }
 
 /** Sets the status alone, which is the state at the start of a suspension or deletion. */
@@ -51,16 +46,8 @@ export async function createListedItem(listingOverrides) {
   return { giver, item: await postItem(giver, listingOverrides) };
 }
 
-/** Passes `previousItem` on as `owner`, and returns the payload with `id`. */
-export async function passOnItem(owner, previousItem, overrides) {
-  const listing = await buildListing(owner, { previousItemId: previousItem.id, ...overrides });
-  await owner.callFunction('passOnItem', listing);
-  return { id: listing.itemId, ...listing };
-}
-
 /** Takes the available `item` through request and choice, and returns the hand-over's result. */
 export async function handOverItem({ giver, item, recipient }) {
-  const request = await requestItem(recipient, item);
-  const { threadId } = await giver.callFunction('chooseRecipient', { requestId: request.id });
+  const threadId = await reserveItem({ giver, item, recipient });
   return giver.callFunction('markItemHandedOver', { threadId });
 }

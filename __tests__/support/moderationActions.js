@@ -1,24 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import { setUserRole } from '../../functions/src/moderation/moderatorRole.js';
-import { backend, createMember } from './serverBackend.js';
+import { backend, createMember, fileReport } from './serverBackend.js';
 
 export async function createModerator(profileOverrides) {
   const moderator = await createMember({ firstName: 'Robin', ...profileOverrides });
   await setUserRole(backend, { email: moderator.email, role: 'moderator' });
   return moderator;
-}
-
-/** Reports `target`, an item, user or message, and returns the report's id. */
-export async function fileReport(reporter, targetType, target, overrides) {
-  const { reportId } = await reporter.callFunction('createReport', {
-    reportId: randomUUID(),
-    targetType,
-    targetId: target.id,
-    reason: 'other',
-    ...overrides,
-  });
-  return reportId;
 }
 
 /** Reports `target` as a new moderator, and applies each of `actions` to that report. */

@@ -5,8 +5,11 @@ import { enforceIndexes } from './indexCoverage.js';
 export {
   buildListing,
   buildProfile,
+  fileReport,
+  passOnItem,
   postItem,
   requestItem,
+  reserveItem,
 } from '../../dev/emulators/scenarios.mjs';
 
 /** One empty emulator project per test file. */

@@ -26,11 +26,3 @@ export function buildStoredItem({ listedAtMs = 1000, ...overrides }) {
   };
   return { ...item, ...buildBrowseFields(item) };
 }
-
-let allocatedPointCount = 0;
-
-/** Returns a point over 100 mi from every earlier one, which isolates tests that share a project. */
-export function allocatePoint() {
-  allocatedPointCount += 1;
-  return { lat: 31, lng: -170 + allocatedPointCount * 3 };
-}
