@@ -7,6 +7,9 @@ import path from 'node:path';
 
 import { assertPortsFree } from '../../dev/scripts/preconditions.mjs';
 
+/** Jest's own timeout cannot interrupt `spawnSync`. */
+const PROCESS_TIMEOUT_MS = 50_000;
+
 let temporaryDirectory;
 
 beforeEach(() => {
@@ -16,7 +19,11 @@ beforeEach(() => {
 afterEach(() => rmSync(temporaryDirectory, { recursive: true }));
 
 function runNode(nodeArguments, env = process.env) {
-  return spawnSync(process.execPath, nodeArguments, { encoding: 'utf8', env });
+  return spawnSync(process.execPath, nodeArguments, {
+    encoding: 'utf8',
+    env,
+    timeout: PROCESS_TIMEOUT_MS,
+  });
 }
 
 /** Runs `runCommand(commandSource)` in a new process. */
@@ -46,16 +53,27 @@ describe('assertPrerequisitesInstalled', () => {
   });
 });
 
-test('a test run that needs a missing Chromium fails with one line before the backend starts', () => {
-  const result = runNode(['dev/scripts/runTests.mjs', '--selectProjects', 'domain', 'browser'], {
-    ...process.env,
-    CHROMIUM_PATH: path.join(temporaryDirectory, 'chromium'),
+describe('runTests', () => {
+  test('fails with one line when no file matches, also in watch mode', () => {
+    const result = runNode(['dev/scripts/runTests.mjs', '--watch', 'unknownName']);
+
+    expect(result).toMatchObject({
+      status: 1,
+      stderr: 'No test file matches "--watch unknownName".\n',
+    });
   });
 
-  expect(result).toMatchObject({
-    status: 1,
-    stdout: '',
-    stderr: expect.stringMatching(/^Chromium is missing.*\n$/),
+  test('reports a missing Chromium before it starts the backend', () => {
+    const result = runNode(['dev/scripts/runTests.mjs', '--selectProjects', 'domain', 'browser'], {
+      ...process.env,
+      CHROMIUM_PATH: path.join(temporaryDirectory, 'chromium'),
+    });
+
+    expect(result).toMatchObject({
+      status: 1,
+      stdout: '',
+      stderr: expect.stringMatching(/^Chromium is missing.*\n$/),
+    });
   });
 });
 

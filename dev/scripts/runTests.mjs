@@ -16,6 +16,9 @@ const BACKEND_PROJECTS = jestConfig.projects
 const DEFAULT_WORKER_OPTION = '--maxWorkers=2';
 const WORKER_OPTION_PATTERN = /^(-i|-w|--runInBand|--maxWorkers)/;
 
+/** In watch mode, `--listTests` never exits. */
+const LIST_ARGUMENTS = ['--listTests', '--no-watch', '--no-watchAll'];
+
 /** Runs all functions in one process, one call at a time, instead of starting a process for each. */
 const EMULATOR_ARGUMENTS = ['--inspect-functions'];
 
@@ -35,7 +38,7 @@ function spawnJest(ignoredProjects, extraArguments, options) {
 }
 
 async function hasTests({ ignoredProjects, cancelSignal }) {
-  const { failed, shortMessage, stdout } = await spawnJest(ignoredProjects, ['--listTests'], {
+  const { failed, shortMessage, stdout } = await spawnJest(ignoredProjects, LIST_ARGUMENTS, {
     stderr: 'inherit',
     cancelSignal,
   });
