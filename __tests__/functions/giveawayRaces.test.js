@@ -49,6 +49,17 @@ test('concurrent requests for one item each commit on the first attempt', async 
   expect(commitSpy).toHaveBeenCalledTimes(requesters.length);
 });
 
+test("one user's concurrent requests each commit on the first attempt", async () => {
+  const requester = await createMember();
+  const scenarios = await Promise.all([createListedItem(), createListedItem()]);
+  const commitSpy = jest.spyOn(Transaction.prototype, 'commit');
+
+  await Promise.all(scenarios.map(({ item }) => requestItem(requester, item)));
+
+  expect(await getQuotaUseCount(requester, 'requests')).toBe(scenarios.length);
+  expect(commitSpy).toHaveBeenCalledTimes(scenarios.length);
+});
+
 test("a request completes while an earlier request's push is pending", async () => {
   const { giver, item } = await createListedItem();
   await giver.callFunction('registerDeviceToken', { token: 'token', platform: 'ios' });

@@ -8,15 +8,15 @@ import { buildItemNotification, commitItemChange } from '../items/itemTransactio
 import { isItemVisible } from '../items/itemVisibility.js';
 import { notifyUsers } from '../notifications/notifyUsers.js';
 import { readDocument } from '../runtime/documents.js';
-import { consumeDailyQuota } from '../runtime/quotas.js';
+import { consumeDailyQuota, getQuotaRef } from '../runtime/quotas.js';
 import { getRequestRef, OPEN_REQUEST_STATUSES } from './requestDocuments.js';
 
 /**
- * Runs this instance's transactions on one item one at a time. An alert brings many requests at once,
- * and concurrent transactions that read and then write the item abort each other, with a backoff of
+ * Queues this instance's transactions by the documents that they read and then write. An alert brings
+ * many requests for one item at once, and such transactions abort each other, with a backoff of
  * seconds. Correctness does not depend on this lock, which other instances do not share.
  */
-const itemLock = new AsyncLock();
+const documentLock = new AsyncLock();
 
 async function assertCallerMayRequest(transaction, context, item) {
   if (item?.ownerId === context.userId) {
@@ -68,7 +68,8 @@ async function storeRequest(transaction, context, { item, requestRef, note, avai
 /** Requests an available item. A closed request of the same user is replaced; an open one is kept. */
 export async function createRequest(context, { itemId, note, availability }) {
   const requestRef = getRequestRef(context, itemId, context.userId);
-  const { notifications } = await itemLock.acquire(itemId, () =>
+  const lockedPaths = [getQuotaRef(context, 'requests', context.userId).path, `items/${itemId}`];
+  const { notifications } = await documentLock.acquire(lockedPaths, () =>
     commitItemChange(context, itemId, (transaction, item) =>
       storeRequest(transaction, context, { item, requestRef, note, availability }),
     ),
