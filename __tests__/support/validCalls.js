@@ -4,7 +4,7 @@ import { DAY_MS } from '../../functions/src/domain/durations.js';
 import { RENEWAL_AGE_DAYS } from '../../functions/src/domain/renewal.js';
 import { getLatestSignInCode } from './callOutcomes.js';
 import { createListedItem, getStoredItem } from './giveawayState.js';
-import { createModerator, fileReport } from './moderationActions.js';
+import { createModerator } from './moderationActions.js';
 import {
   backend,
   buildListing,
@@ -12,6 +12,7 @@ import {
   createHandOver,
   createItemWithRequests,
   createMember,
+  fileReport,
   guest,
 } from './serverBackend.js';
 import { createReservationWithSpot } from './threadActions.js';
