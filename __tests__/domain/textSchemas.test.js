@@ -81,7 +81,7 @@ describe('createPublicTextSchema', () => {
   test.each([
     [
       'Call 415-555-0133',
-      'Save phone numbers for your private chat. Please remove “415-555-0133”.',
+      'Share phone numbers only in your private chat. Please remove “415-555-0133”.',
     ],
     ['Shitty zipper', 'Let’s keep it friendly. Please remove “Shitty”.'],
   ])('quotes the match in %j', (text, message) => {

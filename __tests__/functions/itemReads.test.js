@@ -85,6 +85,7 @@ describe('getItem', () => {
       status: 'chosen',
       closeReason: null,
       threadId,
+      note: 'Our daughter would love this.',
     });
   });
 

@@ -69,8 +69,7 @@ export const NOTIFICATION_TYPES = {
   itemHandedOver: {
     settingName: 'pickups',
     title: 'Handed over',
-    formatBody: ({ actorName, itemName }) =>
-      `${actorName} handed over ${itemName}. Let them know once you have it.`,
+    formatBody: ({ actorName, itemName }) => `${actorName} handed over ${itemName}. Enjoy!`,
   },
   itemReceived: {
     settingName: 'pickups',

@@ -8,7 +8,7 @@ const PUBLIC_TEXT_CHECKS = [
   {
     findMatch: findContactInfo,
     formatMessage: ({ kind, matchedText }) =>
-      `Save ${CONTACT_LABELS[kind]} for your private chat. Please remove “${matchedText}”.`,
+      `Share ${CONTACT_LABELS[kind]} only in your private chat. Please remove “${matchedText}”.`,
   },
   {
     findMatch: findObscenity,

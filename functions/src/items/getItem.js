@@ -27,8 +27,8 @@ function selectOrigin({ lat, lng }, viewer) {
   return viewer && getUserPoint(viewer);
 }
 
-function projectOwnRequest({ id, status, closeReason, threadId }) {
-  return { id, status, closeReason, threadId };
+function projectOwnRequest({ id, status, closeReason, threadId, note }) {
+  return { id, status, closeReason, threadId, note };
 }
 
 /** Returns an item by id or share slug. The distance is from `lat, lng`, or else from the profile. */

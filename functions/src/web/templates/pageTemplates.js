@@ -101,7 +101,7 @@ const POLICY_PAGE = `<% layout('@layout') %>
 
 const ERROR_PAGE = `<% layout('@layout') %>
 <section class="padded stack compact centered">
-  <svg class="illustration" viewBox="${BRAND_MARK.viewBox}" aria-hidden="true">${MARK_PATHS}</svg>
+  <div class="illustration"><svg viewBox="${BRAND_MARK.viewBox}" aria-hidden="true">${MARK_PATHS}</svg></div>
   <h1><%= it.title %></h1>
   <p class="secondary"><%= it.text %></p>
 </section>

@@ -67,4 +67,5 @@ header p { font-size: 0.8125rem; }
 
 footer nav { display: grid; grid-template-columns: 1fr 1fr; padding-top: 8px; border-top: 1px solid var(--border); }
 footer nav a { display: grid; place-items: center; min-height: 44px; font-size: 0.8125rem; }
+footer nav a:last-child:nth-child(odd) { grid-column: span 2; }
 `;
