@@ -1,6 +1,7 @@
 import { MAX_ALERT_COUNT } from '@porchling/functions/domain/limits';
 
 export const OFFLINE_MESSAGE = 'You’re offline. Reconnect to continue.';
+export const SUSPENDED_MESSAGE = 'Your account is suspended.';
 export const UNREACHABLE_MESSAGE =
   'We couldn’t reach Porchling. Check your connection and try again.';
 export const REFUSED_MESSAGE = 'That’s no longer available to you, so we’ve refreshed.';
@@ -37,7 +38,7 @@ export const ERROR_MESSAGES = {
   'photo-in-use': 'That photo is part of a listing. Edit the listing to remove it.',
   'photo-not-found': 'One of these photos has expired. Please remove it and add it again.',
   'photo-too-large': 'That photo is too large. Please choose a smaller one.',
-  'photo-unreadable': 'We couldn’t read that photo. Please try again or choose another.',
+  'photo-unreadable': 'We couldn’t read that photo. Please choose another.',
   'pickup-completed': 'This pickup has already happened.',
   'pickup-time-changed': 'The time has just changed. Take another look.',
   'pickup-time-passed': 'That time has already passed. Please pick a later one.',

@@ -11,7 +11,7 @@ export const ITEM_VARIANTS = {
     notice: {
       icon: 'paper-plane',
       tone: 'accent',
-      title: 'You asked for this',
+      title: 'Your request is in',
       message: 'We’ll let you know as soon as the giver chooses a family.',
     },
     actions: ['share', 'cancelRequest'],
@@ -34,7 +34,7 @@ export const ITEM_VARIANTS = {
       title: 'This one came to your family',
       message: 'When it’s outgrown, you can pass it on from My loop.',
     },
-    actions: ['openChat'],
+    actions: ['viewReceived', 'openChat'],
   },
   declined: {
     notice: {
@@ -84,7 +84,7 @@ export const ITEM_VARIANTS = {
       title: 'You promised this to a family',
       message: 'Share your pickup spot and mark the hand-over in the chat.',
     },
-    actions: ['openChat'],
+    actions: ['viewChosenRequest', 'openChat'],
     nextStepLabel: 'On its way to a new family',
   },
   ownGiven: {

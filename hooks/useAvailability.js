@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-import { ERROR_MESSAGES, OFFLINE_MESSAGE } from '../constants/errorMessages';
+import { OFFLINE_MESSAGE, SUSPENDED_MESSAGE } from '../constants/errorMessages';
 import { useProfile } from './useProfile';
 
 export function useIsOnline() {
@@ -20,5 +20,5 @@ export function useOfflineReason() {
 /** Like `useOfflineReason`, for giving, requesting and chatting, which a suspension also disables. */
 export function useDisabledReason() {
   const offlineReason = useOfflineReason();
-  return useIsSuspended() ? ERROR_MESSAGES['account-suspended'] : offlineReason;
+  return useIsSuspended() ? SUSPENDED_MESSAGE : offlineReason;
 }

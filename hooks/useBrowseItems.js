@@ -1,4 +1,6 @@
+import { MINUTE_MS } from '@porchling/functions/domain/durations';
 import { PAGE_SIZE } from '@porchling/functions/domain/limits';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 
 import { saveBrowseResult, useSavedResult } from '../stores/savedResultStore';
@@ -16,6 +18,19 @@ function useShortPageContinuation(query, items) {
   }, [shouldFetch, lastPage, fetchNextPage]);
 }
 
+/** A return from an item does not refresh, because new cards would move the grid. */
+function useRefreshOnTabPress({ dataUpdatedAt, refetch }) {
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      navigation.addListener('tabPress', () => {
+        const isStale = dataUpdatedAt > 0 && Date.now() - dataUpdatedAt >= MINUTE_MS;
+        if (isStale) refetch({ cancelRefetch: false });
+      }),
+    [dataUpdatedAt, navigation, refetch],
+  );
+}
+
 /**
  * Returns the paged `query` of `search`, and the `result` to show: `{ search, items, fetchedAt }`
  * or null. Until `search` has loaded, `result` is a saved one and `isSavedResult` is true.
@@ -27,6 +42,7 @@ export function useBrowseItems(search) {
   const isLoaded = Boolean(items) && (items.length > 0 || !hasNextPage);
   const savedResult = useSavedResult(search);
   useShortPageContinuation(query, items);
+  useRefreshOnTabPress(query);
 
   useEffect(() => {
     if (isLoaded) saveBrowseResult({ search, items: items.slice(0, PAGE_SIZE), fetchedAt });

@@ -33,6 +33,11 @@ export function usePagedCallableQuery(name, payload, options) {
   });
 }
 
+/** Starts a refresh of every query of the callables `names`, and does not wait for it. */
+export function invalidateCallableQueries(queryClient, names) {
+  for (const name of names) queryClient.invalidateQueries({ queryKey: [name] });
+}
+
 /**
  * Returns a mutation that calls `name` with its variables as the payload. A failure shows a toast
  * unless `meta.hasInlineError` is set. The queries named in `invalidatedQueries` are refreshed
@@ -43,11 +48,7 @@ export function useCallableMutation(name, { invalidatedQueries = [], ...options 
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (payload) => sendCall(name, payload),
-    onSettled() {
-      for (const queryName of invalidatedQueries) {
-        queryClient.invalidateQueries({ queryKey: [queryName] });
-      }
-    },
+    onSettled: () => invalidateCallableQueries(queryClient, invalidatedQueries),
     ...options,
   });
 }

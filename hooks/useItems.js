@@ -1,11 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { requestConfirmation } from '../stores/dialogStore';
 import { getSavedItems } from '../stores/savedResultStore';
 import { getErrorCode } from '../utils/errors';
 import { showToast } from '../utils/toasts';
 import { useBrowseOrigin } from './useBrowseOrigin';
-import { useCallableMutation, useCallableQuery } from './useCallable';
+import { invalidateCallableQueries, useCallableMutation, useCallableQuery } from './useCallable';
 import { useUserId } from './useSession';
 
 /** In order of preference: a card of `listOwnItems` also has the fields that only its owner sees. */
@@ -36,6 +37,13 @@ function useCachedItemCard(itemId) {
   return [...cachedCards, ...getSavedItems()].find((card) => card.id === itemId);
 }
 
+function useCardListInvalidation(isCardOutdated) {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    if (isCardOutdated) invalidateCallableQueries(queryClient, CARD_LIST_QUERIES);
+  }, [isCardOutdated, queryClient]);
+}
+
 /**
  * Like `useItem`, but `item` is the card from a cached list until `getItem` responds.
  * `isLoaded` is true once the data is the server's response to the current user.
@@ -51,6 +59,8 @@ export function useItemDetail({ itemId, slug }) {
   const isLoaded = query.isSuccess && !query.isPlaceholderData;
   const hasRequestState = Boolean(query.data) && !query.data.isForOtherUser;
   const isOwnRequestLoading = userId !== null && !hasRequestState && query.isFetching;
+  const hasOtherStatus = isLoaded && query.data.item.status !== cachedCard?.status;
+  useCardListInvalidation(Boolean(cachedCard) && (isNotFound || hasOtherStatus));
   return { query, isLoaded, isNotFound, isOwnRequestLoading, item: cachedCard, ...query.data };
 }
 
@@ -98,7 +108,7 @@ export function useWithdrawItem() {
       title: 'Withdraw this listing?',
       message: consequence,
       confirmLabel: 'Withdraw listing',
-      cancelLabel: 'Keep it',
+      cancelLabel: 'Keep listing',
       icon: 'archive-outline',
       isDestructive: true,
     });

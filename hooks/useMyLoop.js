@@ -1,11 +1,23 @@
 import { buildOwnRequestsQuery, buildReceivedItemsQuery } from '../services/myLoop';
+import { joinRowGroups } from '../utils/myLoopRows';
 import { useLiveList } from './useLiveData';
 import { useOwnListings } from './useOwnListings';
 import { useUnreadUpdates } from './useUpdates';
 
-/** Counts the loaded rows, which costs no further read. */
-function buildLiveSegment(query, rows) {
-  return { query, rows, count: rows?.length, isCountPartial: query.hasNextPage };
+/** Groups and counts only the loaded `rows`, which costs no further read. */
+function buildLiveSegment(query, rows, isPastRow = () => false) {
+  if (!rows) return { query };
+  const activeRows = rows.filter((row) => !isPastRow(row));
+  return {
+    query,
+    rows: joinRowGroups(activeRows, rows.filter(isPastRow)),
+    count: activeRows.length,
+    isCountPartial: query.hasNextPage && activeRows.length > 0,
+  };
+}
+
+function isPastRequest({ status, isReceived }) {
+  return status === 'chosen' ? isReceived : status !== 'pending';
 }
 
 function getItemIds(documents = []) {
@@ -29,7 +41,7 @@ export function useMyLoop() {
   }));
   return {
     giving: listings,
-    requests: buildLiveSegment(requestsQuery, requests),
+    requests: buildLiveSegment(requestsQuery, requests, isPastRequest),
     received: buildLiveSegment(receivedQuery, receivedQuery.data),
   };
 }

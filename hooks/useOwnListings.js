@@ -2,24 +2,22 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
+import { joinRowGroups, sortListingsByPriority } from '../utils/myLoopRows';
 import { usePagedCallableQuery } from './useCallable';
 
 const QUERY_OPTIONS = { meta: { isPersisted: true } };
 
-function getItems(query) {
-  return query.data.pages.flatMap((page) => page.items);
-}
-
 function buildRows(activeQuery, pastQuery) {
-  const activeItems = getItems(activeQuery);
+  // Each page is sorted by itself, so that loading one moves no visible row.
+  const activeItems = activeQuery.data.pages.flatMap((page) => sortListingsByPriority(page.items));
   if (activeQuery.hasNextPage) return activeItems;
 
   // A listing that changes group is in both until each query has refetched.
   const activeIds = new Set(activeItems.map((item) => item.id));
-  const pastItems = getItems(pastQuery)
-    .filter((item) => !activeIds.has(item.id))
-    .map((item, index) => (index === 0 ? { ...item, isFirstPastItem: true } : item));
-  return [...activeItems, ...pastItems];
+  const pastItems = pastQuery.data.pages
+    .flatMap((page) => page.items)
+    .filter((item) => !activeIds.has(item.id));
+  return joinRowGroups(activeItems, pastItems);
 }
 
 /**

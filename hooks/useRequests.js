@@ -15,8 +15,14 @@ export function useCreateRequest({ onSuccess }) {
   return useCallableMutation('createRequest', {
     invalidatedQueries: ['getItem'],
     meta: { hasInlineError: true },
-    onSuccess({ requestId }, { itemId }) {
-      const ownRequest = { id: requestId, status: 'pending', closeReason: null, threadId: null };
+    onSuccess({ requestId }, { itemId, note }) {
+      const ownRequest = {
+        id: requestId,
+        status: 'pending',
+        closeReason: null,
+        threadId: null,
+        note,
+      };
       updateCachedItem(
         ({ item }) => item.id === itemId,
         () => ({ ownRequest }),

@@ -9,6 +9,7 @@ import { getErrorCode } from '../utils/errors';
 import { setSubmissionError } from '../utils/formErrors';
 import { resetUploads } from '../utils/listingDraft';
 import { showErrorToast, showToast } from '../utils/toasts';
+import { invalidateCallableQueries } from './useCallable';
 import { ITEM_QUERIES, useUpdateCachedItem } from './useItems';
 
 /**
@@ -71,9 +72,7 @@ export function useSubmitListing({ params, draft, form, waitForPhotoUrls }) {
     onSuccess: finishSubmission,
     onError: (error) =>
       navigation.isFocused() ? setSubmissionError(form, error) : showErrorToast(error),
-    onSettled() {
-      for (const name of ITEM_QUERIES) queryClient.invalidateQueries({ queryKey: [name] });
-    },
+    onSettled: () => invalidateCallableQueries(queryClient, ITEM_QUERIES),
   });
 
   const submitForm = form.handleSubmit((details) => {

@@ -33,9 +33,18 @@ export function useThread(threadId) {
   return { ...query, data: document && projectThread(document, userId) };
 }
 
-/** Counts the unread threads of the first page only, which bounds the reads. */
+/** Returns the first page of threads, which bounds the reads. */
+function useLatestThreads() {
+  return useProjectedThreads('latestThreads', buildThreadsQuery).data ?? [];
+}
+
+/** Returns the user's pickup address from the latest thread that still holds one, or undefined. */
+export function useLatestOwnPickupSpot() {
+  return useLatestThreads().find(({ isGiver, pickupSpot }) => isGiver && pickupSpot)?.pickupSpot;
+}
+
 export function useUnreadThreadCount() {
-  const { data: threads = [] } = useProjectedThreads('latestThreads', buildThreadsQuery);
+  const threads = useLatestThreads();
   const getReadAt = useReadMarkers(threads.map(({ id }) => id));
   return threads.filter((thread) => isThreadUnread(thread, getReadAt(thread.id))).length;
 }

@@ -4,6 +4,7 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import { buildUpdatesQuery } from '../services/updates';
 import { filterVisibleUpdates, getOutdatedQueryNames, getUpdateRoute } from '../utils/updates';
+import { invalidateCallableQueries } from './useCallable';
 import { useLiveList } from './useLiveData';
 import { useReadMarker } from './useReadMarkers';
 
@@ -63,9 +64,7 @@ export function useUpdateInvalidation() {
     const previousUpdates = previousUpdatesRef.current;
     previousUpdatesRef.current = updates;
     if (!updates || !previousUpdates) return;
-    for (const queryName of getOutdatedQueryNames(updates, previousUpdates)) {
-      queryClient.invalidateQueries({ queryKey: [queryName] });
-    }
+    invalidateCallableQueries(queryClient, getOutdatedQueryNames(updates, previousUpdates));
   }, [queryClient, updates]);
 }
 

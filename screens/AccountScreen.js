@@ -4,6 +4,7 @@ import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/feedback/EmptyState';
 import { GuestPrompt } from '../components/feedback/GuestPrompt';
 import { QueryFallback } from '../components/feedback/QueryFallback';
+import { SkeletonFamilyCards } from '../components/feedback/SkeletonBlock';
 import { GradientHeader } from '../components/layout/GradientHeader';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { ScrollBody } from '../components/layout/ScrollBody';
@@ -30,7 +31,10 @@ export function AccountScreen({ navigation }) {
         />
       );
     }
-    if (!profile) return <QueryFallback query={profileQuery} />;
+    if (!profile)
+      return (
+        <QueryFallback query={profileQuery} skeleton={<SkeletonFamilyCards cardCount={1} />} />
+      );
     if (profile.status !== 'deleting') return <MemberSettings profile={profile} />;
     return (
       <EmptyState

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ThemedText } from '../components/common/ThemedText';
 import { Banner } from '../components/feedback/Banner';
+import { StatusBanner } from '../components/feedback/StatusBanner';
 import { ItemDetailFallback } from '../components/items/ItemDetailFallback';
 import { ItemDetailLayout } from '../components/items/ItemDetailLayout';
 import { ItemFooter } from '../components/items/ItemFooter';
@@ -67,7 +68,14 @@ function ItemDetail({ itemId, slug }) {
         />
       }
     >
-      {notice && <Banner {...notice} />}
+      <StatusBanner offlineMessage="You’re offline. The latest details will load when you reconnect." />
+      {notice && (
+        <Banner {...notice}>
+          {variantName === 'pending' && (
+            <ThemedText variant="caption">You wrote: “{ownRequest.note}”</ThemedText>
+          )}
+        </Banner>
+      )}
       <ItemHeading item={item} />
       {item.isOwn && <OwnerActions item={item} />}
       {Boolean(item.description) && <ThemedText selectable>{item.description}</ThemedText>}

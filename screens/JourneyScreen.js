@@ -5,11 +5,12 @@ import { PhotoThumbnail } from '../components/common/Photo';
 import { CenteredMessage } from '../components/feedback/EmptyState';
 import { Illustration } from '../components/feedback/Illustration';
 import { QueryFallback } from '../components/feedback/QueryFallback';
+import { SkeletonBlock } from '../components/feedback/SkeletonBlock';
 import { JourneySkeleton, JourneyTimeline } from '../components/journeys/JourneyTimeline';
 import { GradientHeader } from '../components/layout/GradientHeader';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { ScrollBody } from '../components/layout/ScrollBody';
-import { SPACING } from '../constants/theme';
+import { RADII, SPACING } from '../constants/theme';
 import { useJourney } from '../hooks/useJourney';
 import { formatCount } from '../utils/labels';
 
@@ -31,6 +32,16 @@ function JourneySummary({ homeCount, photoUrl }) {
   );
 }
 
+function SummarySkeleton() {
+  return (
+    <Column gap="lg" style={styles.summary}>
+      <SkeletonBlock width={IMAGE_SIZE} height={IMAGE_SIZE} borderRadius={RADII.field} />
+      <SkeletonBlock width="55%" height={SPACING.xl} />
+      <SkeletonBlock width="75%" />
+    </Column>
+  );
+}
+
 export function JourneyScreen({ route }) {
   const { journeyId, title, photoUrl } = route.params;
   const query = useJourney(journeyId);
@@ -46,7 +57,10 @@ export function JourneyScreen({ route }) {
             <JourneyTimeline journey={journey} />
           </>
         ) : (
-          <QueryFallback query={query} skeleton={<JourneySkeleton />} />
+          <QueryFallback
+            query={query}
+            skeleton={<JourneySkeleton header={<SummarySkeleton />} />}
+          />
         )}
       </ScrollBody>
     </ScreenFrame>

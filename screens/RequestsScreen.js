@@ -1,6 +1,7 @@
 import { Button } from '../components/common/Button';
 import { ThemedText } from '../components/common/ThemedText';
 import { EmptyState } from '../components/feedback/EmptyState';
+import { SkeletonFamilyCards } from '../components/feedback/SkeletonBlock';
 import { StatusBanner } from '../components/feedback/StatusBanner';
 import { OpenChatButton } from '../components/items/OpenChatButton';
 import { ShareLinkButton } from '../components/items/ShareLinkButton';
@@ -55,7 +56,7 @@ export function RequestsScreen({ navigation, route }) {
   const refreshProps = usePullToRefresh(query);
   const disabledReason = useDisabledReason();
   const choice = useChooseRecipient({
-    onChosen: ({ threadId }) => navigation.replace('Thread', { threadId, isNew: true }),
+    onChosen: ({ threadId }) => navigation.replace('Thread', { threadId }),
   });
 
   function renderRequest({ item: request }) {
@@ -94,6 +95,7 @@ export function RequestsScreen({ navigation, route }) {
         rows={requests}
         renderItem={renderRequest}
         header={header}
+        skeleton={<SkeletonFamilyCards cardCount={3} />}
         emptyState={
           <NoRequests item={item} onOpenItem={() => navigation.popTo('ItemDetail', { itemId })} />
         }

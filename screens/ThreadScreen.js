@@ -11,7 +11,7 @@ import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { useReservationActions } from '../hooks/usePickups';
 import { useMarkThreadRead, useThread } from '../hooks/useThreads';
 
-function LoadedThread({ thread, isNew }) {
+function LoadedThread({ thread }) {
   const reservationActions = useReservationActions(thread);
   const [sheetName, setSheetName] = useState(null);
   const { cancelPickup, handOverResult, clearHandOverResult } = reservationActions;
@@ -24,7 +24,6 @@ function LoadedThread({ thread, isNew }) {
       <ThreadItemCard thread={thread} reservationActions={reservationActions} />
       <Conversation
         thread={thread}
-        isNew={isNew}
         reservationActions={reservationActions}
         onOpenSheet={setSheetName}
       />
@@ -48,12 +47,11 @@ function LoadedThread({ thread, isNew }) {
 }
 
 export function ThreadScreen({ route }) {
-  const { threadId, isNew = false } = route.params;
+  const { threadId } = route.params;
   const threadQuery = useThread(threadId);
 
   // A tapped push can change `threadId` on a mounted screen, and the key resets its state.
-  if (threadQuery.data)
-    return <LoadedThread key={threadId} thread={threadQuery.data} isNew={isNew} />;
+  if (threadQuery.data) return <LoadedThread key={threadId} thread={threadQuery.data} />;
   return (
     <ScreenFrame>
       <GradientHeader exitType="back" title="Chat" />

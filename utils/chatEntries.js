@@ -21,7 +21,9 @@ function createSystemEntry(type, createdAt) {
  */
 export function buildChatEntries(thread, messages, { hasNextPage }) {
   const entries = messages.map(convertMessage);
-  if (!hasNextPage) entries.push(createSystemEntry('start', thread.createdAt));
+  const isNewChat =
+    thread.stage === 'reserved' && messages.length === 0 && !thread.hasPickupDetails;
+  if (!hasNextPage) entries.push({ ...createSystemEntry('start', thread.createdAt), isNewChat });
   if (!thread.hasPickupDetails) return entries;
 
   const pickupIndex = entries.findIndex((entry) => entry.createdAt <= thread.pickupUpdatedAt);

@@ -61,6 +61,12 @@ export function resolveDraft(draft) {
   return { values: { ...fields, ageRange, safetyAck }, suggestions, checklist, uncheckedCount };
 }
 
+/** Returns "suggestion" or "default" for a value that the user has not entered, else null. */
+export function getValueSource({ defaults, edits, suggestions, values }, name) {
+  if (name in suggestions) return 'suggestion';
+  return !(name in edits) && values[name] === defaults[name] ? 'default' : null;
+}
+
 /** Merges `changes` into `draft`, and clears `checkedIds` if the category or checklist changes. */
 function applyDraftChanges(draft, changes) {
   const nextDraft = { ...draft, ...changes };

@@ -23,6 +23,24 @@ const CLOSED_REQUEST_DESCRIPTIONS = {
   cancelledByRequester: { caption: 'You cancelled this request' },
 };
 
+/** Returns one list of rows, in which the first of `pastRows` has `isFirstPastItem`. */
+export function joinRowGroups(activeRows, pastRows) {
+  const markedRows = pastRows.map((row, index) =>
+    index === 0 ? { ...row, isFirstPastItem: true } : row,
+  );
+  return [...activeRows, ...markedRows];
+}
+
+function getListingPriority({ status, pendingRequestCount }) {
+  if (pendingRequestCount > 0) return 2;
+  return status === 'reserved' ? 1 : 0;
+}
+
+/** Returns `items` with those that have requests first, then the reserved ones. */
+export function sortListingsByPriority(items) {
+  return [...items].sort((first, second) => getListingPriority(second) - getListingPriority(first));
+}
+
 function buildItemRoute(itemId) {
   return { name: 'ItemDetail', params: { itemId } };
 }

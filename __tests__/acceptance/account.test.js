@@ -130,7 +130,7 @@ describe('the Profile tab', () => {
     const { settings } = await renderApp();
     Linking.openURL.mockRejectedValueOnce(new Error('no handler for "mailto"'));
     await openTab('Profile');
-    await pressControl('Contact support');
+    await pressControl('Help and support');
 
     await pressControl('Email us');
 

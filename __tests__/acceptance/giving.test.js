@@ -92,4 +92,15 @@ describe('fast listing', () => {
     const keptFields = { category: 'clothes', ageRange: '6X', condition: 'fair' };
     expect(await postDraft(member)).toMatchObject([keptFields, keptFields]);
   });
+
+  test('"List another" marks the category and age that it kept', async () => {
+    const { member } = await renderGiveScreen();
+    await pressControl('Camera');
+    await typeText('Title', 'Picture books');
+    await postDraft(member);
+
+    await pressControl('List another');
+
+    expect(await screen.findAllByText('Same as last')).toHaveLength(2);
+  });
 });

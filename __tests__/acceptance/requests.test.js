@@ -54,7 +54,7 @@ describe('Request sheet', () => {
 
     await pressControl('Send');
 
-    await expectText('You asked for this');
+    await expectText('Your request is in');
     const { requests } = await giver.callFunction('listItemRequests', { itemId: item.id });
     expect(requests).toMatchObject([{ firstName: 'Ana', note: NOTE, availability: ['tomorrow'] }]);
   });

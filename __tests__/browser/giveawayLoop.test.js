@@ -6,6 +6,7 @@ import {
   fillField,
   launchBrowser,
   openPreview,
+  openSignedInPreview,
   pickPhotos,
   pressControl,
 } from '../../dev/preview/previewBrowser.mjs';
@@ -125,3 +126,14 @@ test(
   },
   6 * MINUTE_MS,
 );
+
+test('a tap right after a dialog opens does not press its button', async () => {
+  const { page } = await openSignedInPreview(browser, 'maya@example.com', { isAlwaysOnline: true });
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
+  await page.getByRole('button', { name: 'Sign out', exact: true }).dispatchEvent('click');
+  const confirmButton = page.getByRole('button', { name: 'Yes, sign out' });
+
+  await confirmButton.click({ force: true });
+
+  expect(await confirmButton.isVisible()).toBe(true);
+});

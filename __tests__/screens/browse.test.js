@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@porchling/functions/domain/durations';
 import { PAGE_SIZE } from '@porchling/functions/domain/limits';
 import NetInfo from '@react-native-community/netinfo';
 import { FlashList } from '@shopify/flash-list';
@@ -7,7 +8,7 @@ import { Linking, RefreshControl } from 'react-native';
 
 import * as photoModule from '../../components/common/Photo';
 import { createFakeLocationProvider } from '../../dev/adapters/fakeLocationProvider';
-import { createMember, getTestPoint } from '../support/appScenarios';
+import { createMember, getTestPoint, postItem } from '../support/appScenarios';
 import { dragRadius, postNearbyItems } from '../support/browseActions';
 import { spyOnCallable } from '../support/callableInterception';
 import { renderApp, restartApp } from '../support/renderApp';
@@ -301,4 +302,17 @@ describe('the origin', () => {
     await expectText('Toy drum');
     expect(screen.getByText('Elm Park')).toBeOnTheScreen();
   });
+});
+
+test('pressing the Browse tab refreshes a result that is over a minute old', async () => {
+  await renderApp();
+  await expectText(/^Nothing nearby yet/);
+  const item = await postItem(await createMember());
+  await openTab('Profile');
+
+  const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + MINUTE_MS);
+  fireEvent.press(screen.getByRole('tab', { name: 'Browse' }));
+  dateSpy.mockRestore();
+
+  await expectText(item.title);
 });

@@ -1,20 +1,32 @@
 import { PAGE_SIZE } from '@porchling/functions/domain/limits';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { disableNetwork, enableNetwork, getDocsFromServer } from 'firebase/firestore';
 
-import { ERROR_MESSAGES, REFUSED_MESSAGE } from '../../constants/errorMessages';
+import { REFUSED_MESSAGE, SUSPENDED_MESSAGE } from '../../constants/errorMessages';
 import { buildMessagesQuery } from '../../services/messages';
 import { LISTENER_TIMEOUT_MS } from '../../services/sharedSubscription';
 import { addOutboxMessage, getOutboxMessages } from '../../stores/outboxStore';
 import {
+  createMember,
   createModerator,
   createReservation,
   fileReport,
+  postItem,
+  reserveItem,
   setUserFields,
 } from '../support/appScenarios';
 import { layOutChat, openChat, renderChat } from '../support/chatActions';
 import { renderApp, restartApp, setOnline } from '../support/renderApp';
-import { expectText, openTab, pressControl, typeText } from '../support/userActions';
+import {
+  expectText,
+  expectTextRemoved,
+  openTab,
+  pressControl,
+  typeText,
+} from '../support/userActions';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 async function sendMessage(text) {
   await typeText('Message', text);
@@ -146,7 +158,7 @@ describe('sending', () => {
     await enableNetwork(firebase.db);
 
     await expectText(REFUSED_MESSAGE);
-    await expectText(ERROR_MESSAGES['account-suspended']);
+    await expectText(SUSPENDED_MESSAGE);
     expect(await screen.findByDisplayValue('See you soon')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
@@ -162,16 +174,41 @@ describe('sending', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
-  test('the pickup shortcuts are disabled offline, with the reason as their hint', async () => {
+  test('the shortcuts that send something are not offered offline', async () => {
     const { giver, recipient } = await createReservation();
     await renderChat(giver, recipient);
 
     await setOnline(false);
 
-    for (const name of ['Share pickup spot', 'Suggest a time']) {
-      const shortcut = await screen.findByRole('button', { name, disabled: true });
-      expect(shortcut).toHaveProp('accessibilityHint', 'You’re offline. Reconnect to continue.');
+    for (const label of ['Share pickup spot', 'Suggest a time', 'Running late']) {
+      await expectTextRemoved(label);
     }
+  });
+
+  test('the pickup spot form offers the address from another chat', async () => {
+    const { giver, threadId } = await createReservation();
+    await giver.callFunction('sharePickupSpot', { threadId, address: '123 Example Street' });
+    const recipient = await createMember({ firstName: 'Ana' });
+    await reserveItem({ giver, recipient, item: await postItem(giver) });
+    await renderChat(giver, recipient);
+
+    await pressControl('Share pickup spot');
+    await pressControl('Use 123 Example Street');
+
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('123 Example Street');
+  });
+
+  test('the pickup spot form does not offer another family’s address', async () => {
+    const { giver: otherGiver, recipient: giver, threadId } = await createReservation();
+    await otherGiver.callFunction('sharePickupSpot', { threadId, address: '123 Example Street' });
+    const recipient = await createMember({ firstName: 'Ana' });
+    await reserveItem({ giver, recipient, item: await postItem(giver) });
+    await renderChat(giver, recipient);
+
+    await pressControl('Share pickup spot');
+
+    await expectText('Address');
+    expect(screen.queryByText('Use 123 Example Street')).not.toBeOnTheScreen();
   });
 
   test('a message over 2,000 characters is kept but cannot be sent', async () => {
@@ -231,6 +268,7 @@ describe('received messages', () => {
       await renderChat(recipient, giver);
 
       fireEvent(await screen.findByLabelText(/^Maya: Hurry up/), eventName);
+      await pressControl('Report this message');
       await expectText('“Hurry up”');
       await pressControl('Unkind or threatening', 'radio');
       await pressControl('Send report');
@@ -285,4 +323,26 @@ describe('a closed chat', () => {
       screen.queryByText(CANCELLED_TEXT, { includeHiddenElements: true }),
     ).not.toBeOnTheScreen();
   });
+});
+
+test('a received message is copied through a long press', async () => {
+  const { giver, recipient, threadId } = await createReservation();
+  await giver.sendMessage(threadId, '503-555-0142');
+  await renderChat(recipient, giver);
+
+  fireEvent(await screen.findByLabelText(/^Maya: 503/), 'longPress');
+  await pressControl('Copy text');
+
+  await expectText('Copied');
+  expect(setStringAsync).toHaveBeenCalledWith('503-555-0142');
+});
+
+test('the chosen family is congratulated until the first message', async () => {
+  const { giver, recipient } = await createReservation();
+  await renderChat(recipient, giver);
+  await expectText('It’s yours!');
+
+  await sendMessage('Thank you!');
+
+  await expectTextRemoved('It’s yours!');
 });

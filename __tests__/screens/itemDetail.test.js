@@ -50,7 +50,7 @@ test('a member who already asked is not offered Request before getItem responds'
   await expectText(item.description);
   expect(screen.queryByText('Request')).not.toBeOnTheScreen();
   releaseResponse();
-  await expectText('You asked for this');
+  await expectText('Your request is in');
 });
 
 test('Request stays offered while the item is fetched again for a new origin', async () => {
@@ -157,6 +157,42 @@ test('a tapped journey push shows the journey up to its latest recipient', async
 
   await expectText('Loved by 2 families');
   await expectText('Now loved in a new home');
+});
+
+test('a requester can read their pending note', async () => {
+  const { item, requests } = await createItemWithRequests();
+
+  await launchAtItem(item, { member: requests[0].requester });
+
+  await expectText('You wrote: “Our daughter would love this.”');
+});
+
+test('the giver can read the chosen family’s note', async () => {
+  const { item, giver } = await createReservation();
+  await launchAtItem(item, { member: giver });
+
+  await pressControl('Their note');
+
+  await expectText('Our daughter would love this.');
+});
+
+test.each([
+  ['withdrawn', ({ giver, item }) => giver.callFunction('withdrawItem', { itemId: item.id })],
+  [
+    'hidden by a block',
+    ({ giver, member }) => giver.callFunction('blockUser', { userId: member.id }),
+  ],
+])('a card leaves Browse once its item turns out to be %s', async (_, removeItem) => {
+  const { giver, item } = await createItemWithRequests({ requestCount: 0 });
+  const member = await createMember();
+  await renderApp({ member });
+  await expectText(item.title);
+  await removeItem({ giver, item, member });
+
+  await pressControl(/^Big cuddly bear/);
+  await pressControl('See what’s nearby');
+
+  await expectText(/^Nothing nearby yet/);
 });
 
 describe('a gallery photo', () => {

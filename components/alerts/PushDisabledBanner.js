@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { Linking } from 'react-native';
 
 import { useProfile } from '../../hooks/useProfile';
 import { usePushPermission } from '../../hooks/usePushNotifications';
 import { Banner } from '../feedback/Banner';
-import { BannerActions } from '../feedback/BannerActions';
+import { BannerActions, OPEN_SETTINGS_ACTION } from '../feedback/BannerActions';
 
 /** Says that matches send no push, because of the system permission or the member's setting. */
 export function PushDisabledBanner() {
@@ -14,7 +13,7 @@ export function PushDisabledBanner() {
   if (!isPermissionDenied && !isSettingOff) return null;
 
   const action = isPermissionDenied
-    ? { label: 'Open Settings', onPress: () => Linking.openSettings() }
+    ? OPEN_SETTINGS_ACTION
     : { label: 'Open Profile', onPress: () => navigation.popTo('Tabs', { screen: 'Profile' }) };
   return (
     <Banner

@@ -21,7 +21,7 @@ function NoMatchState({ search, isCompact }) {
     <EmptyState
       illustration={!isCompact && 'magnifyingGlass'}
       title="No matches yet"
-      message={isCompact && suggestedQuery ? null : message}
+      message={message}
     >
       {suggestedQuery && (
         <Button
@@ -30,7 +30,7 @@ function NoMatchState({ search, isCompact }) {
         />
       )}
       <SaveAlertButton variant={suggestedQuery ? 'tinted' : 'filled'} />
-      <Button label="Clear filters" variant="outlined" onPress={clearBrowseFilters} />
+      <Button label="Show all items" variant="outlined" onPress={clearBrowseFilters} />
     </EmptyState>
   );
 }
@@ -45,14 +45,12 @@ function EmptyAreaState({ search, isCompact }) {
       <Card>
         <BrowseRadiusSlider />
       </Card>
-      {!isCompact && (
-        <Button
-          label="Give the first item"
-          variant="outlined"
-          disabledReason={disabledReason}
-          onPress={() => openGive()}
-        />
-      )}
+      <Button
+        label="Give the first item"
+        variant="outlined"
+        disabledReason={disabledReason}
+        onPress={() => openGive()}
+      />
     </EmptyState>
   );
 }

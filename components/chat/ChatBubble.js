@@ -10,7 +10,7 @@ import { Icon } from '../common/Icon';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'report', label: 'Report this message' }];
+const ACCESSIBILITY_ACTIONS = [{ name: 'openActions', label: 'Copy or report' }];
 
 const SCAM_NOTICES = {
   money: 'Everything on Porchling is free, so never send money.',
@@ -37,7 +37,7 @@ export function SentBubble({ message }) {
   );
 }
 
-export function ReceivedBubble({ message, senderName, onReport }) {
+export function ReceivedBubble({ message, senderName, onOpenActions }) {
   const styles = useStyles();
   const scamSignal = useMemo(() => findScamSignal(message.text), [message.text]);
   const timeLabel = formatClockTime(message.createdAt);
@@ -47,8 +47,8 @@ export function ReceivedBubble({ message, senderName, onReport }) {
         role="article"
         label={`${senderName}: ${message.text}, ${timeLabel}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={onReport}
-        onLongPress={onReport}
+        onAccessibilityAction={onOpenActions}
+        onLongPress={onOpenActions}
         style={[styles.bubble, styles.receivedBubble]}
       >
         <ThemedText>{message.text}</ThemedText>

@@ -36,10 +36,10 @@ export function ChatComposer({ thread, onOpenSheet, onSend }) {
 
   return (
     <FooterBar>
-      <StatusBanner offlineMessage="You’re offline. Reconnect to send." />
+      <StatusBanner isCompact offlineMessage="You’re offline. Reconnect to send." />
       <ShortcutChips
         thread={thread}
-        disabledReason={disabledReason}
+        canSend={!disabledReason}
         onOpenSheet={onOpenSheet}
         onSend={onSend}
       />
@@ -54,7 +54,7 @@ export function ChatComposer({ thread, onOpenSheet, onSend }) {
           selectionColor={colors.accent}
           value={draft.text}
           onChangeText={draft.setText}
-          style={styles.input}
+          style={[styles.input, isTooLong && styles.invalidInput]}
         />
         <IconButton
           icon="arrow-up"
@@ -65,7 +65,9 @@ export function ChatComposer({ thread, onOpenSheet, onSend }) {
           onPress={sendDraft}
         />
       </Row>
-      <FieldError message={isTooLong && error?.issues[0].message} />
+      <FieldError
+        message={isTooLong && error && `${error.issues[0].message} This has ${draft.text.length}.`}
+      />
     </FooterBar>
   );
 }
@@ -85,4 +87,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     color: colors.text,
     fontSize: TYPOGRAPHY.body.fontSize,
   },
+  invalidInput: { borderColor: colors.danger },
 }));

@@ -1,7 +1,7 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { openReportSheet } from '../../stores/reportStore';
 import { formatDay } from '../../utils/dateFormatting';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { joinDetails } from '../../utils/labels';
@@ -10,6 +10,7 @@ import { Card } from '../common/Card';
 import { ThemedText } from '../common/ThemedText';
 import { Celebration } from '../feedback/Celebration';
 import { ReceivedBubble, SentBubble } from './ChatBubble';
+import { MessageActionSheet } from './MessageActionSheet';
 import { PickupDetails } from './PickupDetails';
 
 /** The line above the first `entry` of each day. */
@@ -21,49 +22,53 @@ export function DayLabel({ entry, thread }) {
   );
 }
 
-function ChatStart({ thread, isNew }) {
-  if (thread.stage !== 'reserved' || thread.lastMessage || thread.hasPickupDetails) return null;
-  const hint = thread.isGiver
-    ? 'Say hello, then share your pickup spot and a time.'
-    : 'Say hello, and suggest a time that suits you.';
-
-  if (isNew) {
-    const title = thread.isGiver ? `It’s going to ${thread.otherFamily.firstName}!` : 'It’s yours!';
-    return (
-      <View style={styles.celebration}>
-        <Celebration illustration="wrappedGift" title={title} message={hint} />
-      </View>
-    );
-  }
+/** Fills a new chat until it has a message or a pickup detail. */
+function ChatStart({ thread: { isGiver, otherFamily } }) {
   return (
-    <ThemedText color="secondaryText" align="center">
-      {hint}
-    </ThemedText>
+    <View style={styles.celebration}>
+      <Celebration
+        illustration="wrappedGift"
+        title={isGiver ? `It’s going to ${otherFamily.firstName}!` : 'It’s yours!'}
+        message={
+          isGiver
+            ? 'Say hello, then share your pickup spot and a time.'
+            : 'Say hello, and suggest a time that suits you.'
+        }
+      />
+    </View>
   );
 }
 
 function ChatMessage({ message, thread }) {
-  const { id: userId, firstName } = thread.otherFamily;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (message.user._id === thread.userId) return <SentBubble message={message} />;
 
-  function reportMessage() {
+  function openSheet() {
     playSelectionHaptic();
-    openReportSheet({
-      targetType: 'message',
-      targetId: message._id,
-      threadId: thread.id,
-      messageText: message.text,
-      userId,
-      firstName,
-    });
+    setIsSheetOpen(true);
   }
 
-  return <ReceivedBubble message={message} senderName={firstName} onReport={reportMessage} />;
+  return (
+    <>
+      <ReceivedBubble
+        message={message}
+        senderName={thread.otherFamily.firstName}
+        onOpenActions={openSheet}
+      />
+      {isSheetOpen && (
+        <MessageActionSheet
+          message={message}
+          thread={thread}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
 }
 
 /** One row from `buildChatEntries`. */
-export function ChatEntry({ entry, thread, isNew, onOpenSheet }) {
-  if (entry.type === 'start') return <ChatStart thread={thread} isNew={isNew} />;
+export function ChatEntry({ entry, thread, onOpenSheet }) {
+  if (entry.type === 'start') return entry.isNewChat ? <ChatStart thread={thread} /> : null;
   if (entry.type === 'pickup') {
     return (
       <Card style={styles.entry}>

@@ -52,7 +52,7 @@ export function ClosedThreadFooter({ thread }) {
           Not sent: {draft.text}
         </ThemedText>
       )}
-      <StatusBanner />
+      <StatusBanner isCompact />
       <Banner icon="information-circle-outline" tone="accent" message={message} />
       <NextStepButton thread={thread} />
     </FooterBar>

@@ -8,6 +8,9 @@ import { useMessages, useSendMessage } from '../../hooks/useMessages';
 import { buildChatEntries } from '../../utils/chatEntries';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { RetryBanner } from '../feedback/RetryBanner';
+import { StatusBanner } from '../feedback/StatusBanner';
+import { ScrollBody } from '../layout/ScrollBody';
 import { ChatComposer } from './ChatComposer';
 import { ChatEntry, DayLabel } from './ChatEntry';
 import { ClosedThreadFooter } from './ClosedThreadFooter';
@@ -18,7 +21,7 @@ import { ThreadFallback } from './ThreadFallback';
 disableMaintenanceNotice();
 
 /** The messages of `thread` and the composer under them. */
-export function Conversation({ thread, isNew, reservationActions, onOpenSheet }) {
+export function Conversation({ thread, reservationActions, onOpenSheet }) {
   const messagesQuery = useMessages(thread.id);
   const sendMessage = useSendMessage(thread.id);
   const isOnline = useIsOnline();
@@ -26,16 +29,20 @@ export function Conversation({ thread, isNew, reservationActions, onOpenSheet })
   const { data: messages, hasNextPage, fetchNextPage } = messagesQuery;
 
   if (!messages) {
-    // The chat list has loaded the thread, so its pickup details need no connection.
     const hasFailed = !isOnline || Boolean(messagesQuery.error);
+    if (!hasFailed || !thread.hasPickupDetails) return <ThreadFallback query={messagesQuery} />;
+    // The chat list has loaded the thread, so its pickup details need no connection.
     return (
-      <ThreadFallback query={messagesQuery}>
-        {hasFailed && thread.hasPickupDetails && (
-          <Card>
-            <PickupDetails thread={thread} onOpenSheet={onOpenSheet} />
-          </Card>
+      <ScrollBody>
+        {isOnline ? (
+          <RetryBanner query={messagesQuery} />
+        ) : (
+          <StatusBanner offlineMessage="You’re offline. Messages will load when you reconnect." />
         )}
-      </ThreadFallback>
+        <Card>
+          <PickupDetails thread={thread} onOpenSheet={onOpenSheet} />
+        </Card>
+      </ScrollBody>
     );
   }
 
@@ -71,7 +78,7 @@ export function Conversation({ thread, isNew, reservationActions, onOpenSheet })
       )}
       renderDay={({ currentMessage }) => <DayLabel entry={currentMessage} thread={thread} />}
       renderMessage={({ currentMessage }) => (
-        <ChatEntry entry={currentMessage} thread={thread} isNew={isNew} onOpenSheet={onOpenSheet} />
+        <ChatEntry entry={currentMessage} thread={thread} onOpenSheet={onOpenSheet} />
       )}
       renderFooter={() => (
         <NextStepCard

@@ -36,7 +36,7 @@ function GiverPrompt({ thread, reservationActions, onOpenSheet }) {
   const { markHandedOver, chooseAnotherFamily, isPending } = reservationActions;
   const buttonProps = { isCompact: true, disabled: isPending, disabledReason: useDisabledReason() };
   const handOverButton = (
-    <Button label="It’s handed over" onPress={markHandedOver} {...buttonProps} />
+    <Button label="Mark handed over" onPress={markHandedOver} {...buttonProps} />
   );
 
   if (thread.stage === 'completed') {

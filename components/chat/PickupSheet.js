@@ -5,8 +5,11 @@ import { PickupTimeForm } from './PickupTimeForm';
 
 const SHEET_HEADINGS = {
   details: { title: 'Pickup details' },
-  spot: { title: 'Where’s the pickup?', subtitle: 'We erase it once you’ve both confirmed.' },
-  time: { title: 'When suits you?', subtitle: 'Once agreed, we’ll remind you an hour before.' },
+  spot: {
+    title: 'Where’s the pickup?',
+    subtitle: 'We erase it after you both confirm the hand-over.',
+  },
+  time: { title: 'What time works?', subtitle: 'Once agreed, we’ll remind you an hour before.' },
 };
 
 /** `name` is "details", "spot" or "time". */

@@ -1,17 +1,31 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { TEXT_LIMITS } from '@porchling/functions/domain/limits';
 import { pickupSpotSchema } from '@porchling/functions/domain/pickupSchema';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { useDisabledReason, useOfflineReason } from '../../hooks/useAvailability';
 import { useRemovePickupSpot, useSharePickupSpot } from '../../hooks/usePickups';
+import { useLatestOwnPickupSpot } from '../../hooks/useThreads';
 import { getTextDraft, saveTextDraft } from '../../stores/textDraftStore';
 import { setSubmissionError } from '../../utils/formErrors';
 import { Button } from '../common/Button';
+import { Chip, ChipGroup } from '../common/Chip';
 import { PrivacyNote } from '../common/PrivacyNote';
 import { ErrorBanner } from '../feedback/Banner';
 import { StatusBanner } from '../feedback/StatusBanner';
 import { FormTextField } from '../forms/FormTextField';
+
+/** While the address is empty, offers the one that the user shared last. */
+function LatestSpotChip({ control, onSelect }) {
+  const latestSpot = useLatestOwnPickupSpot();
+  const address = useWatch({ control, name: 'address' });
+  if (!latestSpot || address) return null;
+  return (
+    <ChipGroup>
+      <Chip icon="home-outline" label={`Use ${latestSpot}`} onPress={() => onSelect(latestSpot)} />
+    </ChipGroup>
+  );
+}
 
 export function PickupSpotForm({ thread, onDone }) {
   const { firstName } = thread.otherFamily;
@@ -30,6 +44,11 @@ export function PickupSpotForm({ thread, onDone }) {
     },
   });
 
+  function setAddress(address) {
+    form.setValue('address', address, { shouldValidate: true });
+    saveTextDraft(addressKey, address);
+  }
+
   function finishEditing() {
     saveTextDraft(addressKey, '');
     saveTextDraft(noteKey, '');
@@ -45,11 +64,13 @@ export function PickupSpotForm({ thread, onDone }) {
 
   return (
     <>
+      <LatestSpotChip control={form.control} onSelect={setAddress} />
       <FormTextField
         control={form.control}
         name="address"
         label="Address"
-        placeholder="Street and city, or a public place"
+        placeholder="Street and city"
+        hint="A public place works too."
         autoComplete="street-address"
         textContentType="fullStreetAddress"
         autoCapitalize="words"

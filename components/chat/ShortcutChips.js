@@ -11,49 +11,39 @@ function getQuickReplies({ isGiver, isPickupPending }) {
 }
 
 /** A double tap sends `reply` once. */
-function QuickReplyChip({ reply, disabledReason, onSend }) {
+function QuickReplyChip({ reply, onSend }) {
   const sendReply = useDebouncedCallback(() => onSend(reply), SECOND_MS, {
     leading: true,
     trailing: false,
   });
-  return (
-    <Chip
-      label={reply}
-      accessibilityHint="Sends this reply"
-      disabledReason={disabledReason}
-      onPress={sendReply}
-    />
-  );
+  return <Chip label={reply} accessibilityHint="Sends this reply" onPress={sendReply} />;
 }
 
-/** The pickup actions and quick replies above the composer. */
-export function ShortcutChips({ thread, disabledReason, onOpenSheet, onSend }) {
+/** The pickup actions and quick replies above the composer. Without `canSend`, only details are offered. */
+export function ShortcutChips({ thread, canSend, onOpenSheet, onSend }) {
   const { isGiver, isPickupPending, hasPickupDetails, pickupSpot, pickupTime } = thread;
+  const canArrangePickup = canSend && isPickupPending;
+  if (!canSend && !hasPickupDetails) return null;
 
   return (
     <ChipScroller>
-      {isPickupPending && isGiver && !pickupSpot && (
+      {canArrangePickup && isGiver && !pickupSpot && (
         <Chip
           icon="location-outline"
           label="Share pickup spot"
-          disabledReason={disabledReason}
           onPress={() => onOpenSheet('spot')}
         />
       )}
-      {isPickupPending && !pickupTime && (
-        <Chip
-          icon="time-outline"
-          label="Suggest a time"
-          disabledReason={disabledReason}
-          onPress={() => onOpenSheet('time')}
-        />
+      {canArrangePickup && !pickupTime && (
+        <Chip icon="time-outline" label="Suggest a time" onPress={() => onOpenSheet('time')} />
       )}
       {hasPickupDetails && (
         <Chip icon="home-outline" label="Pickup details" onPress={() => onOpenSheet('details')} />
       )}
-      {getQuickReplies(thread).map((reply) => (
-        <QuickReplyChip key={reply} reply={reply} disabledReason={disabledReason} onSend={onSend} />
-      ))}
+      {canSend &&
+        getQuickReplies(thread).map((reply) => (
+          <QuickReplyChip key={reply} reply={reply} onSend={onSend} />
+        ))}
     </ChipScroller>
   );
 }

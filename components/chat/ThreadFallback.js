@@ -7,29 +7,23 @@ import { QueryFallback } from '../feedback/QueryFallback';
 import { ScrollBody } from '../layout/ScrollBody';
 import { ChatSkeleton } from './ChatSkeleton';
 
-function FallbackContent({ query, isCompact }) {
+/** Shown while `query`, of the thread or of its messages, has no usable data. */
+export function ThreadFallback({ query }) {
   const navigation = useNavigation();
-
   // The rules deny a missing thread in the same way as another family's thread.
-  if (query.data === null || (query.error && isPermissionError(query.error))) {
-    return (
-      <EmptyState illustration="speechBalloon" title="This chat is no longer here">
-        <Button
-          label="See your chats"
-          onPress={() => navigation.popTo('Tabs', { screen: 'Chats' })}
-        />
-      </EmptyState>
-    );
-  }
-  return <QueryFallback query={query} skeleton={<ChatSkeleton />} isCompact={isCompact} />;
-}
-
-/** Shown, under `children`, while `query`, of the thread or of its messages, has no usable data. */
-export function ThreadFallback({ query, children }) {
+  const isMissing = query.data === null || (query.error && isPermissionError(query.error));
   return (
     <ScrollBody>
-      {children}
-      <FallbackContent query={query} isCompact={Boolean(children)} />
+      {isMissing ? (
+        <EmptyState illustration="speechBalloon" title="This chat is no longer here">
+          <Button
+            label="See your chats"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Chats' })}
+          />
+        </EmptyState>
+      ) : (
+        <QueryFallback query={query} skeleton={<ChatSkeleton />} />
+      )}
     </ScrollBody>
   );
 }

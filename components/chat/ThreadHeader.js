@@ -28,7 +28,7 @@ export function ThreadHeader({ thread, onCancelPickup }) {
         <ActionMenu
           variant="header"
           title={`Chat with ${firstName}`}
-          subtitle="To report one message, press and hold it."
+          subtitle="To copy or report a message, press and hold it."
           actions={actions}
         />
       }

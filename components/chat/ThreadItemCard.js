@@ -4,8 +4,10 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SIZES, SPACING } from '../../constants/theme';
 import { useDisabledReason, useOfflineReason } from '../../hooks/useAvailability';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { isPickupOverdue } from '../../utils/threads';
 import { Button } from '../common/Button';
-import { Card } from '../common/Card';
+import { Card, Divider } from '../common/Card';
 import { Column } from '../common/Flex';
 import { Icon } from '../common/Icon';
 import { PhotoThumbnail } from '../common/Photo';
@@ -13,7 +15,7 @@ import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 import { STAGE_TAGS, StageTag } from './StageTag';
 
-/** In a narrower window, the title beside an action needs the photo's width and a second line. */
+/** In a narrower window, the title beside an action needs the photo's width. */
 const MIN_REGULAR_WINDOW_WIDTH = 360;
 const MAX_INLINE_FONT_SCALE = 1.2;
 
@@ -21,6 +23,7 @@ const MAX_INLINE_FONT_SCALE = 1.2;
 export function ThreadItemCard({ thread, reservationActions }) {
   const navigation = useNavigation();
   const { width: windowWidth, fontScale } = useWindowDimensions();
+  const now = useCurrentTime();
   const offlineReason = useOfflineReason();
   const disabledReason = useDisabledReason();
   // On a small phone, the card would leave no room for messages above the keyboard.
@@ -28,7 +31,10 @@ export function ThreadItemCard({ thread, reservationActions }) {
 
   const { markHandedOver, confirmReceived, isPending } = reservationActions;
   const hasConfirmed = Boolean(thread.isGiver ? thread.handedOverAt : thread.receivedAt);
-  const hasAction = !thread.closed && !hasConfirmed;
+  // `NextStepCard` holds the action while it prompts for the hand-over.
+  const isPrompted =
+    thread.isGiver && (thread.stage === 'pickedUp' || isPickupOverdue(thread, now));
+  const hasAction = !thread.closed && !hasConfirmed && !isPrompted;
   const buttonProps = thread.isGiver
     ? { label: 'Mark handed over', onPress: markHandedOver, disabledReason }
     : { label: 'Confirm received', onPress: confirmReceived, disabledReason: offlineReason };
@@ -36,30 +42,34 @@ export function ThreadItemCard({ thread, reservationActions }) {
   const isNarrow = hasAction && !isStacked && windowWidth < MIN_REGULAR_WINDOW_WIDTH;
 
   return (
-    <Card style={[styles.card, !isStacked && styles.inlineCard]}>
-      <Touchable
-        label={`${thread.itemTitle}, ${STAGE_TAGS[thread.stage].label}`}
-        onPress={() => navigation.navigate('ItemDetail', { itemId: thread.itemId })}
-        style={[styles.summary, !isStacked && styles.inlineSummary]}
-      >
-        {!isNarrow && <PhotoThumbnail photoUrl={thread.itemPhotoUrl} size={SIZES.touchTarget} />}
-        <Column fills gap="xxs">
-          <ThemedText variant="label" numberOfLines={isNarrow ? 2 : 1}>
-            {thread.itemTitle}
-          </ThemedText>
-          <StageTag stage={thread.stage} />
-        </Column>
-        {!hasAction && <Icon name="chevron-forward" color="secondaryText" />}
-      </Touchable>
-      {hasAction && (
-        <Button
-          isCompact
-          isBusy={isPending}
-          style={[!isStacked && styles.inlineAction, isNarrow && styles.narrowAction]}
-          {...buttonProps}
-        />
-      )}
-    </Card>
+    <>
+      <Card style={[styles.card, !isStacked && styles.inlineCard]}>
+        <Touchable
+          label={`${thread.itemTitle}, ${STAGE_TAGS[thread.stage].label}`}
+          onPress={() => navigation.navigate('ItemDetail', { itemId: thread.itemId })}
+          style={[styles.summary, !isStacked && styles.inlineSummary]}
+        >
+          {!isNarrow && <PhotoThumbnail photoUrl={thread.itemPhotoUrl} size={SIZES.touchTarget} />}
+          <Column fills gap="xxs">
+            <ThemedText variant="label" numberOfLines={isStacked ? 1 : 2}>
+              {thread.itemTitle}
+            </ThemedText>
+            <StageTag stage={thread.stage} />
+          </Column>
+          {!hasAction && <Icon name="chevron-forward" color="secondaryText" />}
+        </Touchable>
+        {hasAction && (
+          <Button
+            isCompact
+            isBusy={isPending}
+            textVariant="captionStrong"
+            style={styles.action}
+            {...buttonProps}
+          />
+        )}
+      </Card>
+      <Divider />
+    </>
   );
 }
 
@@ -67,13 +77,11 @@ const styles = StyleSheet.create({
   card: {
     gap: SPACING.sm,
     marginHorizontal: SPACING.gutter,
-    marginTop: SPACING.md,
-    marginBottom: SPACING.sm,
+    marginVertical: SPACING.md,
     padding: SPACING.md,
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  inlineCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  inlineCard: { flexDirection: 'row', alignItems: 'center' },
   inlineSummary: { flex: 1 },
-  inlineAction: { maxWidth: '60%', paddingHorizontal: SPACING.md },
-  narrowAction: { maxWidth: '48%', paddingVertical: SPACING.xs },
+  action: { paddingHorizontal: SPACING.md },
 });

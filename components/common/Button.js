@@ -22,6 +22,7 @@ export function Button({
   icon,
   variant = 'filled',
   isCompact = false,
+  textVariant = isCompact ? 'label' : 'cardTitle',
   isBusy = false,
   disabled = false,
   style,
@@ -41,12 +42,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isBusy && <Icon name={icon} size={isCompact ? 'sm' : 'md'} color={color} />}
-      <ThemedText
-        variant={isCompact ? 'label' : 'cardTitle'}
-        color={color}
-        align="center"
-        style={styles.label}
-      >
+      <ThemedText variant={textVariant} color={color} align="center" style={styles.label}>
         {label}
       </ThemedText>
     </Touchable>

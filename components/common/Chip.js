@@ -69,7 +69,7 @@ export function ChipGroup(viewProps) {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACING.xxs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -37,9 +37,7 @@ export function ItemRow({
         >
           <PhotoThumbnail photoUrl={photoUrl} blurhash={blurhash} size={photoSize} />
           <Column fills gap="xs">
-            <ThemedText variant="cardTitle" numberOfLines={2}>
-              {title}
-            </ThemedText>
+            <ThemedText variant="cardTitle">{title}</ThemedText>
             {children}
           </Column>
           {!action && <Icon name="chevron-forward" color="secondaryText" />}

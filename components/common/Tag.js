@@ -5,13 +5,18 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
 
-export function Tag({ label, icon, tone = 'accent', style }) {
+export function Tag({ label, icon, tone = 'accent', maxFontSizeMultiplier, style }) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.tag, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon name={icon} size="xs" color={foreground} />}
-      <ThemedText variant="tag" color={foreground} style={styles.label}>
+      <ThemedText
+        variant="tag"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        color={foreground}
+        style={styles.label}
+      >
         {label}
       </ThemedText>
     </View>

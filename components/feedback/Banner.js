@@ -32,11 +32,13 @@ export function Banner({ icon, tone = 'warning', title, message, role, style, ch
   );
 }
 
-/** Shows and announces the failure of a form. Renders nothing without `message`. */
-export function ErrorBanner({ message }) {
+/** Shows and announces a failure. Renders nothing without `message`. */
+export function ErrorBanner({ message, children }) {
   useAnnouncement(message);
   return message ? (
-    <Banner role="alert" icon="alert-circle" tone="danger" message={message} />
+    <Banner role="alert" icon="alert-circle" tone="danger" message={message}>
+      {children}
+    </Banner>
   ) : null;
 }
 

@@ -1,8 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { Button } from '../common/Button';
 import { Row } from '../common/Flex';
+
+export const OPEN_SETTINGS_ACTION = {
+  label: 'Open Settings',
+  onPress: () => Linking.openSettings(),
+};
 
 /** The buttons inside a `Banner`. Each of `actions` holds the props of `Button`. */
 export function BannerActions({ actions }) {

@@ -35,23 +35,40 @@ export function SkeletonBlock({ width = '100%', height = SPACING.lg, borderRadiu
   return <View style={{ width, height, borderRadius, backgroundColor }} />;
 }
 
+function SkeletonSummary({ imageSize, imageRadius }) {
+  return (
+    <Row>
+      <SkeletonBlock width={imageSize} height={imageSize} borderRadius={imageRadius} />
+      <Column fills gap="sm">
+        <SkeletonBlock width="70%" />
+        <SkeletonBlock width="45%" height={SPACING.md} />
+      </Column>
+    </Row>
+  );
+}
+
 /** The skeleton of a list of `ItemRow` cards. */
 export function SkeletonRows({ rowCount = 4 }) {
   return (
     <SkeletonGroup style={{ gap: SPACING.md }}>
       {Array.from({ length: rowCount }, (_, rowIndex) => (
         <Card key={rowIndex} style={{ padding: SPACING.md }}>
-          <Row>
-            <SkeletonBlock
-              width={SIZES.thumbnail}
-              height={SIZES.thumbnail}
-              borderRadius={RADII.field}
-            />
-            <Column fills gap="sm">
-              <SkeletonBlock width="70%" />
-              <SkeletonBlock width="45%" height={SPACING.md} />
-            </Column>
-          </Row>
+          <SkeletonSummary imageSize={SIZES.thumbnail} imageRadius={RADII.field} />
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+/** The skeleton of cards that each show a family and a button. */
+export function SkeletonFamilyCards({ cardCount }) {
+  return (
+    <SkeletonGroup style={{ gap: SPACING.md }}>
+      {Array.from({ length: cardCount }, (_, cardIndex) => (
+        <Card key={cardIndex}>
+          <SkeletonSummary imageSize={SIZES.button} imageRadius={RADII.pill} />
+          <SkeletonBlock width="85%" />
+          <SkeletonBlock height={SIZES.touchTarget} borderRadius={RADII.pill} />
         </Card>
       ))}
     </SkeletonGroup>

@@ -6,13 +6,13 @@ import { playSelectionHaptic } from '../../utils/haptics';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 
-/** With larger text, the segments wrap onto more lines instead of breaking their words. */
+/** With larger text, each segment takes a line instead of breaking its words. */
 const MAX_SINGLE_LINE_FONT_SCALE = 1.3;
 
 /** A radio group in one line. `options` is an array of `{ value, label }`. */
 export function SegmentedControl({ label, options, value, onChange, textVariant = 'label' }) {
   const styles = useStyles();
-  const flexWrap = useWindowDimensions().fontScale > MAX_SINGLE_LINE_FONT_SCALE ? 'wrap' : 'nowrap';
+  const isStacked = useWindowDimensions().fontScale > MAX_SINGLE_LINE_FONT_SCALE;
 
   function selectOption(option) {
     playSelectionHaptic();
@@ -20,7 +20,11 @@ export function SegmentedControl({ label, options, value, onChange, textVariant 
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { flexWrap }]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isStacked && styles.stackedTrack]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -55,6 +59,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADII.field,
     backgroundColor: colors.accentTint,
   },
+  stackedTrack: { flexDirection: 'column' },
   target: { flexGrow: 1, flexShrink: 1, padding: SPACING.xxs },
   segment: {
     flexGrow: 1,

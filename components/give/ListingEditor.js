@@ -51,7 +51,7 @@ export function ListingEditor({ params, sourceListing, headerProps }) {
           />
         }
       >
-        <StatusBanner offlineMessage="You’re offline. Keep going: everything is saved on this phone." />
+        <StatusBanner offlineMessage="You’re offline. Everything you enter is saved on this phone." />
         <Column
           gap="lg"
           collapsable={false}

@@ -4,7 +4,7 @@ import { getTitlePresets } from '@porchling/functions/domain/titleSuggestions';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { editField } from '../../utils/listingDraft';
+import { editField, getValueSource } from '../../utils/listingDraft';
 import { Chip, ChipScroller } from '../common/Chip';
 import { Row } from '../common/Flex';
 import { Tag } from '../common/Tag';
@@ -24,6 +24,11 @@ const CONDITION_OPTIONS = Object.entries(CONDITION_LABELS).map(([value, label]) 
   label,
 }));
 
+const VALUE_SOURCE_TAGS = {
+  suggestion: { icon: 'sparkles', label: 'Suggested' },
+  default: { icon: 'repeat', label: 'Same as last', tone: 'warning' },
+};
+
 function TitlePresets({ category, photos, onSelect }) {
   return (
     <FieldFrame label="Tap a title, or type your own">
@@ -38,17 +43,16 @@ function TitlePresets({ category, photos, onSelect }) {
 
 /** Every field of a listing but its photos. `draft` holds the values, and `form` their errors. */
 export function ListingFields({ draft, form }) {
-  const { values, suggestions, photos, checklist, changeDraft } = draft;
+  const { values, photos, checklist, changeDraft } = draft;
   const { errors } = form.formState;
   const { fontScale } = useWindowDimensions();
 
   function getFieldProps(name) {
+    const tagProps = VALUE_SOURCE_TAGS[getValueSource(draft, name)];
     return {
       value: values[name],
       errorMessage: errors[name]?.message,
-      accessory: name in suggestions && (
-        <Tag icon="sparkles" label="Suggested" style={styles.tag} />
-      ),
+      accessory: tagProps && <Tag {...tagProps} style={styles.tag} />,
     };
   }
 

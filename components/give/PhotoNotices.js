@@ -1,15 +1,11 @@
-import { Linking } from 'react-native';
-
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getErrorMessage } from '../../utils/errors';
-import { Banner } from '../feedback/Banner';
-import { BannerActions } from '../feedback/BannerActions';
+import { Banner, ErrorBanner } from '../feedback/Banner';
+import { BannerActions, OPEN_SETTINGS_ACTION } from '../feedback/BannerActions';
 
 /** Explains the first of `failedUploads`. A network failure offers a retry, and a refusal removal. */
 export function UploadFailureNotice({ failedUploads, onRemove }) {
   const [{ error, isRetryable }] = failedUploads;
-  const message = getErrorMessage(error);
-  useAnnouncement(message);
 
   function retryUploads() {
     for (const upload of failedUploads) {
@@ -21,9 +17,9 @@ export function UploadFailureNotice({ failedUploads, onRemove }) {
     ? { icon: 'refresh', label: 'Try again', onPress: retryUploads }
     : { icon: 'trash-outline', label: 'Remove photo', onPress: onRemove };
   return (
-    <Banner role="alert" icon="alert-circle" tone="danger" message={message}>
+    <ErrorBanner message={getErrorMessage(error)}>
       <BannerActions actions={[action]} />
-    </Banner>
+    </ErrorBanner>
   );
 }
 
@@ -37,10 +33,7 @@ export function CameraDeniedNotice({ onOpenLibrary }) {
       message="Choose a photo from your library, or allow the camera in Settings."
     >
       <BannerActions
-        actions={[
-          { label: 'Use library', onPress: onOpenLibrary },
-          { label: 'Open Settings', onPress: () => Linking.openSettings() },
-        ]}
+        actions={[{ label: 'Use library', onPress: onOpenLibrary }, OPEN_SETTINGS_ACTION]}
       />
     </Banner>
   );

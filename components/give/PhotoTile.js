@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { RADII, SIZES, SPACING } from '../../constants/theme';
+import { FIXED_HEIGHT_FONT_SCALE, RADII, SIZES, SPACING } from '../../constants/theme';
 import { createStyleHook, useTheme } from '../../contexts/ThemeContext';
 import { joinLabelParts } from '../../utils/accessibility';
 import { Icon } from '../common/Icon';
@@ -73,7 +73,14 @@ export function PhotoTile({ photo, index, upload, size, onPress }) {
           <Icon name="ellipsis-horizontal" size="xs" />
         </View>
       )}
-      {isCover && !upload && <Tag label="Cover" tone="surface" style={styles.coverTag} />}
+      {isCover && !upload && (
+        <Tag
+          label="Cover"
+          maxFontSizeMultiplier={FIXED_HEIGHT_FONT_SCALE}
+          tone="surface"
+          style={styles.coverTag}
+        />
+      )}
     </Touchable>
   );
 }

@@ -75,6 +75,32 @@ function ViewRequestsAction({ item }) {
   );
 }
 
+function ViewChosenRequestAction({ item }) {
+  const navigation = useNavigation();
+  return (
+    <Button
+      label="Their note"
+      variant="outlined"
+      onPress={() => navigation.navigate('Requests', { itemId: item.id })}
+      style={styles.secondary}
+    />
+  );
+}
+
+function ViewReceivedAction() {
+  const navigation = useNavigation();
+  return (
+    <Button
+      label="My loop"
+      variant="outlined"
+      onPress={() =>
+        navigation.popTo('Tabs', { screen: 'MyLoop', params: { segment: 'received' } })
+      }
+      style={styles.secondary}
+    />
+  );
+}
+
 function RelistAction({ item }) {
   const disabledReason = useDisabledReason();
   const relisting = useRelistItem();
@@ -108,6 +134,8 @@ const ACTION_COMPONENTS = {
   openChat: OpenChatAction,
   browse: BrowseAction,
   viewRequests: ViewRequestsAction,
+  viewChosenRequest: ViewChosenRequestAction,
+  viewReceived: ViewReceivedAction,
   relist: RelistAction,
   contactSupport: ContactSupportAction,
 };

@@ -87,9 +87,10 @@ export function JourneyTimeline({ journey, nextStepLabel }) {
   );
 }
 
-export function JourneySkeleton() {
+export function JourneySkeleton({ header }) {
   return (
-    <SkeletonGroup>
+    <SkeletonGroup style={{ gap: SPACING.lg }}>
+      {header}
       <Card>
         <SkeletonBlock width="35%" />
         {['60%', '45%'].map((width) => (

@@ -1,16 +1,18 @@
-import { ActivityIndicator, Linking } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { isLocationDenied, useLocateDevice } from '../../hooks/useLocations';
 import { getErrorMessage } from '../../utils/errors';
-import { Button } from '../common/Button';
 import { Column } from '../common/Flex';
 import { MenuRow } from '../common/MenuRow';
-import { ErrorBanner } from '../feedback/Banner';
+import { Banner, ErrorBanner } from '../feedback/Banner';
+import { BannerActions, OPEN_SETTINGS_ACTION } from '../feedback/BannerActions';
 
 export function DeviceLocationRow({ onSelect }) {
   const { colors } = useTheme();
   const { mutate: locateDevice, isPending, error } = useLocateDevice();
+  useAnnouncement(isLocationDenied(error) && getErrorMessage(error));
 
   return (
     <Column>
@@ -22,9 +24,12 @@ export function DeviceLocationRow({ onSelect }) {
         disabled={isPending}
         onPress={() => locateDevice(undefined, { onSuccess: (place) => onSelect(place) })}
       />
-      <ErrorBanner message={error && getErrorMessage(error)} />
-      {isLocationDenied(error) && (
-        <Button label="Open Settings" variant="tinted" onPress={() => Linking.openSettings()} />
+      {isLocationDenied(error) ? (
+        <Banner role="alert" icon="location-outline" message={getErrorMessage(error)}>
+          <BannerActions actions={[OPEN_SETTINGS_ACTION]} />
+        </Banner>
+      ) : (
+        <ErrorBanner message={error && getErrorMessage(error)} />
       )}
     </Column>
   );

@@ -1,9 +1,8 @@
-import { Linking } from 'react-native';
-
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { isLocationDenied } from '../../hooks/useLocations';
 import { getErrorMessage } from '../../utils/errors';
 import { Button } from '../common/Button';
+import { OPEN_SETTINGS_ACTION } from '../feedback/BannerActions';
 import { EmptyState } from '../feedback/EmptyState';
 
 /** Asks for a ZIP or neighborhood after locating the device has failed with `error`. */
@@ -17,7 +16,7 @@ export function LocationPrompt({ error, onEnterPlace, onRetry }) {
     >
       <Button label="Enter a ZIP or neighborhood" onPress={onEnterPlace} />
       {isLocationDenied(error) ? (
-        <Button label="Open Settings" variant="outlined" onPress={() => Linking.openSettings()} />
+        <Button variant="outlined" {...OPEN_SETTINGS_ACTION} />
       ) : (
         <Button label="Try again" variant="outlined" onPress={() => onRetry()} />
       )}

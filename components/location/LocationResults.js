@@ -2,12 +2,11 @@ import { ActivityIndicator } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import { useLocationSearch } from '../../hooks/useLocations';
-import { getErrorMessage } from '../../utils/errors';
-import { Button } from '../common/Button';
 import { Column } from '../common/Flex';
 import { MenuRow } from '../common/MenuRow';
 import { ThemedText } from '../common/ThemedText';
-import { Banner, ErrorBanner } from '../feedback/Banner';
+import { Banner } from '../feedback/Banner';
+import { RetryBanner } from '../feedback/RetryBanner';
 
 /** Returns "Allston, MA 02134", or "Allston, MA" without `zip`. */
 function formatLocation({ name, state, zip }) {
@@ -17,16 +16,10 @@ function formatLocation({ name, state, zip }) {
 /** The places that match `query`. `onSelect` receives `{ name, lat, lng }`. */
 export function LocationResults({ query, onSelect }) {
   const { colors } = useTheme();
-  const { data, error, refetch } = useLocationSearch(query);
+  const searchQuery = useLocationSearch(query);
+  const { data, error } = searchQuery;
 
-  if (error) {
-    return (
-      <Column>
-        <ErrorBanner message={getErrorMessage(error)} />
-        <Button label="Try again" variant="tinted" onPress={() => refetch()} />
-      </Column>
-    );
-  }
+  if (error) return <RetryBanner query={searchQuery} />;
   if (!data) return <ActivityIndicator aria-label="Searching" color={colors.accent} />;
   if (data.locations.length === 0) {
     return (

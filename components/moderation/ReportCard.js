@@ -14,14 +14,14 @@ const TARGET_ICONS = { item: 'cube', user: 'person', message: 'chatbubble' };
 
 function getStateTags({ item, reportedUser, lastAction }) {
   return [
-    item?.isHidden && { label: 'Hidden', icon: 'eye-off-outline', tone: 'danger' },
+    item?.isHidden && { label: 'Listing hidden', icon: 'eye-off-outline', tone: 'danger' },
     reportedUser?.isSuspended && {
-      label: 'Suspended',
+      label: 'Account suspended',
       icon: 'pause-circle-outline',
       tone: 'danger',
     },
     !reportedUser && { label: 'Account deleted', tone: 'neutral' },
-    lastAction === 'dismiss' && { label: 'Dismissed', icon: 'checkmark', tone: 'success' },
+    lastAction === 'dismiss' && { label: 'Report dismissed', icon: 'checkmark', tone: 'success' },
   ].filter(Boolean);
 }
 

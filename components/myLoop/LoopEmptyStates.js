@@ -5,10 +5,9 @@ import { Button } from '../common/Button';
 import { EmptyState } from '../feedback/EmptyState';
 import { BrowseNearbyButton } from '../items/BrowseNearbyButton';
 
-/** Omits `illustration` and `message` in a short window, so that the action clears the tab bar. */
-function SegmentEmptyState({ illustration, message, ...emptyStateProps }) {
-  const details = useIsShortWindow() ? null : { illustration, message };
-  return <EmptyState {...details} {...emptyStateProps} />;
+/** Omits `illustration` in a short window, so that the action clears the tab bar. */
+function SegmentEmptyState({ illustration, ...emptyStateProps }) {
+  return <EmptyState illustration={!useIsShortWindow() && illustration} {...emptyStateProps} />;
 }
 
 export function NoListings() {

@@ -8,7 +8,7 @@ import { Tag } from '../common/Tag';
 import { ThemedText } from '../common/ThemedText';
 import { OpenChatButton } from '../items/OpenChatButton';
 
-const UNREAD_TAG = { label: 'New', icon: 'notifications' };
+const UNREAD_TAG = { label: 'Updated', icon: 'notifications' };
 
 /** An `ItemRow` that shows a `description` from utils/myLoopRows.js and opens its route. */
 export function LoopRow({

@@ -3,7 +3,6 @@ import { useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useMyLoop } from '../../hooks/useMyLoop';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { joinDetails } from '../../utils/labels';
@@ -22,8 +21,18 @@ import { ReceivedItemRow } from './ReceivedItemRow';
 const MIN_WIDTH_FOR_REGULAR_LABELS = 375;
 
 const SEGMENTS = {
-  giving: { label: 'Giving', RowComponent: ListingRow, emptyState: <NoListings /> },
-  requests: { label: 'Requests', RowComponent: OwnRequestRow, emptyState: <NoRequests /> },
+  giving: {
+    label: 'Giving',
+    pastHeading: 'Past listings',
+    RowComponent: ListingRow,
+    emptyState: <NoListings />,
+  },
+  requests: {
+    label: 'Requests',
+    pastHeading: 'Past requests',
+    RowComponent: OwnRequestRow,
+    emptyState: <NoRequests />,
+  },
   received: { label: 'Received', RowComponent: ReceivedItemRow, emptyState: <NoReceivedItems /> },
 };
 
@@ -34,16 +43,14 @@ function buildOptions(lists) {
   });
 }
 
-/** Omitted in a short window. The Updates screen also links to the alerts. */
 function AlertsLink() {
   const navigation = useNavigation();
-  if (useIsShortWindow()) return null;
   return (
     <Card style={styles.alertsCard}>
       <MenuRow
         icon="sparkles-outline"
         label="Your alerts"
-        description="Hear when something you need is listed"
+        description="Your saved searches"
         onPress={() => navigation.navigate('Alerts')}
       />
     </Card>
@@ -55,7 +62,7 @@ export function LoopSegments({ segment, onSegmentChange, header }) {
   const lists = useMyLoop();
   const isNarrowWindow = useWindowDimensions().width < MIN_WIDTH_FOR_REGULAR_LABELS;
   const refreshProps = usePullToRefresh(lists.giving.query);
-  const { RowComponent, emptyState } = SEGMENTS[segment];
+  const { RowComponent, pastHeading, emptyState } = SEGMENTS[segment];
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -64,7 +71,7 @@ export function LoopSegments({ segment, onSegmentChange, header }) {
       <>
         {item.isFirstPastItem && (
           <ThemedText role="heading" variant="section" style={styles.heading}>
-            Past listings
+            {pastHeading}
           </ThemedText>
         )}
         {/* The key keeps a recycled cell from showing another row's pending mutation. */}

@@ -1,4 +1,5 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../constants/theme';
@@ -6,6 +7,17 @@ import { createStyleHook } from '../../contexts/ThemeContext';
 import { Card } from '../common/Card';
 
 const MAX_DIALOG_WIDTH = 360;
+/** The second tap of a double tap on the opening control must not press a button of the dialog. */
+const TOUCH_BLOCK_MS = 400;
+
+function InitialTouchBlocker() {
+  const [isBlocking, setIsBlocking] = useState(true);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsBlocking(false), TOUCH_BLOCK_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+  return isBlocking ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+}
 
 /** A centered modal card that is open while it is mounted. Android Back calls `onClose`. */
 export function Dialog({ onClose, children }) {
@@ -23,6 +35,7 @@ export function Dialog({ onClose, children }) {
         <ScrollView contentContainerStyle={[styles.content, { paddingVertical }]}>
           <Card style={styles.card}>{children}</Card>
         </ScrollView>
+        <InitialTouchBlocker />
       </View>
     </Modal>
   );

@@ -6,7 +6,7 @@ import { TitledCard } from './TitledCard';
 const POLICY_ROWS = {
   terms: { icon: 'people-outline', label: 'Community terms' },
   privacy: { icon: 'lock-closed-outline', label: 'Privacy policy' },
-  support: { icon: 'help-buoy-outline', label: 'Contact support' },
+  support: { icon: 'help-buoy-outline', label: 'Help and support' },
   credits: { icon: 'ribbon-outline', label: 'Credits' },
 };
 

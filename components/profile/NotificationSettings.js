@@ -1,11 +1,10 @@
-import { Linking } from 'react-native';
-
 import { useIsOnline } from '../../hooks/useAvailability';
 import { useUpdatePreferences } from '../../hooks/useProfile';
 import { useEnablePush, usePushPermission } from '../../hooks/usePushNotifications';
 import { Button } from '../common/Button';
 import { ThemedText } from '../common/ThemedText';
 import { Banner } from '../feedback/Banner';
+import { BannerActions, OPEN_SETTINGS_ACTION } from '../feedback/BannerActions';
 import { SwitchRow } from './SwitchRow';
 import { TitledCard } from './TitledCard';
 
@@ -42,19 +41,13 @@ function PermissionNotice() {
   }
   if (permissionStatus !== 'denied') return null;
   return (
-    <>
-      <Banner
-        icon="notifications-off-outline"
-        title="Notifications are off on this phone"
-        message="Chats and My loop still show what’s new."
-      />
-      <Button
-        isCompact
-        label="Open Settings"
-        variant="tinted"
-        onPress={() => Linking.openSettings()}
-      />
-    </>
+    <Banner
+      icon="notifications-off-outline"
+      title="Notifications are off on this phone"
+      message="Chats and My loop still show what’s new."
+    >
+      <BannerActions actions={[OPEN_SETTINGS_ACTION]} />
+    </Banner>
   );
 }
 

@@ -58,6 +58,7 @@ export function ProfileForm({ form, submitLabel, children }) {
         control={control}
         name="firstName"
         label="First name"
+        hint="Neighbors see this, so leave out your last name."
         autoComplete="given-name"
         autoCapitalize="words"
         autoCorrect={false}

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { SIZES } from '../../constants/theme';
 import { useAdapters } from '../../contexts/AdaptersContext';
@@ -9,12 +9,18 @@ import { Button } from '../common/Button';
 import { Column } from '../common/Flex';
 import { ErrorBanner } from '../feedback/Banner';
 
+/** Apple's button sizes its label from its height, and keeps it on one line. */
+const MAX_APPLE_BUTTON_SCALE = 1.4;
+
 /** Apple's own button has no busy state, so a regular button replaces it while `isBusy`. */
 function AppleButton({ isBusy, onPress }) {
   const { SignInButton } = useAdapters().appleCredentialProvider;
   const { isDark } = useTheme();
+  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_APPLE_BUTTON_SCALE);
   if (isBusy) return <Button label="Continue with Apple" variant="surface" isBusy />;
-  return <SignInButton isDark={isDark} onPress={onPress} style={styles.appleButton} />;
+  return (
+    <SignInButton isDark={isDark} onPress={onPress} style={{ height: SIZES.button * scale }} />
+  );
 }
 
 export function ProviderButtons() {
@@ -43,7 +49,3 @@ export function ProviderButtons() {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  appleButton: { height: SIZES.button },
-});

@@ -25,7 +25,7 @@ export function TermsNotice() {
   return (
     <View>
       <ThemedText variant="caption" color="secondaryText" align="center">
-        You must be 18 or older to join.{'\n'}By continuing you agree to the
+        You must be 18 or older to join. By continuing you agree to the
       </ThemedText>
       <Row wraps gap="xs" style={styles.links}>
         <PolicyLink policyId="terms" label="Community terms" />

@@ -46,9 +46,9 @@ async function runScene(browser, scene, variants) {
     return preview.page;
   }
 
-  async function captureScreen(page, name) {
+  async function captureScreen(page, name, { anchorText } = {}) {
     const basePath = path.join(OUTPUT_DIRECTORY, scene.area, name);
-    const problems = await captureVariants(page, basePath, variants);
+    const problems = await captureVariants(page, basePath, { variants, anchorText });
     console.log(`  screenshots/${scene.area}/${name}.png`);
     problems.forEach((problem) => reportFailure(problem));
   }

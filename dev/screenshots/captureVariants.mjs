@@ -4,6 +4,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { emulatePhone, PHONES, setFontScale } from '../preview/previewBrowser.mjs';
+import { scrollToText } from './sceneActions.mjs';
 
 export const DEFAULT_VARIANTS = [
   { name: 'light', colorScheme: 'light', phone: PHONES.regular },
@@ -33,10 +34,10 @@ function areVisibleImagesLoaded() {
 
 /** Runs in the page. To reach a control, Playwright can scroll a clipped view, which a phone cannot. */
 function resetClippedViews() {
-  for (const element of document.querySelectorAll('div')) {
-    if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden')
-      element.scrollTop = 0;
+  for (const element of document.querySelectorAll('body, div')) {
+    if (getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
   }
+  window.scrollTo(0, 0);
 }
 
 /** Runs in the page. Describes each control that has no name or a side under 44 points. */
@@ -55,15 +56,17 @@ function findInaccessibleControls() {
 
 /**
  * Writes the current state of `page` to `{basePath}.{variant}.png` for each of `variants`, and all
- * of them side by side to `{basePath}.png`. Returns the accessibility problems of that state.
+ * of them side by side to `{basePath}.png`. Each variant scrolls to `anchorText`, if given.
+ * Returns the accessibility problems of that state.
  */
-export async function captureVariants(page, basePath, variants) {
+export async function captureVariants(page, basePath, { variants, anchorText }) {
   await mkdir(path.dirname(basePath), { recursive: true });
   const images = [];
   for (const variant of variants) {
     await applyVariant(page, variant);
     await page.waitForFunction(areVisibleImagesLoaded);
     await page.waitForTimeout(ANIMATION_WAIT_MS);
+    if (anchorText) await scrollToText(page, anchorText);
     await page.evaluate(resetClippedViews);
     images.push(await page.screenshot({ path: `${basePath}.${variant.name}.png` }));
   }

@@ -1,3 +1,6 @@
+/** Long enough for a list to render the rows that scrolled into view. */
+export const SCROLL_WAIT_MS = 500;
+
 /** Screens lower in the stack stay in the page, so only the last visible match counts. */
 function locateText(page, text) {
   return page.getByText(text).filter({ visible: true }).last();
@@ -7,8 +10,9 @@ export function waitForText(page, text) {
   return locateText(page, text).waitFor();
 }
 
-export function scrollToText(page, text) {
-  return locateText(page, text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+export async function scrollToText(page, text) {
+  await locateText(page, text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await page.waitForTimeout(SCROLL_WAIT_MS);
 }
 
 /** Waits for the toast with `text` to appear and then to slide out of the viewport. */

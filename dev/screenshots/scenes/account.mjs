@@ -1,7 +1,7 @@
 import { setUserFields } from '../../emulators/httpBackend.mjs';
 import { postItem } from '../../emulators/scenarios.mjs';
 import { fillField, pressControl, PREVIEW_URL } from '../../preview/previewBrowser.mjs';
-import { scrollToText, waitForText } from '../sceneActions.mjs';
+import { waitForText } from '../sceneActions.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
 
 function buildEmail() {
@@ -70,8 +70,7 @@ export async function captureSettings({ openApp, captureScreen }) {
   await pressControl(page, 'Sign out');
   await captureScreen(page, 'sign-out');
   await pressControl(page, 'Not now');
-  await scrollToText(page, 'Delete account');
-  await captureScreen(page, 'profile-end');
+  await captureScreen(page, 'profile-end', { anchorText: 'Delete account' });
   await pressControl(page, 'Delete account');
   await captureScreen(page, 'delete-account');
   await page.route('**/deleteAccount', (route) => route.abort());
@@ -94,10 +93,11 @@ export async function captureAccountStates({ openApp, captureScreen }) {
     email: member.email,
     overrides: { ...appOptions.overrides, push: { permissionStatus: 'denied' } },
   });
-  await captureScreen(page, 'profile-moderator-push-denied');
+  await captureScreen(page, 'profile-moderator', { anchorText: 'Blocked families' });
+  await captureScreen(page, 'profile-push-denied', { anchorText: 'Open Settings' });
 
   await setUserFields(member, { role: 'member', status: 'suspended' });
-  await captureScreen(page, 'profile-suspended');
+  await captureScreen(page, 'profile-suspended', { anchorText: /^Your account is suspended/ });
   await setUserFields(member, { status: 'deleting' });
   await captureScreen(page, 'profile-deleting');
   await pressControl(page, 'Finish deleting');
@@ -108,9 +108,9 @@ export async function captureAccountStates({ openApp, captureScreen }) {
 export async function capturePolicies({ openApp, captureScreen }) {
   const page = await openApp();
   await pressControl(page, 'Profile', 'tab');
-  for (const label of ['Community terms', 'Privacy policy', 'Contact support', 'Credits']) {
+  for (const label of ['Community terms', 'Privacy policy', 'Help and support', 'Credits']) {
     await pressControl(page, label);
-    await captureScreen(page, label.toLowerCase().replace(' ', '-'));
+    await captureScreen(page, label.toLowerCase().replaceAll(' ', '-'));
     await pressControl(page, 'Back');
   }
 }

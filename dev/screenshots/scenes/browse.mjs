@@ -45,7 +45,7 @@ export async function captureGrid({ openApp, captureScreen }) {
   await searchField.fill('unicycle');
   await waitForText(page, 'No matches yet');
   await captureScreen(page, 'no-match');
-  await pressControl(page, 'Clear filters');
+  await pressControl(page, 'Show all items');
 
   await searchField.fill('stroler');
   await waitForText(page, /^Did you mean/);

@@ -138,7 +138,8 @@ export async function captureRecipient({ openApp, captureScreen }) {
   await waitForText(page, 'never send money');
   await captureScreen(page, 'scam-notice');
   await page.getByRole('article').click({ delay: LONG_PRESS_MS });
-  await waitForText(page, 'Report this message');
+  await captureScreen(page, 'message-menu');
+  await pressControl(page, 'Report this message');
   await captureScreen(page, 'report-message');
   await pressControl(page, 'Close');
 

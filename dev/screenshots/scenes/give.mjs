@@ -8,7 +8,7 @@ import {
   pressControl,
 } from '../../preview/previewBrowser.mjs';
 import { renderPhoto } from '../../seed/renderPhoto.mjs';
-import { scrollToText, waitForText } from '../sceneActions.mjs';
+import { waitForText } from '../sceneActions.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
 
 const TOY_PHOTO_OPTIONS = [
@@ -43,8 +43,7 @@ export async function capturePosting({ openApp, captureScreen }) {
   await pressControl(page, '4–12 yrs', 'radio');
   await pressControl(page, /crash/, 'checkbox');
   await pressControl(page, /expiry/, 'checkbox');
-  await scrollToText(page, /^Cover$/);
-  await captureScreen(page, 'checklist');
+  await captureScreen(page, 'checklist', { anchorText: /crash/ });
 
   await pressControl(page, /^Discard/);
   await captureScreen(page, 'discard-draft');
@@ -55,8 +54,7 @@ export async function capturePosting({ openApp, captureScreen }) {
   await page.route('**/createItem', (route) => route.abort(), { times: 1 });
   await pressControl(page, 'Post for free');
   await waitForText(page, /^We couldn’t reach/);
-  await scrollToText(page, /^Description/);
-  await captureScreen(page, 'post-failed');
+  await captureScreen(page, 'post-failed', { anchorText: /^Description/ });
 
   await pressControl(page, 'Post for free');
   await waitForText(page, 'It’s posted');
@@ -94,6 +92,10 @@ export async function capturePhotosAndErrors({ openApp, captureScreen }) {
   await pickPhotos(page, [darkPhoto, ...photos.slice(2)]);
   await fillField(page, 'Title', LONGEST_TEXTS.title);
   await waitForText(page, /looks dark/);
+  await page
+    .getByRole('button', { name: /uploading/ })
+    .first()
+    .waitFor({ state: 'hidden' });
   await captureScreen(page, 'six-photos');
 
   await pressControl(page, 'Photo 3');
@@ -102,8 +104,9 @@ export async function capturePhotosAndErrors({ openApp, captureScreen }) {
 
   await fillField(page, 'Title', 'Rock n Play, 0-6 months');
   await fillField(page, 'Description', `${NON_LATIN_TEXTS.title} for only $10`);
-  await scrollToText(page, /^Everything here is free/);
-  await captureScreen(page, 'text-errors');
+  await waitForText(page, /^Everything here is free/);
+  await captureScreen(page, 'title-error', { anchorText: /^Title$/ });
+  await captureScreen(page, 'description-error', { anchorText: /^Everything here is free/ });
 }
 
 export async function capturePassOnAndEdit({ openApp, captureScreen }) {

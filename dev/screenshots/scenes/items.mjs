@@ -2,7 +2,7 @@ import { setUserFields } from '../../emulators/httpBackend.mjs';
 import { fileReport, passOnItem, postItem, requestItem } from '../../emulators/scenarios.mjs';
 import { holdRequests, pressControl, PREVIEW_URL } from '../../preview/previewBrowser.mjs';
 import { renderPhoto } from '../../seed/renderPhoto.mjs';
-import { scrollToText, waitForText, waitForToastToHide } from '../sceneActions.mjs';
+import { waitForText, waitForToastToHide } from '../sceneActions.mjs';
 import {
   createSceneArea,
   handOverItem,
@@ -41,8 +41,7 @@ export async function captureGuestDetail({ openApp, captureScreen }) {
   const page = await openApp({ path });
   await waitForText(page, 'Its journey');
   await captureScreen(page, 'guest');
-  await scrollToText(page, 'Check for recalls');
-  await captureScreen(page, 'scrolled');
+  await captureScreen(page, 'scrolled', { anchorText: 'Check for recalls' });
   await pressControl(page, 'More options');
   await captureScreen(page, 'menu');
   await pressControl(page, 'Close');
@@ -77,13 +76,13 @@ export async function captureRequesterDetail({ openApp, captureScreen }) {
   await pressControl(page, 'Tomorrow', 'checkbox');
   await captureScreen(page, 'request-sheet');
   await page.context().setOffline(true);
-  await captureScreen(page, 'request-sheet-offline');
+  await captureScreen(page, 'request-sheet-offline', { anchorText: /^Send$/ });
   await pressControl(page, 'Close');
   await captureScreen(page, 'offline');
   await page.context().setOffline(false);
   await pressControl(page, 'Request');
   await pressControl(page, 'Send');
-  await waitForText(page, 'You asked for this');
+  await waitForText(page, 'Your request is in');
   await captureScreen(page, 'pending');
   await pressControl(page, 'Cancel request');
   await captureScreen(page, 'cancel-dialog');
@@ -148,8 +147,9 @@ export async function captureOwnerDetail({ openApp, captureScreen }) {
   await page.context().setOffline(true);
   await captureScreen(page, 'requests-offline');
   await page.context().setOffline(false);
-  await scrollToText(page, `Choose ${LONGEST_TEXTS.firstName}`);
-  await captureScreen(page, 'requests-longest');
+  await captureScreen(page, 'requests-longest', {
+    anchorText: `Choose ${LONGEST_TEXTS.firstName}`,
+  });
   await pressControl(page, 'Choose Jordan');
   await captureScreen(page, 'choose-dialog');
   await pressControl(page, 'Yes, choose Jordan');
@@ -245,8 +245,7 @@ export async function captureLongestDetail({ openApp, captureScreen }) {
   await pressControl(page, 'Close');
   await page.getByRole('button', { name: /^Photo didn’t load/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'failed-photo');
-  await scrollToText(page, 'Your family could be next');
-  await captureScreen(page, 'ten-step-journey');
+  await captureScreen(page, 'ten-step-journey', { anchorText: 'Your family could be next' });
 
   await pressControl(page, 'Back');
   await pressControl(page, /^My loop/, 'tab');

@@ -5,11 +5,10 @@ import { setDocumentTimes, setUserFields } from '../../emulators/httpBackend.mjs
 import { passOnItem, postItem, requestItem, reserveItem } from '../../emulators/scenarios.mjs';
 import { holdRequests, pressControl } from '../../preview/previewBrowser.mjs';
 import { renderPhoto } from '../../seed/renderPhoto.mjs';
-import { waitForText } from '../sceneActions.mjs';
+import { SCROLL_WAIT_MS, waitForText } from '../sceneActions.mjs';
 import { createSceneArea, handOverItem, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
 
 const SCROLL_STEP_PX = 800;
-const SCROLL_WAIT_MS = 500;
 
 async function postItemWithPhoto(owner, title, emoji, background) {
   const photoUrl = await owner.uploadPhoto(await renderPhoto({ emoji, background }));
@@ -92,8 +91,7 @@ export async function captureRowStates({ openApp, captureScreen }) {
   await setUserFields(member, { status: 'active' });
 
   await pressControl(page, /^Giving/, 'radio');
-  await page.getByText('Past listings').evaluate((heading) => heading.scrollIntoView());
-  await captureScreen(page, 'past-listings');
+  await captureScreen(page, 'past-listings', { anchorText: 'Past listings' });
 }
 
 /** Scrolls to the row "Bear 1", which is the oldest and so is on the second page. */

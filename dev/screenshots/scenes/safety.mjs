@@ -31,7 +31,7 @@ export async function captureReportingAndBlocking({ openApp, captureScreen }) {
   await page.getByLabel('Comment').fill('They asked me to pay a deposit first.');
   await pressControl(page, /^Also block/, 'checkbox');
   await pressControl(page, 'Send report');
-  await captureScreen(page, 'report-failed');
+  await captureScreen(page, 'report-failed', { anchorText: 'Send report' });
   await pressControl(page, 'Close');
 
   await pressControl(page, 'More options');
@@ -101,6 +101,6 @@ export async function captureModeration({ openApp, captureScreen }) {
   await waitForToastToHide(page, 'Jordan is suspended');
   await captureScreen(page, 'reports-empty');
   await pressControl(page, 'Resolved', 'radio');
-  await waitForText(page, 'Dismissed');
+  await waitForText(page, 'Report dismissed');
   await captureScreen(page, 'reports-resolved');
 }
