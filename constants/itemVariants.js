@@ -12,7 +12,7 @@ export const ITEM_VARIANTS = {
       icon: 'paper-plane',
       tone: 'accent',
       title: 'Your request is in',
-      message: 'We’ll let you know as soon as the giver chooses a family.',
+      message: 'We’ll let you know as soon as a family is chosen.',
     },
     actions: ['share', 'cancelRequest'],
     nextStepLabel: 'Your family could be next',

@@ -25,7 +25,7 @@ export function useItem({ itemId, slug }, options) {
   );
 }
 
-function useCachedItemCard(itemId) {
+function useCachedItemCards(itemId) {
   const queryClient = useQueryClient();
   const userId = useUserId();
   const cachedCards = CARD_LIST_QUERIES.flatMap((name) =>
@@ -34,7 +34,7 @@ function useCachedItemCard(itemId) {
     .filter(([queryKey]) => queryKey.includes(userId))
     .flatMap(([, data]) => data?.pages ?? [])
     .flatMap((page) => page.items);
-  return [...cachedCards, ...getSavedItems()].find((card) => card.id === itemId);
+  return [...cachedCards, ...getSavedItems()].filter((card) => card.id === itemId);
 }
 
 function useCardListInvalidation(isCardOutdated) {
@@ -54,14 +54,15 @@ export function useItemDetail({ itemId, slug }) {
   const getPlaceholderData = (data, previousQuery) =>
     data && { ...data, isForOtherUser: previousQuery.queryKey.at(-1) !== userId };
   const query = useItem({ itemId, slug }, { placeholderData: getPlaceholderData });
-  const cachedCard = useCachedItemCard(itemId);
+  const cachedCards = useCachedItemCards(itemId);
   const isNotFound = getErrorCode(query.error) === 'item-not-found';
   const isLoaded = query.isSuccess && !query.isPlaceholderData;
   const hasRequestState = Boolean(query.data) && !query.data.isForOtherUser;
   const isOwnRequestLoading = userId !== null && !hasRequestState && query.isFetching;
-  const hasOtherStatus = isLoaded && query.data.item.status !== cachedCard?.status;
-  useCardListInvalidation(Boolean(cachedCard) && (isNotFound || hasOtherStatus));
-  return { query, isLoaded, isNotFound, isOwnRequestLoading, item: cachedCard, ...query.data };
+  const isCardOutdated = (card) =>
+    isNotFound || (isLoaded && card.status !== query.data.item.status);
+  useCardListInvalidation(cachedCards.some(isCardOutdated));
+  return { query, isLoaded, isNotFound, isOwnRequestLoading, item: cachedCards[0], ...query.data };
 }
 
 /** Returns `updateCachedItem(matchesData, getChanges)`, which patches cached `getItem` results. */

@@ -71,7 +71,7 @@ export function useReservationActions({ id: threadId, itemId, isGiver, otherFami
 
   async function cancelPickup(onSuccess) {
     const isConfirmed = await requestConfirmation({
-      icon: 'close',
+      icon: 'calendar-clear-outline',
       title: `Cancel the pickup with ${otherFamily.firstName}?`,
       message: isGiver
         ? 'This chat ends and the pickup spot is erased. Your item is listed again, with its earlier requests.'

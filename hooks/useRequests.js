@@ -52,7 +52,7 @@ export function useCancelRequest() {
   async function confirmCancellation(request) {
     const isConfirmed = await requestConfirmation({
       title: 'Cancel your request?',
-      message: 'The giver will no longer see your note. You can ask again while it’s available.',
+      message: 'Your note will be taken back. You can ask again while it’s available.',
       confirmLabel: 'Yes, cancel it',
       cancelLabel: 'Keep waiting',
       icon: 'close-circle-outline',

@@ -53,16 +53,18 @@ export function AlertsScreen({ navigation, route }) {
         query={query}
         rows={alerts}
         header={
-          <>
-            <StatusBanner offlineMessage="You’re offline. Reconnect to change your alerts." />
-            {hasAlerts && <PushDisabledBanner />}
-            {hasAlerts && (
-              <ThemedText color="secondaryText">
-                We’ll tell you as soon as a neighbor lists a match. Tap an alert to see what’s there
-                now.
-              </ThemedText>
-            )}
-          </>
+          alerts && (
+            <>
+              <StatusBanner offlineMessage="You’re offline. Reconnect to change your alerts." />
+              {hasAlerts && <PushDisabledBanner />}
+              {hasAlerts && (
+                <ThemedText color="secondaryText">
+                  We’ll tell you as soon as a neighbor lists a match. Tap an alert to see what’s
+                  there now.
+                </ThemedText>
+              )}
+            </>
+          )
         }
         renderItem={({ item: alert }) => (
           <AlertCard

@@ -22,14 +22,16 @@ export function BlockedUsersScreen() {
         rows={query.data}
         renderItem={renderBlock}
         header={
-          <>
-            <StatusBanner offlineMessage="You’re offline. Reconnect to unblock a family." />
-            {query.data?.length > 0 && (
-              <ThemedText color="secondaryText">
-                These families can’t see your items or contact you. They haven’t been told.
-              </ThemedText>
-            )}
-          </>
+          query.data && (
+            <>
+              <StatusBanner offlineMessage="You’re offline. Reconnect to unblock a family." />
+              {query.data.length > 0 && (
+                <ThemedText color="secondaryText">
+                  These families can’t see your items or contact you. They haven’t been told.
+                </ThemedText>
+              )}
+            </>
+          )
         }
         emptyState={
           <EmptyState

@@ -27,7 +27,7 @@ function ThreadList({ navigation }) {
       ref={listRef}
       query={threadsQuery}
       rows={threadsQuery.data}
-      header={disabledReason && <StatusBanner />}
+      header={threadsQuery.data && disabledReason && <StatusBanner />}
       renderItem={({ item: thread }) => (
         <ThreadRow
           thread={thread}

@@ -77,8 +77,8 @@ function ItemDetail({ itemId, slug }) {
         </Banner>
       )}
       <ItemHeading item={item} />
-      {item.isOwn && <OwnerActions item={item} />}
       {Boolean(item.description) && <ThemedText selectable>{item.description}</ThemedText>}
+      {item.isOwn && <OwnerActions item={item} />}
       {isRestricted && <SafetyReminder listing={item} />}
       <ItemJourney query={query} journey={journey} nextStepLabel={nextStepLabel} />
       {!isRestricted && <SafetyReminder listing={item} />}

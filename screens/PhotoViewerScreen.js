@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,13 +10,14 @@ import { LargePhoto } from '../components/items/LargePhoto';
 import { PhotoPager } from '../components/items/PhotoPager';
 import { ExitButton } from '../components/layout/GradientHeader';
 import { SPACING } from '../constants/theme';
-import { createStyleHook } from '../contexts/ThemeContext';
+import { createStyleHook, useTheme } from '../contexts/ThemeContext';
 
 const DOUBLE_TAP_CONFIG = { defaultScale: 2.5 };
 
 export function PhotoViewerScreen({ route }) {
   const { title, photoUrls, initialIndex } = route.params;
   const styles = useStyles();
+  const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const topInset = useSafeAreaInsets().top;
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
@@ -38,7 +40,10 @@ export function PhotoViewerScreen({ route }) {
 
   return (
     <View style={styles.screen}>
-      <View style={[styles.statusBarScrim, { height: topInset }]} />
+      <LinearGradient
+        colors={[colors.photoViewer, colors.transparent]}
+        style={[styles.statusBarScrim, { height: 2 * topInset }]}
+      />
       <Row style={[styles.controls, { top: topInset + SPACING.sm }]}>
         <ExitButton type="close" variant="surface" />
         {photoUrls.length > 1 && (
@@ -66,8 +71,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     position: 'absolute',
     zIndex: 1,
     width: '100%',
-    backgroundColor: colors.photoViewer,
-    opacity: 0.6,
+    opacity: 0.8,
+    pointerEvents: 'none',
   },
   controls: {
     position: 'absolute',

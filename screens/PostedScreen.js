@@ -1,4 +1,4 @@
-import { CONDITION_LABELS } from '@porchling/functions/domain/categories';
+import { describeCondition } from '@porchling/functions/domain/categories';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -20,7 +20,7 @@ import { joinDetails } from '../utils/labels';
 export function PostedScreen({ navigation, route }) {
   const { itemId, title, category, ageRange, condition, photoUrls, previousItemId } =
     route.params.listing;
-  const details = joinDetails(ageRange, `${CONDITION_LABELS[condition]} condition`);
+  const details = joinDetails(ageRange, describeCondition(condition).label);
   const disabledReason = useDisabledReason();
   const isShortWindow = useIsShortWindow();
   const enablePush = useEffectEvent(useEnablePush());
@@ -56,6 +56,7 @@ export function PostedScreen({ navigation, route }) {
         }
       >
         <Celebration
+          illustration="partyPopper"
           title={previousItemId ? 'Its journey continues!' : 'Ready for a new home!'}
           message="Families nearby can see it now. We’ll tell you when one asks."
         />

@@ -78,10 +78,10 @@ export function RequestsScreen({ navigation, route }) {
     );
   }
 
-  const header = (
+  const header = requests && (
     <>
       <StatusBanner offlineMessage="You’re offline. Reconnect to choose a family." />
-      {requests?.length > 0 && (
+      {requests.length > 0 && (
         <ThemedText color="secondaryText">{INTRODUCTIONS[item.status]}</ThemedText>
       )}
     </>

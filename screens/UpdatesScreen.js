@@ -32,7 +32,7 @@ export function UpdatesScreen({ navigation }) {
       <PagedList
         query={query}
         rows={query.data}
-        header={isOnline ? null : <StatusBanner />}
+        header={query.data && !isOnline ? <StatusBanner /> : null}
         renderItem={({ item: update }) => (
           <UpdateRow update={update} isUnread={update.createdAt > initialReadAt} />
         )}

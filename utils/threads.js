@@ -47,6 +47,11 @@ export function getPickupTimeStatus({ userId, pickupTime }, now) {
   return pickupTime.proposedBy === userId ? 'awaitingOther' : 'awaitingViewer';
 }
 
+/** Returns true once confirming the hand-over is the families' next step. */
+export function isPickupArranged({ stage, pickupSpot, pickupTime }) {
+  return stage !== 'reserved' || (pickupTime?.isAccepted ?? Boolean(pickupSpot));
+}
+
 export function isPickupOverdue({ stage, pickupTime }, now) {
   if (stage !== 'reserved' || !pickupTime?.isAccepted) return false;
   return hasPickupTimePassed(pickupTime.startsAt, now);

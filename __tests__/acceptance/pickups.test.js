@@ -129,6 +129,7 @@ describe('pickup arrangements', () => {
 
     await pressControl('Change pickup spot');
     await pressControl('Remove pickup spot');
+    await pressControl('Yes, remove it');
 
     await expectText('Share pickup spot');
     expect(screen.queryByText(ADDRESS)).not.toBeOnTheScreen();

@@ -65,6 +65,8 @@ describe('findContactInfo', () => {
     'Meet at 7 Eleven',
     'Meet at 711 parking lot',
     'We’re at 180 stuffies and counting',
+    'Porch pickup: 97202 area',
+    'Pickup from 1600 onwards',
     'At 3 Willow was done with it',
     'Pickup at 99 Ranch',
     'Pick up at 24 Hour Fitness',
@@ -148,6 +150,7 @@ describe('findObscenity', () => {
     'Vestido negro',
     'Model A55',
     'Pen is included',
+    'Comes with a S/S onesie',
     'Wall letters C A S S I E',
     'a b c d e f g h i j k l m n o p q r s t u v w x y z',
   ])('returns null for %j', (text) => {

@@ -9,7 +9,7 @@ import { isSameSearch } from '../../utils/browseSearch';
 import { Button } from '../common/Button';
 
 /** Saves the current Browse search as an alert, after sign-in for a guest. Takes `Button` props. */
-export function SaveAlertButton(buttonProps) {
+export function SaveAlertButton({ label = 'Tell me when one is listed', ...buttonProps }) {
   const navigation = useNavigation();
   const search = useBrowseSearch();
   const origin = useBrowseOrigin();
@@ -45,7 +45,7 @@ export function SaveAlertButton(buttonProps) {
   return (
     <Button
       {...buttonProps}
-      label="Tell me when one is listed"
+      label={label}
       icon="notifications-outline"
       disabledReason={disabledReason}
       isBusy={isPending}

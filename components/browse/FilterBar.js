@@ -32,7 +32,9 @@ export function FilterBar({ result, onOpenFilters }) {
           />
         </Row>
       )}
-      {hasFilteredItems && isOnline && <SaveAlertButton variant="tinted" isCompact />}
+      {hasFilteredItems && isOnline && (
+        <SaveAlertButton label="Tell me about new ones" variant="tinted" isCompact />
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { TEXT_LIMITS } from '@porchling/functions/domain/limits';
 import { createTextSchema } from '@porchling/functions/domain/textSchemas';
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 import { RADII, SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { createStyleHook, useTheme } from '../../contexts/ThemeContext';
@@ -44,18 +44,20 @@ export function ChatComposer({ thread, onOpenSheet, onSend }) {
         onSend={onSend}
       />
       <Row gap="sm" style={styles.row}>
-        <TextInput
-          multiline
-          aria-label="Message"
-          placeholder={
-            firstName.length > MAX_PLACEHOLDER_NAME_LENGTH ? 'Message' : `Message ${firstName}`
-          }
-          placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.accent}
-          value={draft.text}
-          onChangeText={draft.setText}
-          style={[styles.input, isTooLong && styles.invalidInput]}
-        />
+        <View style={[styles.inputFrame, isTooLong && styles.invalidFrame]}>
+          <TextInput
+            multiline
+            aria-label="Message"
+            placeholder={
+              firstName.length > MAX_PLACEHOLDER_NAME_LENGTH ? 'Message' : `Message ${firstName}`
+            }
+            placeholderTextColor={colors.secondaryText}
+            selectionColor={colors.accent}
+            value={draft.text}
+            onChangeText={draft.setText}
+            style={styles.input}
+          />
+        </View>
         <IconButton
           icon="arrow-up"
           label="Send"
@@ -63,6 +65,7 @@ export function ChatComposer({ thread, onOpenSheet, onSend }) {
           disabledReason={disabledReason}
           disabled={Boolean(error)}
           onPress={sendDraft}
+          style={styles.sendButton}
         />
       </Row>
       <FieldError
@@ -74,18 +77,24 @@ export function ChatComposer({ thread, onOpenSheet, onSend }) {
 
 const useStyles = createStyleHook(({ colors }) => ({
   row: { alignItems: 'flex-end' },
-  input: {
+  inputFrame: {
     flex: 1,
-    minHeight: SIZES.touchTarget,
-    maxHeight: MAX_INPUT_HEIGHT,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    overflow: 'hidden',
+    // The input's own padding scrolls with its text.
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.card,
     borderWidth: SIZES.border,
     borderColor: colors.controlBorder,
     backgroundColor: colors.background,
+  },
+  invalidFrame: { borderColor: colors.danger },
+  input: {
+    minHeight: SIZES.touchTarget,
+    maxHeight: MAX_INPUT_HEIGHT,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
     color: colors.text,
     fontSize: TYPOGRAPHY.body.fontSize,
   },
-  invalidInput: { borderColor: colors.danger },
+  sendButton: { marginBottom: SPACING.xs + SIZES.border },
 }));

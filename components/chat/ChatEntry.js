@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatDay } from '../../utils/dateFormatting';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { joinDetails } from '../../utils/labels';
@@ -24,10 +25,11 @@ export function DayLabel({ entry, thread }) {
 
 /** Fills a new chat until it has a message or a pickup detail. */
 function ChatStart({ thread: { isGiver, otherFamily } }) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.celebration}>
       <Celebration
-        illustration="wrappedGift"
+        illustration={!isLargeText && 'wrappedGift'}
         title={isGiver ? `It’s going to ${otherFamily.firstName}!` : 'It’s yours!'}
         message={
           isGiver

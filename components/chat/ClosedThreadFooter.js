@@ -48,9 +48,11 @@ export function ClosedThreadFooter({ thread }) {
   return (
     <FooterBar>
       {Boolean(draft.text) && (
-        <ThemedText selectable variant="caption" color="secondaryText" numberOfLines={3}>
-          Not sent: {draft.text}
-        </ThemedText>
+        <Banner icon="alert-circle-outline" tone="neutral" message="Not sent">
+          <ThemedText selectable variant="caption" numberOfLines={3}>
+            {draft.text}
+          </ThemedText>
+        </Banner>
       )}
       <StatusBanner isCompact />
       <Banner icon="information-circle-outline" tone="accent" message={message} />

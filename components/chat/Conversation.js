@@ -28,6 +28,14 @@ export function Conversation({ thread, reservationActions, onOpenSheet }) {
   const bottomMargin = useBottomMargin();
   const { data: messages, hasNextPage, fetchNextPage } = messagesQuery;
 
+  const nextStepCard = (
+    <NextStepCard
+      thread={thread}
+      reservationActions={reservationActions}
+      onOpenSheet={onOpenSheet}
+    />
+  );
+
   if (!messages) {
     const hasFailed = !isOnline || Boolean(messagesQuery.error);
     if (!hasFailed || !thread.hasPickupDetails) return <ThreadFallback query={messagesQuery} />;
@@ -42,6 +50,7 @@ export function Conversation({ thread, reservationActions, onOpenSheet }) {
         <Card>
           <PickupDetails thread={thread} onOpenSheet={onOpenSheet} />
         </Card>
+        {nextStepCard}
       </ScrollBody>
     );
   }
@@ -80,13 +89,7 @@ export function Conversation({ thread, reservationActions, onOpenSheet }) {
       renderMessage={({ currentMessage }) => (
         <ChatEntry entry={currentMessage} thread={thread} onOpenSheet={onOpenSheet} />
       )}
-      renderFooter={() => (
-        <NextStepCard
-          thread={thread}
-          reservationActions={reservationActions}
-          onOpenSheet={onOpenSheet}
-        />
-      )}
+      renderFooter={() => nextStepCard}
       renderInputToolbar={renderInputToolbar}
     />
   );

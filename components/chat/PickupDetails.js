@@ -70,13 +70,12 @@ function TimeRow({ thread, onEdit }) {
   return (
     <>
       <DetailRow icon="time" editLabel="Suggest another time" onEdit={onEdit}>
-        <Row wraps gap="sm">
-          <ThemedText variant="caption" color="secondaryText">
-            Pickup time
-          </ThemedText>
-          <Tag {...TIME_STATUS_TAGS[status]} />
-        </Row>
+        <ThemedText variant="caption" color="secondaryText">
+          Pickup time
+        </ThemedText>
+
         <ThemedText variant="cardTitle">{formatDayAndTime(startsAt, now)}</ThemedText>
+        <Tag {...TIME_STATUS_TAGS[status]} />
       </DetailRow>
       {status === 'awaitingViewer' && (
         <Button

@@ -7,7 +7,7 @@ const SHEET_HEADINGS = {
   details: { title: 'Pickup details' },
   spot: {
     title: 'Where’s the pickup?',
-    subtitle: 'We erase it after you both confirm the hand-over.',
+    subtitle: 'We erase it once the pickup is confirmed.',
   },
   time: { title: 'What time works?', subtitle: 'Once agreed, we’ll remind you an hour before.' },
 };

@@ -6,6 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useDisabledReason, useOfflineReason } from '../../hooks/useAvailability';
 import { useRemovePickupSpot, useSharePickupSpot } from '../../hooks/usePickups';
 import { useLatestOwnPickupSpot } from '../../hooks/useThreads';
+import { requestConfirmation } from '../../stores/dialogStore';
 import { getTextDraft, saveTextDraft } from '../../stores/textDraftStore';
 import { setSubmissionError } from '../../utils/formErrors';
 import { Button } from '../common/Button';
@@ -14,6 +15,15 @@ import { PrivacyNote } from '../common/PrivacyNote';
 import { ErrorBanner } from '../feedback/Banner';
 import { StatusBanner } from '../feedback/StatusBanner';
 import { FormTextField } from '../forms/FormTextField';
+
+const REMOVAL_DIALOG = {
+  icon: 'location-outline',
+  title: 'Remove the pickup spot?',
+  message: 'The address and its note disappear from this chat for both of you.',
+  confirmLabel: 'Yes, remove it',
+  cancelLabel: 'Keep it',
+  isDestructive: true,
+};
 
 /** While the address is empty, offers the one that the user shared last. */
 function LatestSpotChip({ control, onSelect }) {
@@ -53,6 +63,11 @@ export function PickupSpotForm({ thread, onDone }) {
     saveTextDraft(addressKey, '');
     saveTextDraft(noteKey, '');
     onDone();
+  }
+
+  async function confirmRemoval() {
+    if (!(await requestConfirmation(REMOVAL_DIALOG))) return;
+    removal.mutate({ threadId: thread.id }, { onSuccess: finishEditing });
   }
 
   const shareSpot = form.handleSubmit((payload) =>
@@ -104,7 +119,7 @@ export function PickupSpotForm({ thread, onDone }) {
           variant="danger"
           isBusy={removal.isPending}
           disabledReason={offlineReason}
-          onPress={() => removal.mutate({ threadId: thread.id }, { onSuccess: finishEditing })}
+          onPress={confirmRemoval}
         />
       )}
     </>

@@ -5,7 +5,8 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SIZES, SPACING } from '../../constants/theme';
 import { useDisabledReason, useOfflineReason } from '../../hooks/useAvailability';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { isPickupOverdue } from '../../utils/threads';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { isPickupArranged, isPickupOverdue } from '../../utils/threads';
 import { Button } from '../common/Button';
 import { Card, Divider } from '../common/Card';
 import { Column } from '../common/Flex';
@@ -17,12 +18,12 @@ import { STAGE_TAGS, StageTag } from './StageTag';
 
 /** In a narrower window, the title beside an action needs the photo's width. */
 const MIN_REGULAR_WINDOW_WIDTH = 360;
-const MAX_INLINE_FONT_SCALE = 1.2;
 
 /** The item and the viewer's main action. It is lower than `ItemRow`, since it does not scroll. */
 export function ThreadItemCard({ thread, reservationActions }) {
   const navigation = useNavigation();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const now = useCurrentTime();
   const offlineReason = useOfflineReason();
   const disabledReason = useDisabledReason();
@@ -38,7 +39,7 @@ export function ThreadItemCard({ thread, reservationActions }) {
   const buttonProps = thread.isGiver
     ? { label: 'Mark handed over', onPress: markHandedOver, disabledReason }
     : { label: 'Confirm received', onPress: confirmReceived, disabledReason: offlineReason };
-  const isStacked = hasAction && fontScale > MAX_INLINE_FONT_SCALE;
+  const isStacked = hasAction && isLargeText;
   const isNarrow = hasAction && !isStacked && windowWidth < MIN_REGULAR_WINDOW_WIDTH;
 
   return (
@@ -63,7 +64,8 @@ export function ThreadItemCard({ thread, reservationActions }) {
             isCompact
             isBusy={isPending}
             textVariant="captionStrong"
-            style={styles.action}
+            variant={isPickupArranged(thread) ? 'filled' : 'tinted'}
+            style={!isStacked && styles.inlineAction}
             {...buttonProps}
           />
         )}
@@ -83,5 +85,5 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   inlineCard: { flexDirection: 'row', alignItems: 'center' },
   inlineSummary: { flex: 1 },
-  action: { paddingHorizontal: SPACING.md },
+  inlineAction: { maxWidth: '60%', paddingHorizontal: SPACING.md },
 });

@@ -2,6 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useReadMarker } from '../../hooks/useReadMarkers';
 import { joinLabelParts } from '../../utils/accessibility';
 import { formatClockTime, formatDay } from '../../utils/dateFormatting';
@@ -21,14 +22,13 @@ import { STAGE_TAGS, StageTag } from './StageTag';
 
 /** Below this width times the font scale, the time or tag beside a text moves to its own line. */
 const MIN_TEXT_WIDTH = 70;
-const MAX_INLINE_FONT_SCALE = 1.5;
 
 export function ThreadRow({ thread, now, onPress }) {
   const { otherFamily, itemTitle, stage, updatedAt } = thread;
   const { fontScale } = useWindowDimensions();
   const wrappingTextStyle = {
     flexGrow: 1,
-    width: fontScale > MAX_INLINE_FONT_SCALE ? '100%' : MIN_TEXT_WIDTH * fontScale,
+    width: useIsLargeText() ? '100%' : MIN_TEXT_WIDTH * fontScale,
   };
   const isUnread = isThreadUnread(thread, useReadMarker(thread.id).readAt);
   const activity = describeLatestActivity(thread, now);

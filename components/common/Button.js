@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 
-import { RADII, SIZES, SPACING } from '../../constants/theme';
+import { SIZES, SPACING } from '../../constants/theme';
 import { createStyleHook, useTheme } from '../../contexts/ThemeContext';
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
@@ -58,7 +58,7 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
-    borderRadius: RADII.pill,
+    borderRadius: SIZES.button / 2,
   },
   compact: { minHeight: SIZES.touchTarget, boxShadow: 'none' },
   label: { flexShrink: 1 },

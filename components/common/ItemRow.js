@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Card } from './Card';
 import { Column, Row } from './Flex';
 import { Icon } from './Icon';
@@ -26,6 +27,7 @@ export function ItemRow({
   footer,
   children,
 }) {
+  const isLargeText = useIsLargeText();
   const flexBasis = MIN_SUMMARY_WIDTH * useWindowDimensions().fontScale;
   return (
     <Card style={styles.card}>
@@ -37,7 +39,9 @@ export function ItemRow({
         >
           <PhotoThumbnail photoUrl={photoUrl} blurhash={blurhash} size={photoSize} />
           <Column fills gap="xs">
-            <ThemedText variant="cardTitle">{title}</ThemedText>
+            <ThemedText variant="cardTitle" numberOfLines={isLargeText ? undefined : 2}>
+              {title}
+            </ThemedText>
             {children}
           </Column>
           {!action && <Icon name="chevron-forward" color="secondaryText" />}

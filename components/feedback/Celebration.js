@@ -4,18 +4,20 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 
 import { CONFETTI_COLORS, SPACING } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { Column } from '../common/Flex';
 import { CenteredMessage } from './EmptyState';
 import { Illustration } from './Illustration';
 
 const ILLUSTRATION_SIZE = 120;
+const SHORT_WINDOW_SCALE = 0.52;
 const CONFETTI_COUNT = 14;
 const CONFETTI_DISTANCES = [74, 90];
 
-function ConfettiPiece({ index, progress }) {
+function ConfettiPiece({ index, progress, scale }) {
   const angle = (2 * Math.PI * index) / CONFETTI_COUNT;
-  const distance = CONFETTI_DISTANCES[index % CONFETTI_DISTANCES.length];
+  const distance = scale * CONFETTI_DISTANCES[index % CONFETTI_DISTANCES.length];
   const backgroundColor = CONFETTI_COLORS[index % CONFETTI_COLORS.length];
   const positionStyle = useAnimatedStyle(() => ({
     transform: [
@@ -27,43 +29,46 @@ function ConfettiPiece({ index, progress }) {
   return <Animated.View style={[styles.confetti, { backgroundColor }, positionStyle]} />;
 }
 
-/**
- * A success moment: a haptic and a burst of confetti around `picture`, or around `illustration`.
- * Under Reduce Motion, Reanimated skips to the final frame.
- */
-export function Celebration({ illustration = 'partyPopper', picture, title, message }) {
+/** Under Reduce Motion, Reanimated skips to the final frame. */
+function ConfettiBurst({ illustration }) {
+  const scale = useIsShortWindow() ? SHORT_WINDOW_SCALE : 1;
+  const height = 2 * scale * Math.max(...CONFETTI_DISTANCES) + SPACING.lg;
   const progress = useSharedValue(0);
-  const scaleStyle = useAnimatedStyle(() => ({
+  const growthStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 0.6 + 0.4 * progress.get() }],
   }));
-  useAnnouncement(title);
 
   useEffect(() => {
-    playSuccessHaptic();
     progress.set(withSpring(1, { duration: 700, dampingRatio: 0.55 }));
   }, [progress]);
 
   return (
+    <View style={[styles.burst, { height }]}>
+      {Array.from({ length: CONFETTI_COUNT }, (_, index) => (
+        <ConfettiPiece key={index} index={index} progress={progress} scale={scale} />
+      ))}
+      <Animated.View style={growthStyle}>
+        <Illustration name={illustration} maxSize={scale * ILLUSTRATION_SIZE} />
+      </Animated.View>
+    </View>
+  );
+}
+
+/** A success moment: a haptic, a message and confetti around `illustration`, if there is one. */
+export function Celebration({ illustration, title, message }) {
+  useAnnouncement(title);
+  useEffect(() => playSuccessHaptic(), []);
+
+  return (
     <Column gap="sm">
-      <View style={styles.stage}>
-        {Array.from({ length: CONFETTI_COUNT }, (_, index) => (
-          <ConfettiPiece key={index} index={index} progress={progress} />
-        ))}
-        <Animated.View style={scaleStyle}>
-          {picture ?? <Illustration name={illustration} maxSize={ILLUSTRATION_SIZE} />}
-        </Animated.View>
-      </View>
+      {illustration && <ConfettiBurst illustration={illustration} />}
       <CenteredMessage title={title} message={message} />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: {
-    height: 2 * Math.max(...CONFETTI_DISTANCES) + SPACING.lg,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  burst: { alignItems: 'center', justifyContent: 'center' },
   confetti: {
     position: 'absolute',
     width: SPACING.md,

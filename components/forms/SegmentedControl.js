@@ -1,18 +1,16 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../contexts/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 
-/** With larger text, each segment takes a line instead of breaking its words. */
-const MAX_SINGLE_LINE_FONT_SCALE = 1.3;
-
-/** A radio group in one line. `options` is an array of `{ value, label }`. */
+/** A radio group in one line, or stacked with large text. `options` is an array of `{ value, label }`. */
 export function SegmentedControl({ label, options, value, onChange, textVariant = 'label' }) {
   const styles = useStyles();
-  const isStacked = useWindowDimensions().fontScale > MAX_SINGLE_LINE_FONT_SCALE;
+  const isStacked = useIsLargeText();
 
   function selectOption(option) {
     playSelectionHaptic();

@@ -3,7 +3,7 @@ import { TEXT_LIMITS } from '@porchling/functions/domain/limits';
 import { getTitlePresets } from '@porchling/functions/domain/titleSuggestions';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { SIZES, SPACING } from '../../constants/theme';
 import { editField, getValueSource } from '../../utils/listingDraft';
 import { Chip, ChipScroller } from '../common/Chip';
 import { Row } from '../common/Flex';
@@ -31,7 +31,7 @@ const VALUE_SOURCE_TAGS = {
 
 function TitlePresets({ category, photos, onSelect }) {
   return (
-    <FieldFrame label="Tap a title, or type your own">
+    <FieldFrame label="Title ideas">
       <ChipScroller key={category}>
         {getTitlePresets(category, photos[0]?.analysis?.colorName).map((title) => (
           <Chip key={title} icon="sparkles-outline" label={title} onPress={() => onSelect(title)} />
@@ -70,7 +70,11 @@ export function ListingFields({ draft, form }) {
         placeholder="What are you giving?"
         characterLimit={TEXT_LIMITS.title.max}
         autoComplete="off"
+        // The field grows, so that a long title can be read whole.
+        multiline
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
+        inputStyle={styles.titleInput}
         onChangeText={createChangeHandler('title')}
       />
       <CategoryField {...getFieldProps('category')} onChange={createChangeHandler('category')} />
@@ -120,6 +124,7 @@ export function ListingFields({ draft, form }) {
 const styles = StyleSheet.create({
   // The tag is taller than a label, and must not move the field when it appears.
   tag: { marginVertical: -SPACING.xxs },
+  titleInput: { minHeight: SIZES.field },
   fieldRow: { alignItems: 'flex-start', rowGap: SPACING.lg },
   rowField: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { CATEGORIES, CONDITION_LABELS } from '@porchling/functions/domain/categories';
+import { CATEGORIES, describeCondition } from '@porchling/functions/domain/categories';
 
 import { formatElapsedTime } from '../../utils/dateFormatting';
 import { joinDetails, preventLineBreaks } from '../../utils/labels';
@@ -24,10 +24,7 @@ export function ItemHeading({ item }) {
       <Row wraps gap="sm">
         <Tag label={CATEGORIES[item.category].label} />
         <Tag label={item.ageRange} />
-        <Tag
-          label={`${CONDITION_LABELS[item.condition]} condition`}
-          tone={item.condition === 'fair' ? 'warning' : 'success'}
-        />
+        <Tag {...describeCondition(item.condition)} />
       </Row>
     </Column>
   );

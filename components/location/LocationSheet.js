@@ -1,5 +1,6 @@
 import { TEXT_LIMITS } from '@porchling/functions/domain/limits';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { useDebouncedInput } from '../../hooks/useDebouncedInput';
 import { MenuRow } from '../common/MenuRow';
@@ -7,6 +8,9 @@ import { TextField } from '../forms/TextField';
 import { Sheet } from '../overlays/Sheet';
 import { DeviceLocationRow } from './DeviceLocationRow';
 import { LocationResults } from './LocationResults';
+
+/** Fills the space above the keyboard, so that the field does not move as results change. */
+const MIN_RESULTS_HEIGHT = 280;
 
 /** `children` are shown while the field is empty. */
 function LocationSearch({ onSelect, children }) {
@@ -28,7 +32,13 @@ function LocationSearch({ onSelect, children }) {
         onChangeText={input.setValue}
         onSubmitEditing={input.flush}
       />
-      {query ? <LocationResults query={query} onSelect={onSelect} /> : children}
+      {query ? (
+        <View style={{ minHeight: MIN_RESULTS_HEIGHT }}>
+          <LocationResults query={query} onSelect={onSelect} />
+        </View>
+      ) : (
+        children
+      )}
     </>
   );
 }

@@ -37,7 +37,9 @@ export function ReportQueue() {
       renderItem={renderReport}
       header={
         <>
-          <StatusBanner offlineMessage="You’re offline. Reconnect to act on reports." />
+          {reports && (
+            <StatusBanner offlineMessage="You’re offline. Reconnect to act on reports." />
+          )}
           <SegmentedControl
             label="Status"
             options={STATUS_OPTIONS}

@@ -50,7 +50,7 @@ function AlertsLink() {
       <MenuRow
         icon="sparkles-outline"
         label="Your alerts"
-        description="Your saved searches"
+        description="Hear about new matches"
         onPress={() => navigation.navigate('Alerts')}
       />
     </Card>

@@ -22,7 +22,7 @@ export function MemberSettings({ profile }) {
             <ThemedText variant="section">{profile.firstName}</ThemedText>
             <ThemedText>{profile.neighborhoodName}</ThemedText>
             <ThemedText variant="caption" color="secondaryText">
-              Browsing within {profile.radiusMi} mi
+              Browsing within {profile.radiusMi}&nbsp;mi
             </ThemedText>
           </Column>
         </Row>

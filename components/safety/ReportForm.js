@@ -16,13 +16,14 @@ import { Button } from '../common/Button';
 import { Column } from '../common/Flex';
 import { Banner, ErrorBanner } from '../feedback/Banner';
 import { CheckRow } from '../forms/CheckRow';
-import { FieldFrame } from '../forms/FieldFrame';
+import { FieldError, FieldFrame } from '../forms/FieldFrame';
 import { FormTextField } from '../forms/FormTextField';
 
 function ReasonField({ control }) {
   const { field, fieldState } = useController({ control, name: 'reason' });
   return (
-    <FieldFrame label="What’s wrong?" errorMessage={fieldState.error?.message}>
+    <FieldFrame label="What’s wrong?">
+      <FieldError message={fieldState.error?.message} />
       <View role="radiogroup" aria-label="Reason">
         {Object.entries(REPORT_REASON_LABELS).map(([reason, label]) => (
           <CheckRow

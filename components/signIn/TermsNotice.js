@@ -25,12 +25,12 @@ export function TermsNotice() {
   return (
     <View>
       <ThemedText variant="caption" color="secondaryText" align="center">
-        You must be 18 or older to join. By continuing you agree to the
+        Joining means you’re 18+ and accept the
       </ThemedText>
-      <Row wraps gap="xs" style={styles.links}>
+      <Row wraps gap="none" style={styles.links}>
         <PolicyLink policyId="terms" label="Community terms" />
         <ThemedText variant="caption" color="secondaryText">
-          and
+          {'\u00a0and\u00a0'}
         </ThemedText>
         <PolicyLink policyId="privacy" label="Privacy policy" />
       </Row>

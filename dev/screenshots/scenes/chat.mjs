@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 
 import { PORTS } from '../../emulators/emulatorSettings.mjs';
 import { deleteDocument, setUserFields } from '../../emulators/httpBackend.mjs';
+import { postItem, reserveItem } from '../../emulators/scenarios.mjs';
 import { pressControl } from '../../preview/previewBrowser.mjs';
 import { waitForText } from '../sceneActions.mjs';
 import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
@@ -64,6 +65,9 @@ export async function captureGiver({ openApp, captureScreen }) {
   await pressControl(page, 'Share with Jordan');
   await pressControl(page, 'Change pickup spot');
   await captureScreen(page, 'spot-sheet');
+  await pressControl(page, 'Remove pickup spot');
+  await captureScreen(page, 'remove-spot-dialog');
+  await pressControl(page, 'Keep it');
   await pressControl(page, 'Close');
 
   await pressControl(page, 'Suggest a time');
@@ -190,4 +194,15 @@ export async function captureMissingChat({ openApp, captureScreen }) {
   await pressControl(page, /^You were chosen/);
   await waitForText(page, 'This chat is no longer here');
   await captureScreen(page, 'missing');
+}
+
+export async function captureReusedSpot({ openApp, captureScreen }) {
+  const { createMember, createReservation } = createSceneArea();
+  const { giver, threadId } = await createReservation();
+  await giver.callFunction('sharePickupSpot', { threadId, ...PICKUP_SPOT });
+  const recipient = await createMember({ firstName: 'Ana' });
+  await reserveItem({ giver, recipient, item: await postItem(giver) });
+  const page = await openChat(openApp, giver, recipient);
+  await pressControl(page, 'Share pickup spot');
+  await captureScreen(page, 'spot-sheet-reuse');
 }

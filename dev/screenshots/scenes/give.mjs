@@ -59,6 +59,8 @@ export async function capturePosting({ openApp, captureScreen }) {
   await pressControl(page, 'Post for free');
   await waitForText(page, 'It’s posted');
   await captureScreen(page, 'posted');
+  await pressControl(page, 'List another');
+  await captureScreen(page, 'list-another');
 }
 
 export async function capturePhotosAndErrors({ openApp, captureScreen }) {

@@ -85,13 +85,16 @@ export async function captureModeration({ openApp, captureScreen }) {
   await waitForText(page, 'It was recalled.');
   await captureScreen(page, 'reports-open');
   await pressControl(page, 'Photo 1 of 6');
-  await captureScreen(page, 'reports-enlarged-photo');
+  await captureScreen(page, 'reports-enlarged-photo', { anchorText: /^Freshly washed/ });
   await pressControl(page, 'Photo 1 of 6');
   await pressControl(page, /^Hide,/);
   await captureScreen(page, 'hide-dialog');
   await pressControl(page, 'Hide listing');
   await page.getByText('It was recalled.').waitFor({ state: 'hidden' });
   await captureScreen(page, 'reports-message-and-user');
+  await pressControl(page, /^Dismiss,/);
+  await captureScreen(page, 'dismiss-dialog');
+  await pressControl(page, 'Not now');
 
   await moderator.callFunction('moderateReport', { reportId: reportIds[1], action: 'dismiss' });
   await moderator.callFunction('moderateReport', { reportId: reportIds[2], action: 'dismiss' });
@@ -103,4 +106,9 @@ export async function captureModeration({ openApp, captureScreen }) {
   await pressControl(page, 'Resolved', 'radio');
   await waitForText(page, 'Report dismissed');
   await captureScreen(page, 'reports-resolved');
+  await pressControl(page, /^Unsuspend,/);
+  await captureScreen(page, 'unsuspend-dialog');
+  await pressControl(page, 'Not now');
+  await pressControl(page, /^Unhide,/);
+  await captureScreen(page, 'unhide-dialog');
 }

@@ -1,3 +1,4 @@
+import { renderErrorPage, SERVER_ERROR_PAGE } from '../../../functions/src/web/errorPages.js';
 import { renderSignInEmail } from '../../../functions/src/web/signInEmail.js';
 import { SERVER_SETTINGS } from '../../emulators/emulatorSettings.mjs';
 import { createSceneArea, LONGEST_TEXTS } from '../sceneData.mjs';
@@ -51,4 +52,10 @@ export async function captureSignInEmail({ browser, captureScreen }) {
   const page = await openPage(browser);
   await page.setContent(html);
   await captureScreen(page, 'sign-in-email');
+}
+
+export async function captureServerError({ browser, captureScreen }) {
+  const page = await openPage(browser);
+  await page.setContent(renderErrorPage(SERVER_SETTINGS, SERVER_ERROR_PAGE));
+  await captureScreen(page, 'server-error');
 }

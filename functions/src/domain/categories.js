@@ -15,4 +15,12 @@ export const CATEGORY_IDS = Object.keys(CATEGORIES);
 
 export const CONDITION_LABELS = { new: 'New', good: 'Good', fair: 'Fair' };
 
+/** Returns the `{ label, tone }` of the tag that shows `condition`. */
+export function describeCondition(condition) {
+  return {
+    label: `${CONDITION_LABELS[condition]} condition`,
+    tone: condition === 'fair' ? 'warning' : 'success',
+  };
+}
+
 export const CONDITION_IDS = Object.keys(CONDITION_LABELS);

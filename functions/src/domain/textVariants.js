@@ -1,6 +1,7 @@
 import { foldText } from './textNormalization.js';
 
-const SEPARATOR = String.raw`[\s._*/-]{1,3}`;
+/** Excludes the slash, which abbreviations use: "a s/s shirt" is a short-sleeved one. */
+const SEPARATOR = String.raw`[\s._*-]{1,3}`;
 const SEPARATORS = new RegExp(SEPARATOR, 'g');
 const SPACED_LETTERS = new RegExp(
   String.raw`(?<![a-z\d]|[a-z]')[a-z](?:${SEPARATOR}[a-z]){2,}(?![a-z\d])`,

@@ -3,10 +3,18 @@ import * as logger from 'firebase-functions/logger';
 import { buildAppUrl } from '../domain/links.js';
 import { renderPage } from './renderPage.js';
 
-export function sendErrorPage(response, { status, title, text }) {
-  const { settings } = response.locals.context;
-  const html = renderPage(settings, '@error', { title, text, appUrl: buildAppUrl('/') });
-  response.status(status).send(html);
+export const SERVER_ERROR_PAGE = {
+  status: 500,
+  title: 'Something went wrong',
+  text: 'The trouble is on our side. Please reload this page in a moment.',
+};
+
+export function renderErrorPage(settings, { title, text }) {
+  return renderPage(settings, '@error', { title, text, appUrl: buildAppUrl('/') });
+}
+
+export function sendErrorPage(response, page) {
+  response.status(page.status).send(renderErrorPage(response.locals.context.settings, page));
 }
 
 /** The page is the same for every URL, so that it does not reveal why an item is unavailable. */
@@ -24,9 +32,5 @@ export function handlePageError(error, request, response, next) {
   if (error instanceof URIError) return sendNotFoundPage(request, response);
 
   logger.error(`${request.method} ${request.path} failed`, error);
-  return sendErrorPage(response, {
-    status: 500,
-    title: 'Something went wrong',
-    text: 'The trouble is on our side. Please reload this page in a moment.',
-  });
+  return sendErrorPage(response, SERVER_ERROR_PAGE);
 }

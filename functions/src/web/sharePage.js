@@ -1,4 +1,4 @@
-import { CATEGORIES, CONDITION_LABELS } from '../domain/categories.js';
+import { CATEGORIES, describeCondition } from '../domain/categories.js';
 import { buildAppUrl, buildPublicUrl, buildSharePath } from '../domain/links.js';
 import { findSharedItem } from '../sharing/shareLinks.js';
 import { sendNotFoundPage } from './errorPages.js';
@@ -31,9 +31,9 @@ export async function sendSharePage(request, response) {
   const photoUrl = buildPublicUrl(settings, item.photoUrls[0]);
   const banner = BANNERS_BY_STATUS[item.status];
   const tags = [
-    CATEGORIES[item.category].label,
-    item.ageRange,
-    `${CONDITION_LABELS[item.condition]} condition`,
+    { label: CATEGORIES[item.category].label, tone: 'accent' },
+    { label: item.ageRange, tone: 'accent' },
+    describeCondition(item.condition),
   ];
 
   return response.send(

@@ -64,7 +64,7 @@ const ITEM_PAGE = `<% layout('@layout') %>
     <h1 dir="auto"><%= it.title %></h1>
     <p class="secondary"><%= it.banner ? 'From' : 'Free from' %> a family in <bdi><%= it.neighborhoodName %></bdi></p>
     <ul class="tags">
-      <% for (const tag of it.tags) { %><li class="accent"><%= tag %></li><% } %>
+      <% for (const tag of it.tags) { %><li class="<%= tag.tone %>"><%= tag.label %></li><% } %>
     </ul>
   </div>
 </article>
