@@ -30,6 +30,7 @@ export async function sendSharePage(request, response) {
   const sharePath = buildSharePath(request.params.slug);
   const photoUrl = buildPublicUrl(settings, item.photoUrls[0]);
   const banner = BANNERS_BY_STATUS[item.status];
+  const headline = banner?.heading ?? `Free in ${neighborhoodName}`;
   const tags = [
     { label: CATEGORIES[item.category].label, tone: 'accent' },
     { label: item.ageRange, tone: 'accent' },
@@ -48,7 +49,7 @@ export async function sendSharePage(request, response) {
         type: 'website',
         site_name: 'Porchling',
         title,
-        description: [banner?.heading ?? `Free in ${neighborhoodName}`, ...tags].join(' · '),
+        description: [headline, ...tags.map(({ label }) => label)].join(' · '),
         url: buildPublicUrl(settings, sharePath),
         image: photoUrl,
         'image:alt': title,
