@@ -26,7 +26,7 @@ export function useCreateAlert() {
   return useCallableMutation('createAlert', {
     onSuccess() {
       playSuccessHaptic();
-      showToast('Alert saved. We’ll tell you when one is listed.');
+      showToast('Alert saved');
       enablePush();
     },
   });

@@ -12,7 +12,7 @@ export function useBottomMargin() {
   return Math.max(useSafeAreaInsets().bottom, SPACING.md);
 }
 
-export function useIsInTab() {
+function useIsInTab() {
   return useContext(BottomTabBarHeightContext) !== undefined;
 }
 

@@ -59,8 +59,7 @@ export function AlertsScreen({ navigation, route }) {
               {hasAlerts && <PushDisabledBanner />}
               {hasAlerts && (
                 <ThemedText color="secondaryText">
-                  We’ll tell you as soon as a neighbor lists a match. Tap an alert to see what’s
-                  there now.
+                  We watch for new listings that match. Tap an alert to see what’s there now.
                 </ThemedText>
               )}
             </>

@@ -2,6 +2,7 @@ import { getPolicy } from '@porchling/functions/domain/policies';
 import { Linking } from 'react-native';
 
 import { Button } from '../components/common/Button';
+import { ExternalLink } from '../components/common/ExternalLink';
 import { ThemedText } from '../components/common/ThemedText';
 import { FooterBar } from '../components/layout/FooterBar';
 import { GradientHeader } from '../components/layout/GradientHeader';
@@ -36,12 +37,15 @@ export function PolicyScreen({ route }) {
       <ScrollBody
         footer={policyId === 'support' && <SupportFooter supportEmail={settings.supportEmail} />}
       >
-        {sections.map(({ heading, paragraphs }) => (
+        {sections.map(({ heading, paragraphs, links = [] }) => (
           <TitledCard key={heading} title={heading}>
             {paragraphs.map((paragraph) => (
               <ThemedText key={paragraph} selectable>
                 {paragraph}
               </ThemedText>
+            ))}
+            {links.map((link) => (
+              <ExternalLink key={link.url} {...link} />
             ))}
           </TitledCard>
         ))}

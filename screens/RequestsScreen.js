@@ -1,6 +1,7 @@
 import { Button } from '../components/common/Button';
 import { ThemedText } from '../components/common/ThemedText';
 import { EmptyState } from '../components/feedback/EmptyState';
+import { QueryFallback } from '../components/feedback/QueryFallback';
 import { SkeletonFamilyCards } from '../components/feedback/SkeletonBlock';
 import { StatusBanner } from '../components/feedback/StatusBanner';
 import { OpenChatButton } from '../components/items/OpenChatButton';
@@ -95,7 +96,7 @@ export function RequestsScreen({ navigation, route }) {
         rows={requests}
         renderItem={renderRequest}
         header={header}
-        skeleton={<SkeletonFamilyCards cardCount={3} />}
+        fallback={<QueryFallback query={query} skeleton={<SkeletonFamilyCards cardCount={3} />} />}
         emptyState={
           <NoRequests item={item} onOpenItem={() => navigation.popTo('ItemDetail', { itemId })} />
         }

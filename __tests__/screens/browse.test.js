@@ -213,7 +213,7 @@ describe('search and filters', () => {
     fireEvent(screen.getByLabelText('Age'), 'valueChange', '7–9 yrs');
     await pressControl('Show items');
 
-    await expectText('Nothing within 5 mi right now for Toys · 7–9 yrs');
+    await expectText('Nothing within 5 mi right now for Toys · 7–9 yrs.');
   });
 });
 

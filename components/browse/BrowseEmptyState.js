@@ -16,7 +16,7 @@ import { BrowseRadiusSlider } from './BrowseRadiusSlider';
 
 function NoMatchState({ search, isCompact }) {
   const suggestedQuery = search.query && suggestSpelling(search.query);
-  const message = `Nothing within ${search.radiusMi} mi right now for\n${describeFilters(search)}`;
+  const message = `Nothing within ${search.radiusMi} mi right now for ${describeFilters(search)}.`;
   return (
     <EmptyState
       illustration={!isCompact && 'magnifyingGlass'}

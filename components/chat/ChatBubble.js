@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../contexts/ThemeContext';
+import { useIsOnline } from '../../hooks/useAvailability';
 import { formatClockTime } from '../../utils/dateFormatting';
 import { Column, Row } from '../common/Flex';
 import { Icon } from '../common/Icon';
@@ -19,7 +20,8 @@ const SCAM_NOTICES = {
 
 export function SentBubble({ message }) {
   const styles = useStyles();
-  const status = message.pending ? 'Sending…' : formatClockTime(message.createdAt);
+  const pendingStatus = useIsOnline() ? 'Sending…' : 'Waiting to send';
+  const status = message.pending ? pendingStatus : formatClockTime(message.createdAt);
   return (
     <View
       accessible

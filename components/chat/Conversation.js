@@ -43,7 +43,7 @@ export function Conversation({ thread, reservationActions, onOpenSheet }) {
     return (
       <ScrollBody>
         {isOnline ? (
-          <RetryBanner query={messagesQuery} />
+          <RetryBanner subject="Your messages" query={messagesQuery} />
         ) : (
           <StatusBanner offlineMessage="You’re offline. Messages will load when you reconnect." />
         )}

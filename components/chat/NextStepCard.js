@@ -10,6 +10,7 @@ import { Card } from '../common/Card';
 import { Column, Row } from '../common/Flex';
 import { IconCircle } from '../common/IconCircle';
 import { ThemedText } from '../common/ThemedText';
+import { ClosedThreadNotice } from './ClosedThreadNotice';
 
 function PromptCard({ icon, tone = 'success', title, message, children }) {
   return (
@@ -111,7 +112,7 @@ function RecipientPrompt({ thread }) {
 
 /** The card under the newest message that says what to do next, if anything. */
 export function NextStepCard({ thread, ...giverProps }) {
-  if (thread.closed) return null;
+  if (thread.closed) return <ClosedThreadNotice thread={thread} />;
   if (thread.isGiver) return <GiverPrompt thread={thread} {...giverProps} />;
   return <RecipientPrompt thread={thread} />;
 }

@@ -7,7 +7,7 @@ const SHEET_HEADINGS = {
   details: { title: 'Pickup details' },
   spot: {
     title: 'Where’s the pickup?',
-    subtitle: 'We erase it once the pickup is confirmed.',
+    subtitle: 'We erase it once you both say it’s picked up.',
   },
   time: { title: 'What time works?', subtitle: 'Once agreed, we’ll remind you an hour before.' },
 };

@@ -12,10 +12,17 @@ const GearIcons = createIconSet(gearGlyphMap, 'gear-icons', gearFont);
 export const ICON_FONTS = { ...Ionicons.font, ...GearIcons.font };
 
 /** A decorative icon from Ionicons, or from `GearIcons` for the baby gear that it lacks. */
-export function Icon({ name, size = 'md', color = 'text', style }) {
+export function Icon({ name, size = 'md', color = 'text', scalesWithText = false, style }) {
   const { colors } = useTheme();
   const IconSet = name in Ionicons.glyphMap ? Ionicons : GearIcons;
   return (
-    <IconSet aria-hidden name={name} size={ICON_SIZES[size]} color={colors[color]} style={style} />
+    <IconSet
+      aria-hidden
+      allowFontScaling={scalesWithText}
+      name={name}
+      size={ICON_SIZES[size]}
+      color={colors[color]}
+      style={style}
+    />
   );
 }

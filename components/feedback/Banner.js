@@ -12,7 +12,7 @@ export function Banner({ icon, tone = 'warning', title, message, role, style, ch
   const { foreground, background } = TONES[tone];
   return (
     <Row gap="sm" style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-      <Icon name={icon} size="sm" color={foreground} style={styles.icon} />
+      <Icon scalesWithText name={icon} size="sm" color={foreground} style={styles.icon} />
       <Column fills gap="xs">
         {Boolean(title) && (
           <ThemedText variant="label" color={foreground}>

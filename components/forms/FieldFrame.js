@@ -9,8 +9,8 @@ export function FieldError({ message }) {
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <Row gap="xs" style={styles.error}>
-      <Icon name="alert-circle" size="sm" color="danger" />
+    <Row gap="xs" style={styles.row}>
+      <Icon scalesWithText name="alert-circle" size="sm" color="danger" />
       <ThemedText role="alert" variant="caption" color="danger" style={styles.text}>
         {message}
       </ThemedText>
@@ -30,7 +30,7 @@ export function FieldFrame({
 }) {
   return (
     <Column gap="sm" style={style}>
-      <Row gap="sm">
+      <Row gap="sm" style={styles.row}>
         <ThemedText variant="label" style={styles.text}>
           {label}
           {isOptional && (
@@ -53,6 +53,6 @@ export function FieldFrame({
 }
 
 const styles = StyleSheet.create({
-  error: { alignItems: 'flex-start' },
+  row: { alignItems: 'flex-start' },
   text: { flex: 1 },
 });

@@ -51,7 +51,13 @@ export function ListingEditor({ params, sourceListing, headerProps }) {
           />
         }
       >
-        <StatusBanner offlineMessage="You’re offline. Everything you enter is saved on this phone." />
+        <StatusBanner
+          offlineMessage={
+            isEdit
+              ? 'You’re offline. Save your changes when you reconnect.'
+              : 'You’re offline. Your draft is saved on this phone.'
+          }
+        />
         <Column
           gap="lg"
           collapsable={false}

@@ -125,6 +125,6 @@ const styles = StyleSheet.create({
   // The tag is taller than a label, and must not move the field when it appears.
   tag: { marginVertical: -SPACING.xxs },
   titleInput: { minHeight: SIZES.field },
-  fieldRow: { alignItems: 'flex-start', rowGap: SPACING.lg },
+  fieldRow: { alignItems: 'flex-start', rowGap: SPACING.lg, columnGap: SPACING.gutter },
   rowField: { flexGrow: 1, flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import Animated, {
   interpolate,
   useAnimatedScrollHandler,
   useAnimatedStyle,
+  useDerivedValue,
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -52,16 +53,18 @@ export function ItemDetailLayout({ query, title, gallery, menu, footer, children
 
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
-  const fadeStyle = useAnimatedStyle(() => {
+  const headerOpacity = useDerivedValue(() => {
     const fadeRange = [opaqueOffset - HEADER_FADE_DISTANCE, opaqueOffset];
-    return { opacity: interpolate(scrollOffset.get(), fadeRange, [0, 1], 'clamp') };
+    return interpolate(scrollOffset.get(), fadeRange, [0, 1], 'clamp');
   });
+  const fadeInStyle = useAnimatedStyle(() => ({ opacity: headerOpacity.get() }));
+  const fadeOutStyle = useAnimatedStyle(() => ({ opacity: 1 - headerOpacity.get() }));
 
   return (
     <ScreenFrame>
       <Row style={[styles.header, { height: headerHeight, paddingTop }]}>
         <StatusBarScrim />
-        <Animated.View aria-hidden style={[styles.titleBar, { paddingTop }, fadeStyle]}>
+        <Animated.View aria-hidden style={[styles.titleBar, { paddingTop }, fadeInStyle]}>
           <ThemedText
             variant="cardTitle"
             numberOfLines={1}
@@ -83,7 +86,7 @@ export function ItemDetailLayout({ query, title, gallery, menu, footer, children
           />
         }
       >
-        {gallery}
+        <Animated.View style={fadeOutStyle}>{gallery}</Animated.View>
         <View style={styles.content}>{children}</View>
       </Animated.ScrollView>
       {footer}

@@ -8,5 +8,5 @@ export function ItemJourney({ query, journey, nextStepLabel }) {
   if (journey) return <JourneyTimeline journey={journey} nextStepLabel={nextStepLabel} />;
   // The screen's `StatusBanner` explains the missing journey.
   if (!isOnline) return null;
-  return query.error ? <RetryBanner query={query} /> : <JourneySkeleton />;
+  return query.error ? <RetryBanner subject="Its journey" query={query} /> : <JourneySkeleton />;
 }

@@ -41,7 +41,7 @@ export function PagedList({
   query,
   rows,
   header,
-  skeleton,
+  fallback = <QueryFallback query={query} />,
   emptyState,
   contentContainerStyle,
   ...listProps
@@ -63,7 +63,7 @@ export function PagedList({
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListEmptyComponent={rows ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
+      ListEmptyComponent={rows ? emptyState : fallback}
       ListFooterComponent={<NextPageStatus query={query} />}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}

@@ -19,7 +19,7 @@ export function LocationResults({ query, onSelect }) {
   const searchQuery = useLocationSearch(query);
   const { data, error } = searchQuery;
 
-  if (error) return <RetryBanner query={searchQuery} />;
+  if (error) return <RetryBanner subject="Places" query={searchQuery} />;
   if (!data) return <ActivityIndicator aria-label="Searching" color={colors.accent} />;
   if (data.locations.length === 0) {
     return (

@@ -4,6 +4,7 @@ import { useOpenGive } from '../../hooks/useOpenGive';
 import { Button } from '../common/Button';
 import { EmptyState } from '../feedback/EmptyState';
 import { BrowseNearbyButton } from '../items/BrowseNearbyButton';
+import { AlertsLink } from './AlertsLink';
 
 /** Omits `illustration` in a short window, so that the action clears the tab bar. */
 function SegmentEmptyState({ illustration, ...emptyStateProps }) {
@@ -30,9 +31,16 @@ export function NoListings() {
 
 export function NoRequests() {
   return (
-    <SegmentEmptyState illustration="loveLetter" title="Nothing requested yet">
-      <BrowseNearbyButton />
-    </SegmentEmptyState>
+    <>
+      <SegmentEmptyState
+        illustration="loveLetter"
+        title="Nothing requested yet"
+        message="See something you need? Send a friendly note."
+      >
+        <BrowseNearbyButton />
+      </SegmentEmptyState>
+      <AlertsLink />
+    </>
   );
 }
 

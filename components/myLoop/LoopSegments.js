@@ -1,17 +1,18 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useMyLoop } from '../../hooks/useMyLoop';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { joinDetails } from '../../utils/labels';
-import { Card } from '../common/Card';
-import { MenuRow } from '../common/MenuRow';
 import { ThemedText } from '../common/ThemedText';
+import { QueryFallback } from '../feedback/QueryFallback';
 import { StatusBanner } from '../feedback/StatusBanner';
 import { SegmentedControl } from '../forms/SegmentedControl';
 import { PagedList } from '../layout/PagedList';
+import { AlertsLink } from './AlertsLink';
 import { ListingRow } from './ListingRow';
 import { NoListings, NoReceivedItems, NoRequests } from './LoopEmptyStates';
 import { OwnRequestRow } from './OwnRequestRow';
@@ -43,23 +44,11 @@ function buildOptions(lists) {
   });
 }
 
-function AlertsLink() {
-  const navigation = useNavigation();
-  return (
-    <Card style={styles.alertsCard}>
-      <MenuRow
-        icon="sparkles-outline"
-        label="Your alerts"
-        description="Hear about new matches"
-        onPress={() => navigation.navigate('Alerts')}
-      />
-    </Card>
-  );
-}
-
 /** The segmented control and the list of the selected `segment`. `header` scrolls above them. */
 export function LoopSegments({ segment, onSegmentChange, header }) {
   const lists = useMyLoop();
+  const { query, rows } = lists[segment];
+  const isShortWindow = useIsShortWindow();
   const isNarrowWindow = useWindowDimensions().width < MIN_WIDTH_FOR_REGULAR_LABELS;
   const refreshProps = usePullToRefresh(lists.giving.query);
   const { RowComponent, pastHeading, emptyState } = SEGMENTS[segment];
@@ -83,8 +72,9 @@ export function LoopSegments({ segment, onSegmentChange, header }) {
   return (
     <PagedList
       ref={listRef}
-      query={lists[segment].query}
-      rows={lists[segment].rows}
+      query={query}
+      rows={rows}
+      fallback={<QueryFallback query={query} hasIllustration={!isShortWindow} />}
       renderItem={renderRow}
       emptyState={emptyState}
       header={
@@ -98,7 +88,7 @@ export function LoopSegments({ segment, onSegmentChange, header }) {
             value={segment}
             onChange={onSegmentChange}
           />
-          {segment === 'requests' && <AlertsLink />}
+          {segment === 'requests' && rows?.length > 0 && <AlertsLink />}
         </>
       }
       {...refreshProps}
@@ -107,6 +97,5 @@ export function LoopSegments({ segment, onSegmentChange, header }) {
 }
 
 const styles = StyleSheet.create({
-  alertsCard: { padding: SPACING.md },
   heading: { marginVertical: SPACING.md },
 });

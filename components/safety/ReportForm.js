@@ -7,6 +7,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SIZES } from '../../constants/theme';
 import { useOfflineReason } from '../../hooks/useAvailability';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useCreateReport } from '../../hooks/useReports';
 import { getTextDraft, saveTextDraft } from '../../stores/textDraftStore';
@@ -44,6 +45,7 @@ export function ReportForm({ target, onSent }) {
   const { reportId, targetType, targetId, threadId, firstName, onBlocked } = target;
   const draftKey = `report.${targetId}`;
   const offlineReason = useOfflineReason();
+  const isLargeText = useIsLargeText();
   const isShortWindow = useIsShortWindow();
   // The reasons are hidden while typing, so that the button stays above the keyboard.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -59,6 +61,7 @@ export function ReportForm({ target, onSent }) {
       shouldBlock: false,
     },
   });
+  const { errors } = form.formState;
   const { field: blockField } = useController({ control: form.control, name: 'shouldBlock' });
   const { mutate, isPending } = useCreateReport({
     shouldBlock: blockField.value,
@@ -109,7 +112,8 @@ export function ReportForm({ target, onSent }) {
         />
       )}
       {offlineReason && <Banner icon="cloud-offline-outline" message={offlineReason} />}
-      <ErrorBanner message={form.formState.errors.root?.message} />
+      {/* With large text, the error beside the reasons is a screen away from the button. */}
+      <ErrorBanner message={errors.root?.message ?? (isLargeText && errors.reason?.message)} />
       <Button
         label="Send report"
         disabledReason={offlineReason}

@@ -1,29 +1,12 @@
 import { getSafetyReminder } from '@porchling/functions/domain/safetyGuidance';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { showErrorToast } from '../../utils/toasts';
-import { Icon } from '../common/Icon';
-import { ThemedText } from '../common/ThemedText';
-import { Touchable } from '../common/Touchable';
+import { ExternalLink } from '../common/ExternalLink';
 import { Banner } from '../feedback/Banner';
 
-const RECALL_LINK_LABEL = 'Look up recalls';
-
 export function RecallLink({ url }) {
-  return (
-    <Touchable
-      role="link"
-      label={RECALL_LINK_LABEL}
-      onPress={() => Linking.openURL(url).catch(showErrorToast)}
-      style={styles.link}
-    >
-      <ThemedText variant="label" color="accent">
-        {RECALL_LINK_LABEL}
-      </ThemedText>
-      <Icon name="open-outline" size="sm" color="accent" />
-    </Touchable>
-  );
+  return <ExternalLink label="Look up recalls" url={url} />;
 }
 
 /** The reminder for `listing`, which is `{ category, title, description }`, if one applies. */
@@ -44,6 +27,5 @@ export function SafetyReminder({ listing }) {
 }
 
 const styles = StyleSheet.create({
-  link: { alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   banner: { paddingBottom: SPACING.xxs },
 });

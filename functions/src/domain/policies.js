@@ -173,8 +173,12 @@ function buildCreditSections({ supportEmail }) {
     {
       heading: 'Place names and ZIP codes',
       paragraphs: [
-        'Place names and postal codes come from GeoNames (geonames.org), under the CC BY 4.0 license (creativecommons.org/licenses/by/4.0). We kept the US entries and rounded their positions.',
+        'Place names and postal codes come from GeoNames, under the CC BY 4.0 license. We kept the US entries and rounded their positions.',
         'ZIP code centers come from the US Census Bureau.',
+      ],
+      links: [
+        { label: 'GeoNames', url: 'https://www.geonames.org/' },
+        { label: 'CC BY 4.0 license', url: 'https://creativecommons.org/licenses/by/4.0/' },
       ],
     },
     {
@@ -202,7 +206,7 @@ const POLICIES = {
 /** Each id is also the path of the policy's web page. */
 export const POLICY_IDS = Object.keys(POLICIES);
 
-/** Returns `{ title, sections: [{ heading, paragraphs }] }` as plain text, for the app and the web. */
+/** Returns `{ title, sections: [{ heading, paragraphs, links? }] }`, for the app and the web. */
 export function getPolicy(policyId, { supportEmail }) {
   const { title, buildSections } = POLICIES[policyId];
   return { title, sections: buildSections({ supportEmail }) };

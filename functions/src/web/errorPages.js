@@ -6,11 +6,12 @@ import { renderPage } from './renderPage.js';
 export const SERVER_ERROR_PAGE = {
   status: 500,
   title: 'Something went wrong',
-  text: 'The trouble is on our side. Please reload this page in a moment.',
+  text: 'The trouble is on our side. Please try again in a moment.',
+  canRetry: true,
 };
 
-export function renderErrorPage(settings, { title, text }) {
-  return renderPage(settings, '@error', { title, text, appUrl: buildAppUrl('/') });
+export function renderErrorPage(settings, { title, text, canRetry }) {
+  return renderPage(settings, '@error', { title, text, canRetry, appUrl: buildAppUrl('/') });
 }
 
 export function sendErrorPage(response, page) {

@@ -96,6 +96,9 @@ const POLICY_PAGE = `<% layout('@layout') %>
       <p><%= firstPart %><% for (const part of otherParts) { %><a
         href="mailto:<%= it.supportEmail %>"><%= it.supportEmail %></a><%= part %><% } %></p>
     <% } %>
+    <% for (const link of section.links ?? []) { %>
+      <a class="link" href="<%= link.url %>"><%= link.label %></a>
+    <% } %>
   </section>
 <% } %>`;
 
@@ -105,7 +108,11 @@ const ERROR_PAGE = `<% layout('@layout') %>
   <h1><%= it.title %></h1>
   <p class="secondary"><%= it.text %></p>
 </section>
-<a class="button" href="<%= it.appUrl %>">Open Porchling</a>
+<% if (it.canRetry) { %>
+  <a class="button" href="">Try again</a>
+<% } else { %>
+  <a class="button" href="<%= it.appUrl %>">Open Porchling</a>
+<% } %>
 <%~ include('@storeLinks', it) %>`;
 
 /** Eta templates by name. `<%=` escapes its value; `<%~` does not, and never takes user text. */

@@ -63,6 +63,7 @@ header p { font-size: 0.8125rem; }
   background: var(--primary); color: var(--onPrimary); font-weight: 700; text-align: center;
 }
 .button.outlined { flex: 1 1 7rem; border: 1.5px solid; background: none; color: var(--accent); }
+.link { display: flex; align-items: center; min-height: 44px; }
 .button-row { display: flex; flex-wrap: wrap; gap: 12px; }
 
 footer nav { display: grid; grid-template-columns: 1fr 1fr; padding-top: 8px; border-top: 1px solid var(--border); }
