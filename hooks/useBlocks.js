@@ -46,7 +46,7 @@ export function useUnblockUser({ userId, firstName }) {
       message:
         'You’ll be able to see and request each other’s items. Earlier requests and chats stay closed.',
       confirmLabel: 'Unblock',
-      icon: 'lock-open',
+      icon: 'lock-open-outline',
     });
     if (isConfirmed) mutation.mutate({ userId });
   }

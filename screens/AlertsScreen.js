@@ -77,7 +77,7 @@ export function AlertsScreen({ navigation, route }) {
           <EmptyState
             illustration="bell"
             title="Be the first to know"
-            message="Search for what you need, then tap “Tell me when one is listed”."
+            message="Search for what you need, then tap the button with the bell."
           >
             <Button
               label="Start a search"

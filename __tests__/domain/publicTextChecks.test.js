@@ -47,6 +47,8 @@ describe('findContactInfo', () => {
     ['Swing by 317 42nd anytime', '317 42nd'],
     ['Come to 418 Hawthorne', '418 Hawthorne'],
     ['It’s outside at 12 elm.', '12 elm'],
+    ['Pickup at 12345 Ventura', '12345 Ventura'],
+    ['Pick up at 1600 Pennsylvania', '1600 Pennsylvania'],
     ['123 Main, blue door', '123 Main'],
   ])('matches the address without a street type in %j', (text, matchedText) => {
     expect(findContactInfo(text)).toEqual({ kind: 'address', matchedText });

@@ -44,6 +44,8 @@ describe('the chat list', () => {
   test('a received message is unread until its chat is opened', async () => {
     const { giver, recipient, threadId } = await createReservation();
     await renderApp({ member: giver });
+    await openTab('Chats');
+    await expectText('You chose Jordan');
 
     await recipient.sendMessage(threadId, 'Thank you!');
     await pressControl('Chats, 1 unread', 'tab');
@@ -87,15 +89,22 @@ describe('the chat list', () => {
 });
 
 describe('sending', () => {
-  test('a message is pending until confirmed', async () => {
+  test('a message is pending before the server confirms it', async () => {
     const { giver, recipient } = await createReservation();
     const { firebase } = await renderChat(giver, recipient);
     await disableNetwork(firebase.db);
 
     await sendMessage(' Hello Jordan ');
-    expect(await screen.findByLabelText('You: Hello Jordan, Sending…')).toBeOnTheScreen();
 
-    await enableNetwork(firebase.db);
+    expect(await screen.findByLabelText('You: Hello Jordan, Sending…')).toBeOnTheScreen();
+  });
+
+  test('a message shows its time once the server confirms it', async () => {
+    const { giver, recipient } = await createReservation();
+    await renderChat(giver, recipient);
+
+    await sendMessage('Hello Jordan');
+
     expect(await screen.findByLabelText(/^You: Hello Jordan, \d/)).toBeOnTheScreen();
   });
 

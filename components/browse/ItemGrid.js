@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SPACING } from '../../constants/theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { Column } from '../common/Flex';
 import { QueryFallback } from '../feedback/QueryFallback';
@@ -37,6 +38,7 @@ export function ItemGrid({ query, search, items, header, emptyState }) {
   const navigation = useNavigation();
   const listRef = useRef(null);
   const { refreshing, onRefresh } = usePullToRefresh(query);
+  const isShortWindow = useIsShortWindow();
   const columnCount = useWindowDimensions().fontScale < SINGLE_COLUMN_FONT_SCALE ? 2 : 1;
 
   useScrollToTop(listRef);
@@ -72,7 +74,11 @@ export function ItemGrid({ query, search, items, header, emptyState }) {
           {items ? (
             emptyState
           ) : (
-            <QueryFallback query={query} skeleton={<GridSkeleton columnCount={columnCount} />} />
+            <QueryFallback
+              query={query}
+              hasIllustration={!isShortWindow}
+              skeleton={<GridSkeleton columnCount={columnCount} />}
+            />
           )}
         </View>
       }

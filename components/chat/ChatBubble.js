@@ -60,7 +60,7 @@ export function ReceivedBubble({ message, senderName, onOpenActions }) {
       </Touchable>
       {scamSignal && (
         <Row gap="sm" style={styles.notice}>
-          <Icon name="shield-outline" size="sm" color="warning" />
+          <Icon scalesWithText name="shield-outline" size="sm" color="warning" />
           <ThemedText variant="caption" color="warning" style={styles.noticeText}>
             {SCAM_NOTICES[scamSignal.kind]} Hold the message to report it.
           </ThemedText>

@@ -18,7 +18,7 @@ export function ExternalLink({ label, url }) {
       <ThemedText variant="label" color="accent" style={styles.label}>
         {label}
       </ThemedText>
-      <Icon name="open-outline" size="sm" color="accent" />
+      <Icon scalesWithText name="open-outline" size="sm" color="accent" />
     </Touchable>
   );
 }

@@ -39,7 +39,7 @@ export function ItemRow({
         >
           <PhotoThumbnail photoUrl={photoUrl} blurhash={blurhash} size={photoSize} />
           <Column fills gap="xs">
-            <ThemedText variant="cardTitle" numberOfLines={isLargeText ? undefined : 2}>
+            <ThemedText variant="cardTitle" numberOfLines={isLargeText ? undefined : 3}>
               {title}
             </ThemedText>
             {children}

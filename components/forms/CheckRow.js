@@ -27,6 +27,7 @@ export function CheckRow({ label, role = 'checkbox', isChecked, onChange }) {
       style={styles.row}
     >
       <Icon
+        scalesWithText
         name={ICONS[role][isChecked ? 'checked' : 'unchecked']}
         color={isChecked ? 'accent' : 'secondaryText'}
       />

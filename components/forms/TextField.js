@@ -41,6 +41,7 @@ export function TextField({
     <ThemedText
       variant="caption"
       color={value.length > characterLimit ? 'danger' : 'secondaryText'}
+      style={styles.counter}
     >
       {value.length} / {characterLimit}
     </ThemedText>
@@ -89,6 +90,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     color: colors.text,
     fontSize: TYPOGRAPHY.body.fontSize,
   },
+  counter: { lineHeight: TYPOGRAPHY.label.lineHeight },
   sheetInput: { backgroundColor: colors.background },
   multilineInput: {
     minHeight: 2 * SIZES.field,

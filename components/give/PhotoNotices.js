@@ -3,7 +3,7 @@ import { getErrorMessage } from '../../utils/errors';
 import { Banner, ErrorBanner } from '../feedback/Banner';
 import { BannerActions, OPEN_SETTINGS_ACTION } from '../feedback/BannerActions';
 
-/** Explains the first of `failedUploads`. A network failure offers a retry, and a refusal removal. */
+/** Explains the first of `failedUploads` and offers to remove it. A network failure can be retried. */
 export function UploadFailureNotice({ failedUploads, onRemove }) {
   const [{ error, isRetryable }] = failedUploads;
 
@@ -13,12 +13,11 @@ export function UploadFailureNotice({ failedUploads, onRemove }) {
     }
   }
 
-  const action = isRetryable
-    ? { icon: 'refresh', label: 'Try again', onPress: retryUploads }
-    : { icon: 'trash-outline', label: 'Remove photo', onPress: onRemove };
+  const retryAction = { label: 'Try again', onPress: retryUploads };
+  const removeAction = { label: 'Remove photo', onPress: onRemove };
   return (
     <ErrorBanner message={getErrorMessage(error)}>
-      <BannerActions actions={[action]} />
+      <BannerActions actions={isRetryable ? [retryAction, removeAction] : [removeAction]} />
     </ErrorBanner>
   );
 }

@@ -31,16 +31,14 @@ export function NoListings() {
 
 export function NoRequests() {
   return (
-    <>
-      <SegmentEmptyState
-        illustration="loveLetter"
-        title="Nothing requested yet"
-        message="See something you need? Send a friendly note."
-      >
-        <BrowseNearbyButton />
-      </SegmentEmptyState>
+    <SegmentEmptyState
+      illustration="loveLetter"
+      title="Nothing requested yet"
+      message="See something you need? Send a friendly note."
+    >
+      <BrowseNearbyButton />
       <AlertsLink />
-    </>
+    </SegmentEmptyState>
   );
 }
 

@@ -113,7 +113,10 @@ export function ReportForm({ target, onSent }) {
       )}
       {offlineReason && <Banner icon="cloud-offline-outline" message={offlineReason} />}
       {/* With large text, the error beside the reasons is a screen away from the button. */}
-      <ErrorBanner message={errors.root?.message ?? (isLargeText && errors.reason?.message)} />
+      {isLargeText && errors.reason && (
+        <Banner icon="alert-circle" tone="danger" message={errors.reason.message} />
+      )}
+      <ErrorBanner message={errors.root?.message} />
       <Button
         label="Send report"
         disabledReason={offlineReason}

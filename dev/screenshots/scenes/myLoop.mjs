@@ -79,6 +79,9 @@ export async function captureRowStates({ openApp, captureScreen }) {
   const page = await openApp({ email: member.email, ...area.appOptions });
   await pressControl(page, /^My loop/, 'tab');
   await captureSegments(page, captureScreen, '-long-texts');
+  await pressControl(page, /^Requests/, 'radio');
+  await captureScreen(page, 'past-requests', { anchorText: LONGEST_TEXTS.title });
+  await pressControl(page, /^Received/, 'radio');
 
   await pressControl(page, /^Updates/);
   await waitForText(page, 'You were chosen!');

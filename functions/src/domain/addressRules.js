@@ -51,8 +51,11 @@ const PICKUP_PHRASE = buildPattern`${matchAny(String.raw`
 
 const COMMON_STREET_NAME = matchAny(`main, broadway, oak, elm, maple, pine, cedar, walnut, chestnut,
   spruce, birch, washington, jefferson, highland`);
-// After a pickup phrase, "530" and "1600" can be times, "97202" a ZIP code and "711" a store.
-const AMBIGUOUS_NUMBER = String.raw`(?:(?:1[0-2]|\d)[0-5][05]|[0-2]\d[03]0|\d{5}|711)\b`;
+// After a pickup phrase, "530" and "1200" can be times of day, and "711" is a store.
+const TIME_OR_STORE = String.raw`(?:(?:1[0-2]|\d)[0-5][05]|711)\b`;
+// These follow a ZIP code or a 24-hour time: "97202 area", "1600 onwards".
+const AREA_OR_TIME_WORD = matchAny(`area, zip, zipcode, neighborhood, onwards?, sharp, weekdays?,
+  weekends?, (?:mon|tues|wednes|thurs|fri|satur|sun)days?`);
 
 const TYPED_ADDRESS = buildPattern`${HOUSE_NUMBER}(?:${NAME_WORD} ){1,4}${STREET_TYPE}\b`;
 const AMBIGUOUS_ADDRESS = buildPattern`${HOUSE_NUMBER}(?:${NAME_WORD} ){1,2}${AMBIGUOUS_STREET_TYPE}\b`;
@@ -72,7 +75,7 @@ export const ADDRESS_RULES = [
   { pattern: AMBIGUOUS_ADDRESS, precededBy: LOCATION_PREPOSITION },
   { pattern: buildPattern`${HOUSE_NUMBER}${NAME_WORD}`, precededBy: ADDRESS_LABEL },
   {
-    pattern: buildPattern`(?!${AMBIGUOUS_NUMBER})${LONG_HOUSE_NUMBER}${NAME_WORD}\b`,
+    pattern: buildPattern`(?!${TIME_OR_STORE})${LONG_HOUSE_NUMBER}(?!${AREA_OR_TIME_WORD}\b)${NAME_WORD}\b`,
     precededBy: PICKUP_PHRASE,
     // A lowercase plural shows a count: "we're at 180 stuffies".
     notNear: /at \d{3} [a-z]{3,20}s\b/,
