@@ -20,7 +20,13 @@ const STACK_LIMIT_SETUP = '<rootDir>/__tests__/support/stackTraceLimit.js';
 
 /** These test files cover no platform-specific code, so one of the two presets skips each. */
 const SKIPPED_TESTS = {
-  ios: ['screens/browse', 'screens/give', 'screens/itemDetail', 'screens/myLoop'],
+  ios: [
+    'screens/browse',
+    'screens/browseSearch',
+    'screens/give',
+    'screens/itemDetail',
+    'screens/myLoop',
+  ],
   android: [
     'app/adapters/crashReporter',
     'app/adapters/firebaseServices',
@@ -28,6 +34,7 @@ const SKIPPED_TESTS = {
     'app/browseOrigin',
     'screens/alerts',
     'screens/chat',
+    'screens/chatComposer',
     'screens/giveDrafts',
     'screens/updates',
   ],

@@ -36,6 +36,20 @@ async function openRequestSheet() {
   await typeText('Your note', NOTE);
 }
 
+async function openChatWithDraft() {
+  const { giver, recipient } = await createReservation();
+  await renderChat(giver, recipient);
+  await typeText('Message', 'See you at five');
+}
+
+async function openReportSheet() {
+  const item = await postItem(await createMember());
+  await launchAtItem(item, { member: await createMember() });
+  await pressControl('More options');
+  await pressControl('Report this item');
+  await typeText('Comment', 'It was recalled.');
+}
+
 beforeEach(() => setWindowHeight(FULL_WINDOW.height));
 
 test('the request note survives the resize that the keyboard causes', async () => {
@@ -59,28 +73,32 @@ test('the composer is inside the view that is padded by the keyboard’s height'
   expect(within(avoidingView).getByLabelText('Message')).toBeOnTheScreen();
 });
 
-test('the keyboard hides the chat’s item card and keeps the typed message', async () => {
-  const { giver, recipient } = await createReservation();
-  await renderChat(giver, recipient);
-  await typeText('Message', 'See you at five');
+test('the keyboard hides the chat’s item card', async () => {
+  await openChatWithDraft();
 
-  runWithKeyboard(() => {
-    expect(screen.queryByText('Mark handed over')).not.toBeOnTheScreen();
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('See you at five');
-  });
+  runWithKeyboard(() => expect(screen.queryByText('Mark handed over')).not.toBeOnTheScreen());
 });
 
-test('the keyboard hides the report’s reasons and keeps the typed comment', async () => {
-  const item = await postItem(await createMember());
-  await launchAtItem(item, { member: await createMember() });
-  await pressControl('More options');
-  await pressControl('Report this item');
-  await typeText('Comment', 'It was recalled.');
+test('a typed message survives the resize that the keyboard causes', async () => {
+  await openChatWithDraft();
 
-  runWithKeyboard(() => {
-    expect(screen.queryByText('What’s wrong?')).not.toBeOnTheScreen();
-    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('It was recalled.');
-  });
+  runWithKeyboard(() =>
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('See you at five'),
+  );
+});
+
+test('the keyboard hides the report’s reasons', async () => {
+  await openReportSheet();
+
+  runWithKeyboard(() => expect(screen.queryByText('What’s wrong?')).not.toBeOnTheScreen());
+});
+
+test('a report comment survives the resize that the keyboard causes', async () => {
+  await openReportSheet();
+
+  runWithKeyboard(() =>
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('It was recalled.'),
+  );
 });
 
 test('a toast is positioned above the keyboard', () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from './renderApp';
-import { openTab, pressControl } from './userActions';
+import { openTab, pressControl, typeText } from './userActions';
 
 /** gifted-chat renders its messages and composer after a layout event, which Jest never sends. */
 export async function layOutChat() {
@@ -21,4 +21,9 @@ export async function renderChat(member, otherMember) {
   const adapters = await renderApp({ member });
   await openChat(otherMember);
   return adapters;
+}
+
+export async function sendMessage(text) {
+  await typeText('Message', text);
+  await pressControl('Send');
 }
