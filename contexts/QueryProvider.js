@@ -19,6 +19,8 @@ import { playErrorHaptic } from '../utils/haptics';
 import { showErrorToast } from '../utils/toasts';
 import { useAdapters } from './AdaptersContext';
 
+export const DEFAULT_STALE_TIME_MS = MINUTE_MS;
+
 /** Increase this when a persisted query's data changes shape. The old cache is then discarded. */
 const CACHE_FORMAT_VERSION = '1';
 
@@ -57,7 +59,7 @@ function createQueryClient(crashReporter) {
     mutationCache: new MutationCache({ onError: handleMutationError }),
     defaultOptions: {
       queries: {
-        staleTime: MINUTE_MS,
+        staleTime: DEFAULT_STALE_TIME_MS,
         retry: (failureCount, error) => failureCount < 1 && isNetworkError(error),
       },
       // The default network mode would pause an offline mutation and run it later, unannounced.

@@ -1,8 +1,8 @@
-import { MINUTE_MS } from '@porchling/functions/domain/durations';
 import { PAGE_SIZE } from '@porchling/functions/domain/limits';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 
+import { DEFAULT_STALE_TIME_MS } from '../contexts/QueryProvider';
 import { saveBrowseResult, useSavedResult } from '../stores/savedResultStore';
 import { usePagedCallableQuery } from './useCallable';
 
@@ -24,7 +24,7 @@ function useRefreshOnTabPress({ dataUpdatedAt, refetch }) {
   useEffect(
     () =>
       navigation.addListener('tabPress', () => {
-        const isStale = dataUpdatedAt > 0 && Date.now() - dataUpdatedAt >= MINUTE_MS;
+        const isStale = dataUpdatedAt > 0 && Date.now() - dataUpdatedAt >= DEFAULT_STALE_TIME_MS;
         if (isStale) refetch({ cancelRefetch: false });
       }),
     [dataUpdatedAt, navigation, refetch],

@@ -4,7 +4,6 @@ import {
   getStoredItem,
   getStoredJourney,
   getUser,
-  handOverItem,
   listNotifications,
 } from '../support/giveawayState.js';
 import {
@@ -14,6 +13,7 @@ import {
   db,
   expectErrorCode,
   guest,
+  handOverItem,
   passOnItem,
   requestItem,
 } from '../support/serverBackend.js';

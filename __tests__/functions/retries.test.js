@@ -1,11 +1,12 @@
 import { SECOND_MS } from '../../functions/src/domain/durations.js';
+import { createListedItem, getStoredItem, listNotifications } from '../support/giveawayState.js';
 import {
-  createListedItem,
-  getStoredItem,
+  backend,
+  createItemWithRequests,
+  db,
+  expectErrorCode,
   handOverItem,
-  listNotifications,
-} from '../support/giveawayState.js';
-import { backend, createItemWithRequests, db, expectErrorCode } from '../support/serverBackend.js';
+} from '../support/serverBackend.js';
 import { MUTATION_BUILDERS } from '../support/validCalls.js';
 
 jest.mock('firebase-functions/logger');

@@ -1,4 +1,4 @@
-import { createMember, db, getDocument, postItem, reserveItem } from './serverBackend.js';
+import { createMember, db, getDocument, postItem } from './serverBackend.js';
 
 export const getStoredItem = (item) => getDocument(`items/${item.id}`);
 export const getRequest = (request) => getDocument(`requests/${request.id}`);
@@ -44,10 +44,4 @@ export function setItemHidden(item) {
 export async function createListedItem(listingOverrides) {
   const giver = await createMember();
   return { giver, item: await postItem(giver, listingOverrides) };
-}
-
-/** Takes the available `item` through request and choice, and returns the hand-over's result. */
-export async function handOverItem({ giver, item, recipient }) {
-  const threadId = await reserveItem({ giver, item, recipient });
-  return giver.callFunction('markItemHandedOver', { threadId });
 }

@@ -6,6 +6,7 @@ export {
   buildListing,
   buildProfile,
   fileReport,
+  handOverItem,
   passOnItem,
   postItem,
   requestItem,

@@ -54,11 +54,25 @@ export async function reserveItem({ giver, item, recipient }) {
   return threadId;
 }
 
+/** Takes the available `item` through request and choice, and returns the hand-over's result. */
+export async function handOverItem({ giver, item, recipient }) {
+  const threadId = await reserveItem({ giver, item, recipient });
+  return giver.callFunction('markItemHandedOver', { threadId });
+}
+
 /** Passes `previousItem` on as `owner`, and returns the payload with `id`. */
 export async function passOnItem(owner, previousItem, overrides) {
   const listing = await buildListing(owner, { previousItemId: previousItem.id, ...overrides });
   await owner.callFunction('passOnItem', listing);
   return { id: listing.itemId, ...listing };
+}
+
+/** Like `passOnItem`, with the prefilled listing that the app requests first. */
+export async function passOnPrefilledItem(owner, previousItem) {
+  const { listing } = await owner.callFunction('preparePassOn', {
+    previousItemId: previousItem.id,
+  });
+  return passOnItem(owner, previousItem, listing);
 }
 
 /** Reports `target`, an item, user or message, and returns the report's id. */

@@ -18,11 +18,12 @@ export async function scrollToText(page, text) {
 /** Waits for the toast with `text` to appear and then to slide out of the viewport. */
 export async function waitForToastToHide(page, text) {
   const toast = await locateText(page, text).elementHandle();
-  for (const isShown of [true, false]) {
-    await page.waitForFunction(
-      (expected) =>
-        expected.toast.getBoundingClientRect().top < window.innerHeight === expected.isShown,
-      { toast, isShown },
-    );
-  }
+  await page.waitForFunction(
+    (element) => element.getBoundingClientRect().top < window.innerHeight,
+    toast,
+  );
+  await page.waitForFunction(
+    (element) => element.getBoundingClientRect().top >= window.innerHeight,
+    toast,
+  );
 }

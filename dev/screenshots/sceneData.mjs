@@ -1,7 +1,7 @@
 import { roundPoint } from '@porchling/functions/domain/distance';
 
 import { createHttpMember } from '../emulators/httpBackend.mjs';
-import { createScenarios, reserveItem } from '../emulators/scenarios.mjs';
+import { createScenarios } from '../emulators/scenarios.mjs';
 import { renderPhoto } from '../seed/renderPhoto.mjs';
 
 /** Texts at or just under their length limits. */
@@ -22,11 +22,6 @@ export const NON_LATIN_TEXTS = {
 
 export function selectNames({ firstName, neighborhoodName }) {
   return { firstName, neighborhoodName };
-}
-
-export async function handOverItem(giver, recipient, item) {
-  const threadId = await reserveItem({ giver, item, recipient });
-  await giver.callFunction('markItemHandedOver', { threadId });
 }
 
 /**

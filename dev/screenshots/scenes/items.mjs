@@ -1,15 +1,15 @@
 import { setUserFields } from '../../emulators/httpBackend.mjs';
-import { fileReport, passOnItem, postItem, requestItem } from '../../emulators/scenarios.mjs';
+import {
+  fileReport,
+  handOverItem,
+  passOnItem,
+  postItem,
+  requestItem,
+} from '../../emulators/scenarios.mjs';
 import { holdRequests, pressControl, PREVIEW_URL } from '../../preview/previewBrowser.mjs';
 import { renderPhoto } from '../../seed/renderPhoto.mjs';
 import { waitForText, waitForToastToHide } from '../sceneActions.mjs';
-import {
-  createSceneArea,
-  handOverItem,
-  LONGEST_TEXTS,
-  NON_LATIN_TEXTS,
-  selectNames,
-} from '../sceneData.mjs';
+import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS, selectNames } from '../sceneData.mjs';
 
 const SEED_BEAR = { id: 'cuddly-bear-3' };
 const GALLERY_EMOJIS = ['teddy-bear', 'kite', 'drum', 'bicycle', 'dress', 'locomotive'];
@@ -29,7 +29,7 @@ async function openItem(page, member, item) {
 async function passThroughFamilies(firstItem, families, lastListing) {
   let item = firstItem;
   for (const [index, recipient] of families.slice(1).entries()) {
-    await handOverItem(families[index], recipient, item);
+    await handOverItem({ giver: families[index], recipient, item });
     item = await passOnItem(recipient, item, index === families.length - 2 ? lastListing : {});
   }
   return item;

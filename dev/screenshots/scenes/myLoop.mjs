@@ -2,22 +2,23 @@ import { DAY_MS } from '@porchling/functions/domain/durations';
 import { PAGE_SIZE } from '@porchling/functions/domain/limits';
 
 import { setDocumentTimes, setUserFields } from '../../emulators/httpBackend.mjs';
-import { passOnItem, postItem, requestItem, reserveItem } from '../../emulators/scenarios.mjs';
+import {
+  handOverItem,
+  passOnPrefilledItem,
+  postItem,
+  requestItem,
+  reserveItem,
+} from '../../emulators/scenarios.mjs';
 import { holdRequests, pressControl } from '../../preview/previewBrowser.mjs';
 import { renderPhoto } from '../../seed/renderPhoto.mjs';
 import { SCROLL_WAIT_MS, waitForText } from '../sceneActions.mjs';
-import { createSceneArea, handOverItem, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
+import { createSceneArea, LONGEST_TEXTS, NON_LATIN_TEXTS } from '../sceneData.mjs';
 
 const SCROLL_STEP_PX = 800;
 
 async function postItemWithPhoto(owner, title, emoji, background) {
   const photoUrl = await owner.uploadPhoto(await renderPhoto({ emoji, background }));
   return postItem(owner, { title, photoUrls: [photoUrl] });
-}
-
-async function passOnWithSameDetails(owner, item) {
-  const { listing } = await owner.callFunction('preparePassOn', { previousItemId: item.id });
-  return passOnItem(owner, item, listing);
 }
 
 /** Returns a member with a listing, a request and a received item in each state. */
@@ -27,20 +28,24 @@ async function createMemberWithHistory({ createMember }) {
   const sakura = await createMember({ firstName: NON_LATIN_TEXTS.firstName });
 
   const drum = await postItemWithPhoto(tom, 'Toy drum', 'drum', 'pink');
-  await handOverItem(tom, member, drum);
-  await handOverItem(member, sakura, await passOnWithSameDetails(member, drum));
+  await handOverItem({ giver: tom, recipient: member, item: drum });
+  await handOverItem({
+    giver: member,
+    recipient: sakura,
+    item: await passOnPrefilledItem(member, drum),
+  });
   const blocks = await postItemWithPhoto(sakura, NON_LATIN_TEXTS.title, 'abacus', 'yellow');
-  await handOverItem(sakura, member, blocks);
+  await handOverItem({ giver: sakura, recipient: member, item: blocks });
   await reserveItem({
     giver: member,
     recipient: tom,
-    item: await passOnWithSameDetails(member, blocks),
+    item: await passOnPrefilledItem(member, blocks),
   });
-  await handOverItem(
-    tom,
-    member,
-    await postItemWithPhoto(tom, LONGEST_TEXTS.title, 'kite', 'blue'),
-  );
+  await handOverItem({
+    giver: tom,
+    recipient: member,
+    item: await postItemWithPhoto(tom, LONGEST_TEXTS.title, 'kite', 'blue'),
+  });
 
   const tent = await postItemWithPhoto(tom, 'Play tent', 'circus-tent', 'green');
   await requestItem(member, tent);
